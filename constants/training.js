@@ -1,0 +1,19 @@
+export const MUSCLE_GROUPS = [
+  'chest',
+  'back',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'quads',
+  'hamstrings',
+  'glutes',
+  'core',
+  'calves',
+];
+
+export const EQUIPMENT_TYPES = ['barbell', 'dumbbell'];
+
+export const UNITS = ['lb', 'kg'];
+export const POUNDS_PER_KILOGRAM = 2.20462;
+export const BAR_WEIGHTS = { lb: 45, kg: 20 };
+export const DEFAULT_INCREMENTS = { lb: 5, kg: 2.5 };

@@ -1,0 +1,56 @@
+// Packages that ship untranspiled source or only ES modules.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@backpackapp-io',
+  '@shopify/flash-list',
+  'uuid',
+  'firebase/',
+  '@firebase',
+  'd3-',
+  'internmap',
+  'jose',
+  'p-limit',
+  'yocto-queue',
+];
+
+const sharedConfig = {
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.m?js$': 'babel-jest' },
+  };
+}
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.jsx', '<rootDir>/services/**/*.test.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{constants,utils,domain,store,dev,functions,plugins,test/simulation}/**/*.test.js',
+    ]),
+    createNodeProject('emulator', ['<rootDir>/test/emulator/**/*.test.js']),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
