@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RoutineEditorScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RoutinesScreen() {
+  return null;
+}

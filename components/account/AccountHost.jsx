@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AccountHost() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AccountSettingsSection() {
+  return null;
+}

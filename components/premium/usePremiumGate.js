@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function usePremiumGate() {
+  return (feature, onAllowed) => onAllowed();
+}

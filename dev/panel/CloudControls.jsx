@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CloudControls() {
+  return null;
+}

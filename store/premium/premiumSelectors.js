@@ -1,0 +1,3 @@
+// PLACEHOLDER
+export const selectIsPremium = () => true;
+export const selectFirstVisibleDay = () => null;
