@@ -2,7 +2,12 @@ import Fuse from 'fuse.js';
 
 import { normalizeName, splitWords } from './normalizeName';
 
-const FUSE_OPTIONS = { keys: ['name', 'aliases'], threshold: 0.3, ignoreLocation: true };
+const FUSE_OPTIONS = {
+  keys: ['name', 'aliases'],
+  threshold: 0.3,
+  ignoreLocation: true,
+  shouldSort: false,
+};
 
 // Exercise records are immutable, so their words are computed once and not on each keystroke.
 const searchWordsByExercise = new WeakMap();
