@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '../../constants/tokens';
+import { useStyles } from '../../context/ThemeContext';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useTabBarOffset } from './useBottomInset';
+
+const TAB_ICONS = { Today: 'barbell', History: 'calendar', Progress: 'stats-chart' };
+
+function Tab({ name, isSelected, onPress }) {
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'accent' : 'muted';
+  const icon = isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`;
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={23} color={color} />
+      <Text variant="micro" color={color} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Pass as `tabBar={(props) => <TabBar {...props} />}`. Screens reserve `useBottomInset()`. */
+export function TabBar({ state, navigation }) {
+  const styles = useStyles(createStyles);
+  const bottom = useTabBarOffset();
+
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function createStyles({ colors, shadows }) {
+  return {
+    container: {
+      position: 'absolute',
+      left: SPACING.xl,
+      right: SPACING.xl,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
+    bar: {
+      flexDirection: 'row',
+      width: '100%',
+      maxWidth: 400,
+      height: SIZES.tabBar,
+      borderRadius: RADII.full,
+      backgroundColor: colors.raised,
+      boxShadow: shadows.floating,
+    },
+    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
+  };
+}

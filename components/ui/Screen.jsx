@@ -1,0 +1,56 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '../../constants/tokens';
+import { useStyles } from '../../context/ThemeContext';
+import { useBottomInset } from '../navigation/useBottomInset';
+
+/** Returns the `contentContainerStyle` of a list in a Screen with `isScrollable={false}`. */
+export function useListContentStyle() {
+  return { paddingHorizontal: SPACING.lg, paddingBottom: useBottomInset() + SPACING.lg };
+}
+
+/**
+ * `header` and `footer` stay pinned while `children` scroll. With `isScrollable={false}`,
+ * `children` fill the remaining space without padding.
+ */
+export function Screen({ header, footer, isScrollable = true, scrollRef, contentStyle, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const paddingBottom = SPACING.lg + (footer ? 0 : bottomInset);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.column, { paddingTop: insets.top }]}>
+        {header && <View style={styles.header}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>{footer}</View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function createStyles({ colors }) {
+  return {
+    screen: { flex: 1, backgroundColor: colors.background },
+    column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+    fill: { flex: 1 },
+    header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  };
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
+
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/tokens';
+import { useServices } from '../../context/ServicesContext';
+import { useStyles, useTheme } from '../../context/ThemeContext';
+import { parseDecimal } from '../../utils/parseDecimal';
+import { Card } from './Card';
+import { FieldError } from './FieldError';
+import { StepperButton } from './StepperButton';
+import { Text } from './Text';
+
+const MAX_LARGE_TEXT_LENGTH = 3;
+
+function addStep(value, delta, { min, max }) {
+  if (value === null) return Math.max(min, delta);
+  const sum = Math.round((value + delta) * 100) / 100;
+  return Math.min(max, Math.max(min, sum));
+}
+
+/**
+ * `value` is a number, or null while the field is blank or unreadable. The buttons stay within
+ * `range` (`{ min, max }`); a typed value is passed on unclamped, for the caller to validate.
+ */
+export function Stepper({ label, caption, value, onChange, range, step = 1, isDecimal, error }) {
+  const styles = useStyles(createStyles);
+  const { colors, isDark } = useTheme();
+  const { haptics } = useServices();
+  // Keeps partial input such as "62," on screen while the number is already reported.
+  const [typedText, setTypedText] = useState(null);
+  const text = typedText ?? String(value ?? '');
+  const name = label.toLowerCase();
+
+  function applyStep(delta) {
+    const nextValue = addStep(value, delta, range);
+    setTypedText(null);
+    if (nextValue === value) return;
+    haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
+  function changeText(nextText) {
+    setTypedText(nextText);
+    onChange(parseDecimal(nextText));
+  }
+
+  return (
+    <View style={styles.field}>
+      <Card variant="inset" isPadded={false} style={[styles.row, error && styles.invalid]}>
+        <View style={styles.labels}>
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+          {Boolean(caption) && (
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+              {caption}
+            </Text>
+          )}
+        </View>
+        <StepperButton icon="remove" label={`Decrease ${name}`} onStep={() => applyStep(-step)} />
+        <TextInput
+          aria-label={label}
+          value={text}
+          onChangeText={changeText}
+          onBlur={() => setTypedText(null)}
+          inputMode={isDecimal ? 'decimal' : 'numeric'}
+          returnKeyType="done"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxLength={7}
+          maxFontSizeMultiplier={1}
+          placeholder="–"
+          placeholderTextColor={colors.muted}
+          selectTextOnFocus
+          style={[styles.input, text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+        />
+        <StepperButton icon="add" label={`Increase ${name}`} onStep={() => applyStep(step)} />
+      </Card>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+function createStyles({ colors }) {
+  return {
+    field: { gap: SPACING.xs },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: SPACING.sm,
+      paddingLeft: SPACING.lg,
+      borderWidth: 1,
+      borderColor: colors.inset,
+    },
+    invalid: { borderColor: colors.danger },
+    labels: { flex: 1, paddingRight: SPACING.xs },
+    input: {
+      width: '32%',
+      minHeight: SIZES.touchTarget,
+      padding: 0,
+      borderRadius: RADII.small,
+      color: colors.text,
+      fontFamily: TYPOGRAPHY.largeTitle.fontFamily,
+      fontSize: TYPOGRAPHY.largeTitle.fontSize,
+      fontVariant: ['tabular-nums'],
+      textAlign: 'center',
+    },
+    longInput: { fontSize: TYPOGRAPHY.title.fontSize, letterSpacing: -0.6 },
+  };
+}
