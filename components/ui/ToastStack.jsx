@@ -49,8 +49,8 @@ export function ToastStack() {
 
   return (
     <View style={[styles.stack, { top: insets.top + SPACING.sm }]}>
-      {visibleToasts.map(({ id, type, message, meta }) => (
-        <Toast key={id} id={id} type={type} message={message} onUndo={meta?.onUndo} />
+      {visibleToasts.map(({ id, type, message, onPress }) => (
+        <Toast key={id} id={id} type={type} message={message} onUndo={onPress} />
       ))}
     </View>
   );

@@ -20,5 +20,5 @@ export function showErrorToast(message) {
 /** Offers Undo for UNDO_TIMEOUT_MS. If `onUndo` rejects, an error shows and the offer stays. */
 export function showUndoToast(message, onUndo) {
   AccessibilityInfo.announceForAccessibility(`${message}. Undo is available.`);
-  toast(message, { duration: UNDO_TIMEOUT_MS, meta: { onUndo } });
+  toast(message, { duration: UNDO_TIMEOUT_MS, onPress: onUndo });
 }
