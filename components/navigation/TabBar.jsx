@@ -1,16 +1,21 @@
 import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
+import { useAppState } from '../../context/StoreContext';
 import { useStyles } from '../../context/ThemeContext';
+import { selectActiveWorkoutStart } from '../../store/today/todaySelectors';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ElapsedTime } from '../workout/ElapsedTime';
 import { useTabBarOffset } from './useBottomInset';
 
 const TAB_ICONS = { Today: 'barbell', History: 'calendar', Progress: 'stats-chart' };
 
 function Tab({ name, isSelected, onPress }) {
   const styles = useStyles(createStyles);
+  const startedAt = useAppState(selectActiveWorkoutStart);
+  const showsTimer = name === 'Today' && !isSelected && startedAt !== null;
   const color = isSelected ? 'accent' : 'muted';
   const icon = isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`;
 
@@ -22,7 +27,19 @@ function Tab({ name, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <Icon name={icon} size={23} color={color} />
+      <View style={styles.icon}>
+        {showsTimer ? (
+          <ElapsedTime
+            startedAt={startedAt}
+            variant="caption"
+            weight="bold"
+            color="accent"
+            maxFontSizeMultiplier={1.2}
+          />
+        ) : (
+          <Icon name={icon} size={23} color={color} />
+        )}
+      </View>
       <Text variant="micro" color={color} maxFontSizeMultiplier={1.2}>
         {name}
       </Text>
@@ -74,6 +91,7 @@ function createStyles({ colors, shadows }) {
       backgroundColor: colors.raised,
       boxShadow: shadows.floating,
     },
+    icon: { height: 26, justifyContent: 'center' },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
   };
 }

@@ -14,7 +14,15 @@ export function useListContentStyle() {
  * `header` and `footer` stay pinned while `children` scroll. With `isScrollable={false}`,
  * `children` fill the remaining space without padding.
  */
-export function Screen({ header, footer, isScrollable = true, scrollRef, contentStyle, children }) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  scrollProps,
+  contentStyle,
+  children,
+}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -30,6 +38,7 @@ export function Screen({ header, footer, isScrollable = true, scrollRef, content
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+            {...scrollProps}
           >
             {children}
           </ScrollView>

@@ -22,7 +22,17 @@ function addStep(value, delta, { min, max }) {
  * `value` is a number, or null while the field is blank or unreadable. The buttons stay within
  * `range` (`{ min, max }`); a typed value is passed on unclamped, for the caller to validate.
  */
-export function Stepper({ label, caption, value, onChange, range, step = 1, isDecimal, error }) {
+export function Stepper({
+  label,
+  caption,
+  unit,
+  value,
+  onChange,
+  range,
+  step = 1,
+  isDecimal,
+  error,
+}) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const { haptics } = useServices();
@@ -59,21 +69,28 @@ export function Stepper({ label, caption, value, onChange, range, step = 1, isDe
           )}
         </View>
         <StepperButton icon="remove" label={`Decrease ${name}`} onStep={() => applyStep(-step)} />
-        <TextInput
-          aria-label={label}
-          value={text}
-          onChangeText={changeText}
-          onBlur={() => setTypedText(null)}
-          inputMode={isDecimal ? 'decimal' : 'numeric'}
-          returnKeyType="done"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxLength={7}
-          maxFontSizeMultiplier={1}
-          placeholder="–"
-          placeholderTextColor={colors.muted}
-          selectTextOnFocus
-          style={[styles.input, text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
-        />
+        <View style={styles.value}>
+          <TextInput
+            aria-label={label}
+            value={text}
+            onChangeText={changeText}
+            onBlur={() => setTypedText(null)}
+            inputMode={isDecimal ? 'decimal' : 'numeric'}
+            returnKeyType="done"
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxLength={7}
+            maxFontSizeMultiplier={1}
+            placeholder="–"
+            placeholderTextColor={colors.muted}
+            selectTextOnFocus
+            style={[styles.input, text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+          />
+          {Boolean(unit) && (
+            <Text variant="micro" color="muted" maxFontSizeMultiplier={1} style={styles.unit}>
+              {unit}
+            </Text>
+          )}
+        </View>
         <StepperButton icon="add" label={`Increase ${name}`} onStep={() => applyStep(step)} />
       </Card>
       <FieldError message={error} />
@@ -94,8 +111,10 @@ function createStyles({ colors }) {
     },
     invalid: { borderColor: colors.danger },
     labels: { flex: 1, paddingRight: SPACING.xs },
+    value: { width: '32%', alignItems: 'center' },
+    unit: { position: 'absolute', bottom: -7, pointerEvents: 'none' },
     input: {
-      width: '32%',
+      width: '100%',
       minHeight: SIZES.touchTarget,
       padding: 0,
       borderRadius: RADII.small,

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-actions-sheet';
+
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { SPACING } from '../../constants/tokens';
+import { useServices } from '../../context/ServicesContext';
+import { useAppState } from '../../context/StoreContext';
+import { formatSet } from '../../domain/training/formatTraining';
+import { selectExerciseRows } from '../../store/exercises/exerciseListSelectors';
+import { selectUnit } from '../../store/settings/settingsSelectors';
+import { selectLastSet } from '../../store/workouts/exerciseLogSelectors';
+import { capitalize } from '../../utils/formatText';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { SearchField } from '../ui/SearchField';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Sheet } from '../ui/Sheet';
+import { MuscleGroupFilter } from './MuscleGroupFilter';
+
+function ExerciseOption({ exercise, onSelect }) {
+  const lastSet = useAppState(selectLastSet, exercise.id);
+  const unit = useAppState(selectUnit);
+
+  return (
+    <ListRow
+      aria-label={exercise.name}
+      title={exercise.name}
+      subtitle={`${capitalize(exercise.muscleGroup)} · ${capitalize(exercise.equipment)}`}
+      value={lastSet && formatSet(lastSet, unit)}
+      hasChevron={false}
+      onPress={() => onSelect(exercise)}
+      style={styles.option}
+    />
+  );
+}
+
+/** Closes, then calls `onSelect(exercise)`. */
+export function ExercisePickerSheet({
+  title = 'Pick exercise',
+  initialQuery = '',
+  onSelect,
+  onClose,
+}) {
+  const { haptics } = useServices();
+  const [query, setQuery] = useState(initialQuery);
+  const [muscleGroup, setMuscleGroup] = useState(null);
+  const rows = useAppState(selectExerciseRows, query, muscleGroup);
+
+  function selectExercise(exercise) {
+    haptics.playSelection();
+    onClose();
+    onSelect(exercise);
+  }
+
+  function renderRow({ item }) {
+    if (!item.exercise) return <SectionLabel label={item.label} />;
+    return <ExerciseOption exercise={item.exercise} onSelect={selectExercise} />;
+  }
+
+  return (
+    <Sheet
+      title={title}
+      action={<IconButton icon="close" label="Close" onPress={onClose} />}
+      isFullHeight
+    >
+      <SearchField
+        label="Search exercises"
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <MuscleGroupFilter
+        value={muscleGroup}
+        onChange={setMuscleGroup}
+        parentPadding={SPACING.gutter}
+      />
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        ListEmptyComponent={
+          <EmptyState icon="search" title="No match" message="Try another name or muscle group." />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ option: { paddingHorizontal: SPACING.xs } });

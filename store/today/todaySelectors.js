@@ -1,0 +1,44 @@
+import { createSelector } from 'reselect';
+
+import { listWeekDays } from '../../utils/calendar';
+import { sumBy } from '../../utils/collections';
+import { selectWorkoutTitle } from '../workouts/workoutPlanSelectors';
+import {
+  selectActiveWorkoutLog,
+  selectLoggedWorkouts,
+  selectToday,
+  selectWorkoutLogsThisWeek,
+} from '../workouts/workoutSelectors';
+
+const MAX_COMPARED_WORKOUT_COUNT = 30;
+
+export function selectActiveWorkoutStart(state) {
+  return selectActiveWorkoutLog(state)?.workout.startedAt ?? null;
+}
+
+export const selectUnreadableValueCount = (state) => state.unreadableValueCount;
+
+export const selectWeekSummary = createSelector(
+  [selectWorkoutLogsThisWeek, selectToday],
+  (workoutLogs, today) => ({
+    workoutCount: workoutLogs.length,
+    volumeLb: sumBy(workoutLogs, ({ volumeLb }) => volumeLb),
+    days: listWeekDays(today).map((day) => ({
+      day,
+      isToday: day === today,
+      hasWorkout: workoutLogs.some((workoutLog) => workoutLog.day === day),
+    })),
+  }),
+);
+
+/** The change in volume, in whole percent, since the last workout with the same title, or null. */
+export function selectVolumeChangePercent(state, workoutLog) {
+  const workoutLogs = selectLoggedWorkouts(state);
+  const title = selectWorkoutTitle(state, workoutLog);
+  const index = Math.max(0, workoutLogs.lastIndexOf(workoutLog));
+  const previousLog = workoutLogs
+    .slice(Math.max(0, index - MAX_COMPARED_WORKOUT_COUNT), index)
+    .findLast((earlierLog) => selectWorkoutTitle(state, earlierLog) === title);
+  if (!previousLog?.volumeLb) return null;
+  return Math.round((workoutLog.volumeLb / previousLog.volumeLb - 1) * 100);
+}
