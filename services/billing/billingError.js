@@ -1,3 +1,5 @@
+import { CodedError } from '../../utils/CodedError';
+
 const CODES_BY_STORE_CODE = {
   NETWORK_ERROR: 'unreachable',
   timeout: 'unreachable',
@@ -6,13 +8,7 @@ const CODES_BY_STORE_CODE = {
 };
 
 /** `code` is `unreachable`, `notAllowed`, `productUnavailable`, `suspended` or `failed`. */
-export class BillingError extends Error {
-  constructor(code, message, options) {
-    super(message, options);
-    this.name = 'BillingError';
-    this.code = code;
-  }
-}
+export class BillingError extends CodedError {}
 
 export function toBillingError(error) {
   if (error instanceof BillingError) return error;

@@ -18,5 +18,5 @@ export function createBilling({ network, clock }) {
     return () => subscription.remove();
   }
 
-  return { billing: createStoreBilling({ adapter, subscribe, network, clock }) };
+  return createStoreBilling({ adapter, subscribe, network, clock });
 }

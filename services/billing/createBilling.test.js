@@ -58,7 +58,7 @@ function setUp({ purchases = [], isOnline = true } = {}) {
     addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
   };
   requireNativeModule.mockReturnValue(nativeModule);
-  const { billing } = createBilling({
+  const billing = createBilling({
     network: { isOnline: () => isOnline },
     clock: { now: () => NOW },
   });
