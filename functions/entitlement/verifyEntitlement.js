@@ -13,8 +13,10 @@ export async function verifyEntitlement({ input: { proof }, idToken, services })
   const user = await authenticateUser(idToken);
   if (!user) throw createRefusal('account-deleted');
 
-  const claimOutcomes = await refreshClaims(user.uid, services);
-  const proofOutcome = proof ? await checkProof(user.uid, proof, services) : 'verified';
+  const outcomesByToken = await refreshClaims(user.uid, services);
+  if (proof && !outcomesByToken.has(proof.token)) {
+    outcomesByToken.set(proof.token, await checkProof(user.uid, proof, services));
+  }
   const entitlement = await updateEntitlement(user.uid, getValidAfterSeconds(user));
 
   // The account may have been deleted while the stores were answering.
@@ -24,9 +26,10 @@ export async function verifyEntitlement({ input: { proof }, idToken, services })
   }
 
   // The app treats "not premium" as final, so that answer needs every check to have succeeded.
-  const hasFailedCheck = [proofOutcome, ...claimOutcomes].includes('store-unavailable');
+  const hasFailedCheck = [...outcomesByToken.values()].includes('store-unavailable');
   if (hasFailedCheck && !entitlement.premium) throw createRefusal('store-unavailable');
 
+  const proofOutcome = outcomesByToken.get(proof?.token);
   if (proofOutcome === 'invalid-proof' || proofOutcome === 'purchase-owned-by-another-account') {
     throw createRefusal(proofOutcome, { entitlement });
   }
@@ -48,12 +51,14 @@ async function checkProof(uid, proof, { verifyPurchase }) {
 }
 
 async function refreshClaims(uid, services) {
-  const { docs: claims } = await queryClaims(uid).get();
-  const outcomes = [];
-  for (const claim of claims.filter((claim) => claim.get('proof') !== null)) {
-    const outcome = await checkProof(uid, claim.get('proof'), services);
+  const outcomesByToken = new Map();
+  for (const claim of (await queryClaims(uid).get()).docs) {
+    const proof = claim.get('proof');
+    if (proof === null) continue;
+
+    const outcome = await checkProof(uid, proof, services);
     if (outcome === 'invalid-proof') await claim.ref.update({ expiresAt: null });
-    outcomes.push(outcome);
+    outcomesByToken.set(proof.token, outcome);
   }
-  return outcomes;
+  return outcomesByToken;
 }
