@@ -119,6 +119,7 @@ export function createDatabase({ storage, clock }, store) {
     listPendingRecords,
     clearPending,
     markAllPending,
+    hasRecords: () => cache.listRecordDocuments().length > 0,
     eraseRecords,
     getValue,
     updateValue,

@@ -1,0 +1,57 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
+const START_TIMEOUT_MS = 120_000;
+
+export function spawnPreviewServer({ port, stdio = 'inherit', environment }) {
+  const expoArguments = ['start', DEV_DIRECTORY, '--localhost', '--port', String(port)];
+  return spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
+    stdio,
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...environment,
+    },
+  });
+}
+
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+async function isServing(url) {
+  const response = await fetch(url).catch(() => null);
+  return response?.ok ?? false;
+}
+
+/** Serves the preview on a free port, or uses the running one at `PREVIEW_URL`. */
+export async function startPreviewServer() {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
+
+  const port = await findFreePort();
+  const url = `http://localhost:${port}`;
+  // CI=1 turns off the file watcher, which would reload pages during a run.
+  const stdio = ['ignore', 'ignore', 'inherit'];
+  const server = spawnPreviewServer({ port, stdio, environment: { CI: '1' } });
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!(await isServing(url))) {
+    if (server.exitCode !== null || Date.now() > deadline) {
+      server.kill();
+      throw new Error(`The preview did not start at ${url}.`);
+    }
+    await delay(500);
+  }
+  return { url, stop: () => server.kill() };
+}
