@@ -55,7 +55,7 @@ async function captureScene(browser, url, scene, size) {
   try {
     page.setDefaultTimeout(STEP_TIMEOUT_MS);
     await seedScene(page, scene);
-    await page.getByRole('button').first().waitFor();
+    await page.locator('[role=button], [role=tab]').first().waitFor();
     await scene.run?.(page);
     await page.addStyleTag({ content: '[data-testid="dev-overlay"] { display: none }' });
 
