@@ -1,4 +1,117 @@
-// PLACEHOLDER
-export function RoutineEditorScreen() {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { usePremiumGate } from '../../components/premium/usePremiumGate';
+import { AddExerciseButton } from '../../components/routine/AddExerciseButton';
+import { RoutineItemList } from '../../components/routine/RoutineItemList';
+import { Button } from '../../components/ui/Button';
+import { FieldError } from '../../components/ui/FieldError';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { showToast } from '../../components/ui/toast';
+import { useAsyncAction } from '../../components/ui/useAsyncAction';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { SPACING } from '../../constants/tokens';
+import { useOverlay } from '../../context/OverlayContext';
+import { useActions } from '../../context/StoreContext';
+import { areDraftsEqual, findInvalidDraftFields } from '../../domain/routines/routineDraft';
+import { formatRoutineSize } from '../../domain/routines/routineSummary';
+
+export function RoutineEditorScreen({ navigation, route }) {
+  const { routineId, workoutId } = route.params ?? {};
+  const actions = useActions();
+  const { showDialog } = useOverlay();
+  const requirePremium = usePremiumGate();
+  const [initialDraft] = useState(() => actions.createRoutineDraft({ routineId, workoutId }));
+  const [name, setName] = useState(initialDraft.name);
+  const [items, setItems] = useState(initialDraft.items);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+
+  const draft = { name, items };
+  const invalidFields = findInvalidDraftFields(draft);
+  const hasError = (field) => hasSubmitted && invalidFields.includes(field);
+
+  const [saveRoutine, isSaving] = useAsyncAction(async () => {
+    await actions.saveRoutine({ id: routineId, ...draft });
+    showToast('Routine saved');
+    setIsSaved(true);
+  });
+
+  function submitDraft() {
+    setHasSubmitted(true);
+    if (invalidFields.length === 0) requirePremium('routines', saveRoutine);
+  }
+
+  usePreventRemove(!isSaved && !areDraftsEqual(draft, initialDraft), ({ data }) => {
+    Keyboard.dismiss();
+    showDialog({
+      title: 'Discard your changes?',
+      message: 'This routine has changes that aren’t saved.',
+      actions: [
+        { label: 'Discard', variant: 'danger', onPress: () => navigation.dispatch(data.action) },
+      ],
+      cancelLabel: 'Keep editing',
+    });
+  });
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <ScreenHeader
+        overline={formatRoutineSize(items)}
+        title={routineId ? 'Edit routine' : 'New routine'}
+      />
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        placeholder="Push A"
+        autoFocus={initialDraft.name === ''}
+        autoCapitalize="words"
+        returnKeyType="done"
+        maxLength={MAX_NAME_LENGTH}
+        error={hasError('name') ? 'Give your routine a name.' : null}
+      />
+      <SectionLabel label="Exercises" detail={items.length > 1 ? 'Drag to reorder' : null} />
+      {items.length === 0 && (
+        <Text color="muted" style={styles.hint}>
+          Add your exercises in the order you train them.
+        </Text>
+      )}
+    </View>
+  );
+
+  const listFooter = (
+    <View style={styles.listFooter}>
+      <AddExerciseButton
+        items={items}
+        onAdd={(item) => setItems((current) => [...current, item])}
+      />
+      <FieldError message={hasError('items') ? 'Add at least one exercise.' : null} />
+    </View>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader onBack={navigation.goBack} />}
+      footer={<Button label="Save routine" isLoading={isSaving} onPress={submitDraft} />}
+    >
+      <RoutineItemList items={items} onUpdate={setItems} header={listHeader} footer={listFooter} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  listFooter: { gap: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.xs },
+});
