@@ -12,6 +12,10 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onError?.(error);
+  }
+
   render() {
     if (!this.state.hasError) return this.props.children;
     return (

@@ -18,6 +18,11 @@ export function selectActiveWorkoutStart(state) {
 
 export const selectUnreadableValueCount = (state) => state.unreadableValueCount;
 
+/** Whether more stored values are unreadable than the lifter has already been told about. */
+export function selectHasUnreportedValues(state) {
+  return state.unreadableValueCount > (state.settings.reportedUnreadableValueCount ?? 0);
+}
+
 export const selectWeekSummary = createSelector(
   [selectWorkoutLogsThisWeek, selectToday],
   (workoutLogs, today) => ({

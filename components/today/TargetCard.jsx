@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { useOverlay } from '../../context/OverlayContext';
+import { useAppState } from '../../context/StoreContext';
+import { formatSet } from '../../domain/training/formatTraining';
+import { selectExercise } from '../../store/exercises/exerciseSelectors';
+import { selectUnit } from '../../store/settings/settingsSelectors';
+import { selectPreviousExerciseLog } from '../../store/workouts/exerciseLogSelectors';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { ManualSetSheet } from '../workout/ManualSetSheet';
+
+/** An exercise of the routine that has no set yet. */
+export const TargetCard = memo(function TargetCard({ exerciseId, status, targetText }) {
+  const { openSheet } = useOverlay();
+  const { name } = useAppState(selectExercise, exerciseId);
+  const previousLog = useAppState(selectPreviousExerciseLog, exerciseId);
+  const unit = useAppState(selectUnit);
+
+  return (
+    <Card
+      accessibilityHint="Adds a set"
+      onPress={() => openSheet(ManualSetSheet, { exerciseId })}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Text variant="headline" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {status}
+        </Text>
+      </View>
+      <Text variant="caption" color="muted">
+        {previousLog ? `${targetText} · last ${formatSet(previousLog.topSet, unit)}` : targetText}
+      </Text>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
+});
