@@ -1,0 +1,16 @@
+/**
+ * The only error that a cloud service rejects with.
+ *
+ * `code` is one of: unreachable, permissionDenied, invalidInput, signedOut, invalidCredentials,
+ * invalidEmail, emailInUse, weakPassword, accountDisabled, rateLimited, wrongCode, codeExpired,
+ * mailFailed, storeUnavailable, invalidProof, purchaseOwnedByAnotherAccount, unknown.
+ * `details` may hold remainingAttemptCount, retryAfterSeconds or entitlement.
+ */
+export class CloudError extends Error {
+  constructor(code, message, details = {}) {
+    super(message);
+    this.name = 'CloudError';
+    this.code = code;
+    this.details = details;
+  }
+}
