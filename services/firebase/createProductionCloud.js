@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
-// eslint-disable-next-line import/named -- only the React Native build exports this function
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { createCloud, initializeClients } from './createCloud';
