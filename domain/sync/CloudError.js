@@ -1,3 +1,5 @@
+import { CodedError } from '../../utils/CodedError';
+
 /**
  * The only error that a cloud service rejects with.
  *
@@ -6,11 +8,10 @@
  * mailFailed, storeUnavailable, invalidProof, purchaseOwnedByAnotherAccount, unknown.
  * `details` may hold remainingAttemptCount, retryAfterSeconds or entitlement.
  */
-export class CloudError extends Error {
+export class CloudError extends CodedError {
   constructor(code, message, details = {}) {
-    super(message);
+    super(code, message);
     this.name = 'CloudError';
-    this.code = code;
     this.details = details;
   }
 }

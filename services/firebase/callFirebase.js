@@ -1,9 +1,11 @@
 import { CloudError } from '../../domain/sync/CloudError';
+import { withTimeout } from '../../utils/withTimeout';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
-// Keyed by Firebase's error code. Firestore's codes have no prefix.
+// Keyed by the code of Firebase or of withTimeout. Firestore's codes have no prefix.
 const CODES_BY_FIREBASE_CODE = {
+  timeout: 'unreachable',
   'auth/network-request-failed': 'unreachable',
   'auth/timeout': 'unreachable',
   'auth/invalid-credential': 'invalidCredentials',
@@ -56,18 +58,9 @@ function toCloudError(error) {
  * SDK's own promises can stay pending for more than a minute.
  */
 export async function callFirebase(sendRequest, timeoutMs = DEFAULT_TIMEOUT_MS) {
-  let timer;
-  const timeout = new Promise((resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new CloudError('unreachable', `No response within ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-  });
   try {
-    return await Promise.race([sendRequest(), timeout]);
+    return await withTimeout(sendRequest(), timeoutMs);
   } catch (error) {
     throw toCloudError(error);
-  } finally {
-    clearTimeout(timer);
   }
 }

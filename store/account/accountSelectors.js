@@ -1,0 +1,21 @@
+import { selectIsPremium } from '../premium/premiumSelectors';
+
+/** False in a build that has no cloud service. */
+export const selectIsAccountAvailable = (state) => state.account.isAvailable;
+
+/** False until the stored sign-in session has been restored or found absent. */
+export const selectIsAccountLoaded = (state) => state.account.isLoaded;
+
+/** `{ uid, email, isEmailVerified }`, or null when signed out. */
+export const selectAccountUser = (state) => state.account.user;
+
+/** 'sessionEnded', 'passwordReplaced' or null. */
+export const selectAccountNotice = (state) => state.account.notice;
+
+/** Why the server did not accept this device's purchase, or null. */
+export const selectProofErrorCode = (state) => state.account.proofErrorCode;
+
+/** The server's answer. Until there is one, sync is attempted if the device counts as premium. */
+export function selectIsEntitledToSync(state) {
+  return state.account.entitlement?.premium ?? selectIsPremium(state);
+}

@@ -1,0 +1,51 @@
+import { isDeepEqual } from '../../domain/sync/conflictResolution';
+
+const VALUE_NAME = 'sync';
+const NO_PROGRESS = { cursors: {}, lastSyncedAt: null };
+const NO_ERROR = { errorCode: null, refusedCount: 0 };
+
+export const INITIAL_SYNC_STATE = {
+  ...NO_ERROR,
+  owner: null,
+  lastSyncedAt: null,
+  isOnline: true,
+  isRunning: false,
+  progress: null,
+};
+
+/** Keeps `state.sync`, and stores its owner and last sync time together with the pull cursors. */
+export function createSyncState({ store, database }) {
+  const getStored = () => database.getValue(VALUE_NAME) ?? { ...NO_PROGRESS, owner: null };
+
+  function update(changes) {
+    store.setState((state) => ({ sync: { ...state.sync, ...changes } }));
+  }
+
+  function publishStored() {
+    const { owner, lastSyncedAt } = getStored();
+    update({ owner, lastSyncedAt });
+  }
+
+  async function save(getChanges) {
+    await database.updateValue(VALUE_NAME, () => ({ ...getStored(), ...getChanges() }));
+    publishStored();
+  }
+
+  async function saveCursor(collection, cursor) {
+    if (isDeepEqual(getStored().cursors[collection], cursor)) return;
+    await save(() => ({ cursors: { ...getStored().cursors, [collection]: cursor } }));
+  }
+
+  return {
+    getStored,
+    update,
+    publishStored,
+    saveCursor,
+    saveLastSyncedAt: (lastSyncedAt) => save(() => ({ lastSyncedAt })),
+    /** Gives the local records to `owner`, whose cloud data is then read from its start. */
+    async resetTo(owner) {
+      await save(() => ({ ...NO_PROGRESS, owner }));
+      update(NO_ERROR);
+    },
+  };
+}

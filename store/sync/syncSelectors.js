@@ -1,0 +1,62 @@
+import { createSelector } from 'reselect';
+
+import { selectAccountUser, selectIsEntitledToSync } from '../account/accountSelectors';
+
+export const selectPendingCount = (state) => state.pendingCount;
+
+/** `{ uid, email }` of the account that the local records belong to, or null. */
+export const selectDataOwner = (state) => state.sync.owner;
+
+/** `{ direction: 'download' | 'upload', doneCount, totalCount }` during a long sync, or null. */
+export const selectSyncProgress = (state) => state.sync.progress;
+
+function hasOtherOwner(state) {
+  const owner = selectDataOwner(state);
+  return owner !== null && owner.uid !== selectAccountUser(state).uid;
+}
+
+/** The uid of the account that the local records may be synced with, or null. */
+export function selectSyncableUid(state) {
+  const user = selectAccountUser(state);
+  const canSync =
+    user !== null &&
+    user.uid === selectDataOwner(state)?.uid &&
+    !state.account.isDeleting &&
+    selectIsEntitledToSync(state);
+  return canSync ? user.uid : null;
+}
+
+export function selectSyncStatus(state) {
+  const { account, sync } = state;
+  if (!account.isAvailable) return 'unavailable';
+  if (!account.isLoaded) return 'loading';
+  if (!account.user) return 'signedOut';
+  if (!selectIsEntitledToSync(state)) return 'paused';
+  if (hasOtherOwner(state)) return 'needsChoice';
+  if (!sync.isOnline) return 'offline';
+  if (sync.isRunning) return 'syncing';
+  if (sync.errorCode) return 'failed';
+  return state.pendingCount > 0 || sync.lastSyncedAt === null ? 'waiting' : 'synced';
+}
+
+/** What the status of sync is described with. `lastSyncedAt` is null for another account's data. */
+export const selectSyncSummary = createSelector(
+  [
+    selectSyncStatus,
+    selectPendingCount,
+    selectSyncProgress,
+    (state) => (selectAccountUser(state) && !hasOtherOwner(state) ? state.sync.lastSyncedAt : null),
+    (state) => state.sync.errorCode,
+    (state) => state.sync.refusedCount,
+    (state) => state.account.proofErrorCode,
+  ],
+  (status, pendingCount, progress, lastSyncedAt, errorCode, refusedCount, proofErrorCode) => ({
+    status,
+    pendingCount,
+    progress,
+    lastSyncedAt,
+    errorCode,
+    refusedCount,
+    proofErrorCode,
+  }),
+);
