@@ -12,9 +12,6 @@ export const selectAccountUser = (state) => state.account.user;
 /** 'sessionEnded', 'passwordReplaced' or null. */
 export const selectAccountNotice = (state) => state.account.notice;
 
-/** Why the server did not accept this device's purchase, or null. */
-export const selectProofErrorCode = (state) => state.account.proofErrorCode;
-
 /** The server's answer. Until there is one, sync is attempted if the device counts as premium. */
 export function selectIsEntitledToSync(state) {
   return state.account.entitlement?.premium ?? selectIsPremium(state);

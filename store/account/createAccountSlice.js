@@ -3,7 +3,7 @@ import { selectPurchaseProof } from '../premium/premiumSelectors';
 import { createEntitlementVerifier } from './createEntitlementVerifier';
 import { createSignInActions } from './createSignInActions';
 
-const NO_ANSWER = { entitlement: null, proofErrorCode: null };
+const NO_ANSWER = { entitlement: null, proofErrorCode: null, hasVerificationFailed: false };
 
 // A background check that fails is repeated on the next trigger, and sync reports its own errors.
 function ignoreError() {}

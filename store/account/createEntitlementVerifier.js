@@ -21,19 +21,26 @@ export function createEntitlementVerifier({ store, cloud, actions, updateAccount
     }
   }
 
+  async function handleFailure(error) {
+    if (SESSION_ERROR_CODES.includes(error.code)) {
+      await cloud.signOut();
+    } else if (!store.getState().account.entitlement?.premium) {
+      // An earlier "not premium" may predate a purchase, so it must not keep sync paused.
+      updateAccount({ entitlement: null, hasVerificationFailed: true });
+    }
+  }
+
   async function verifyUser(uid) {
     let answer;
     try {
       answer = await fetchAnswer();
     } catch (error) {
       if (getUid() !== uid) return null;
-      if (SESSION_ERROR_CODES.includes(error.code)) await cloud.signOut();
-      // An earlier refusal may predate a purchase, so it must not keep sync paused.
-      else if (!store.getState().account.entitlement?.premium) updateAccount({ entitlement: null });
+      await handleFailure(error);
       throw error;
     }
     if (getUid() !== uid) return null;
-    updateAccount(answer);
+    updateAccount({ ...answer, hasVerificationFailed: false });
     await actions.setAccountEntitlement(answer.entitlement);
     return answer.entitlement;
   }

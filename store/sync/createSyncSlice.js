@@ -14,12 +14,13 @@ export function createSyncSlice({ store, services, database, actions }) {
     syncState,
   });
 
-  async function claimAndSync() {
-    try {
-      await claimUnownedData();
-    } catch (error) {
-      syncState.update({ errorCode: error.code });
-    }
+  function claimData() {
+    return claimUnownedData().catch((error) => syncState.update({ errorCode: error.code }));
+  }
+
+  // Claims again, because sync cannot start if storing the owner failed at sign-in.
+  async function syncNow() {
+    await claimData();
     await runner.syncNow();
   }
 
@@ -28,13 +29,13 @@ export function createSyncSlice({ store, services, database, actions }) {
       runner.cancel();
       runner.syncNow();
     }
-    if (selectAccountUser(state)?.uid !== selectAccountUser(previousState)?.uid) claimAndSync();
+    if (selectAccountUser(state)?.uid !== selectAccountUser(previousState)?.uid) claimData();
     if (state.pendingCount > previousState.pendingCount) runner.handleLocalChange();
   }
 
   function handleNetworkChange(isOnline) {
     syncState.update({ isOnline });
-    if (isOnline) claimAndSync();
+    if (isOnline) syncNow();
   }
 
   function start() {
@@ -45,7 +46,7 @@ export function createSyncSlice({ store, services, database, actions }) {
       network.subscribe(handleNetworkChange),
       // The system may suspend the app before a scheduled sync, so leaving it syncs as well.
       appState.subscribe((isActive) => {
-        if (isActive || store.getState().pendingCount > 0) claimAndSync();
+        if (isActive || store.getState().pendingCount > 0) syncNow();
       }),
     ];
     return () => {
@@ -56,7 +57,7 @@ export function createSyncSlice({ store, services, database, actions }) {
 
   return {
     initialState: { sync: INITIAL_SYNC_STATE },
-    actions: { ...ownershipActions, syncNow: claimAndSync },
+    actions: { ...ownershipActions, syncNow },
     start: cloud ? start : undefined,
   };
 }

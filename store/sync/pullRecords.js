@@ -27,7 +27,6 @@ export async function pullRecords(session, { cursors, clock, saveCursor, onProgr
   let receivedCount = 0;
 
   async function pullCollection(collection) {
-
     let cursor = beginPull(getCursor(cursors, collection), clock.now());
     let hasNextPage = true;
     while (hasNextPage) {

@@ -29,7 +29,7 @@ async function pushBatch(session, items) {
   let refusedCount = 0;
   let failure = null;
 
-  await pLimit(MAX_CONCURRENT_WRITES).map(items, async (item) => {
+  async function pushItem(item) {
     if (failure) return;
     try {
       const outcome = await pushRecord(session, item);
@@ -38,8 +38,10 @@ async function pushBatch(session, items) {
     } catch (error) {
       failure ??= error;
     }
-  });
+  }
 
+  const limitConcurrency = pLimit(MAX_CONCURRENT_WRITES);
+  await Promise.all(items.map((item) => limitConcurrency(pushItem, item)));
   await session.clearPending(pushedItems);
   if (failure) throw failure;
   return refusedCount;

@@ -26,12 +26,17 @@ export function selectSyncableUid(state) {
   return canSync ? user.uid : null;
 }
 
+function getUnentitledStatus({ entitlement, hasVerificationFailed }) {
+  if (entitlement) return 'paused';
+  return hasVerificationFailed ? 'unverified' : 'verifying';
+}
+
 export function selectSyncStatus(state) {
   const { account, sync } = state;
   if (!account.isAvailable) return 'unavailable';
   if (!account.isLoaded) return 'loading';
   if (!account.user) return 'signedOut';
-  if (!selectIsEntitledToSync(state)) return 'paused';
+  if (!selectIsEntitledToSync(state)) return getUnentitledStatus(account);
   if (hasOtherOwner(state)) return 'needsChoice';
   if (!sync.isOnline) return 'offline';
   if (sync.isRunning) return 'syncing';
