@@ -1,4 +1,109 @@
-// PLACEHOLDER
-export function SignInScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AccountUnavailable } from '../../components/account/AccountUnavailable';
+import { CodeForm } from '../../components/account/CodeForm';
+import {
+  CreateAccountStep,
+  PasswordStep,
+  RequestCodeStep,
+  ResetSentStep,
+  ResetStep,
+} from '../../components/account/SignInSteps';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Text } from '../../components/ui/Text';
+import { useBackButton } from '../../components/ui/useBackButton';
+import { SPACING } from '../../constants/tokens';
+import { useAppState } from '../../context/StoreContext';
+import { selectAccountUser, selectIsAccountAvailable } from '../../store/account/accountSelectors';
+
+const STEPS = {
+  password: {
+    title: 'Sign in',
+    getMessage: () => 'Sync your log across devices. Your workouts stay on this phone either way.',
+    Form: PasswordStep,
+  },
+  createAccount: {
+    title: 'Create account',
+    getMessage: () => 'One account for all your devices. We’ll e-mail you a link to verify it.',
+    Form: CreateAccountStep,
+    previousStep: 'password',
+  },
+  requestCode: {
+    title: 'Get a code',
+    getMessage: () => 'No password needed. If you’re new, the code creates your account.',
+    Form: RequestCodeStep,
+    previousStep: 'password',
+  },
+  enterCode: {
+    title: 'Enter your code',
+    getMessage: (email) => `We sent it to ${email}.`,
+    Form: CodeForm,
+    previousStep: 'requestCode',
+  },
+  reset: {
+    title: 'Reset password',
+    getMessage: () => 'We’ll e-mail you a link to choose a new one.',
+    Form: ResetStep,
+    previousStep: 'password',
+  },
+  resetSent: {
+    title: 'Check your inbox',
+    getMessage: (email) => `If ${email} has an account, a reset link is on its way.`,
+    Form: ResetSentStep,
+    previousStep: 'reset',
+  },
+};
+
+export function SignInScreen({ navigation }) {
+  const isAvailable = useAppState(selectIsAccountAvailable);
+  const user = useAppState(selectAccountUser);
+  const isFocused = useIsFocused();
+  const [step, setStep] = useState('password');
+  const [email, setEmail] = useState('');
+  const { title, getMessage, Form, previousStep } = STEPS[step];
+  const shouldClose = Boolean(user) && isFocused;
+
+  const goBack = () => (previousStep ? setStep(previousStep) : navigation.goBack());
+  useBackButton(Boolean(previousStep), goBack);
+
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  if (!isAvailable) {
+    return (
+      <Screen header={<ScreenHeader onBack={goBack} />}>
+        <AccountUnavailable onBack={goBack} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader onBack={goBack} />}>
+      <View>
+        <ScreenHeader overline="Repcall account" title={title} />
+        <Text color="muted" style={styles.message}>
+          {getMessage(email.trim())}
+        </Text>
+      </View>
+      <Form email={email} onChangeEmail={setEmail} onChangeStep={setStep} />
+      {step === 'password' && (
+        <Button
+          label="New here? Create an account"
+          variant="text"
+          onPress={() => setStep('createAccount')}
+          style={styles.createButton}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  createButton: { marginTop: 'auto' },
+});

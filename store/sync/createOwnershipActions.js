@@ -15,8 +15,9 @@ export function createOwnershipActions({ store, database, syncState }) {
     const { owner } = syncState.getStored();
     if (!user || owner?.uid === user.uid) return;
     await database.waitForHistory();
-    if (getUser()?.uid !== user.uid || (owner && database.hasRecords())) return;
-    await syncState.resetTo(toOwner(user));
+    if (getUser()?.uid !== user.uid) return;
+    if (owner && database.hasRecords()) syncState.update({ askedUid: user.uid });
+    else await syncState.resetTo(toOwner(user));
   }
 
   /** Adds the local records to the signed-in account. */

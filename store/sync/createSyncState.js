@@ -7,6 +7,8 @@ const NO_ERROR = { errorCode: null, refusedCount: 0 };
 export const INITIAL_SYNC_STATE = {
   ...NO_ERROR,
   owner: null,
+  /** The account that has to choose between merging and replacing the owner's records. */
+  askedUid: null,
   lastSyncedAt: null,
   isOnline: true,
   isRunning: false,
@@ -45,7 +47,7 @@ export function createSyncState({ store, database }) {
     /** Gives the local records to `owner`, whose cloud data is then read from its start. */
     async resetTo(owner) {
       await save(() => ({ ...NO_PROGRESS, owner }));
-      update(NO_ERROR);
+      update({ ...NO_ERROR, askedUid: null });
     },
   };
 }

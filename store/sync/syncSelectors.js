@@ -37,7 +37,7 @@ export function selectSyncStatus(state) {
   if (!account.isLoaded) return 'loading';
   if (!account.user) return 'signedOut';
   if (!selectIsEntitledToSync(state)) return getUnentitledStatus(account);
-  if (hasOtherOwner(state)) return 'needsChoice';
+  if (sync.askedUid === account.user.uid) return 'needsChoice';
   if (!sync.isOnline) return 'offline';
   if (sync.isRunning) return 'syncing';
   if (sync.errorCode) return 'failed';

@@ -1,0 +1,18 @@
+import { TextField } from '../ui/TextField';
+
+export function EmailField({ request, email, onChangeEmail, ...props }) {
+  return (
+    <TextField
+      label="E-mail"
+      placeholder="name@example.com"
+      value={email}
+      onChangeText={request.bindField('email', onChangeEmail)}
+      error={request.errors.email}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+// Each step receives `{ email, onChangeEmail, onChangeStep }`.
+import { useActions } from '../../context/StoreContext';
+import { Button } from '../ui/Button';
+import { showErrorToast, showToast } from '../ui/toast';
+import { EmailForm } from './EmailForm';
+import { PasswordForm } from './PasswordForm';
+
+export function PasswordStep({ onChangeStep, ...emailProps }) {
+  const actions = useActions();
+  return (
+    <>
+      <PasswordForm {...emailProps} submitLabel="Sign in" onSubmit={actions.signInWithPassword} />
+      <Button
+        label="E-mail me a code instead"
+        icon="mail-outline"
+        variant="secondary"
+        onPress={() => onChangeStep('requestCode')}
+      />
+      <Button label="Forgot password?" variant="text" onPress={() => onChangeStep('reset')} />
+    </>
+  );
+}
+
+export function CreateAccountStep({ email, onChangeEmail }) {
+  const actions = useActions();
+
+  async function createAccount(...credentials) {
+    const wasEmailSent = await actions.createAccount(...credentials);
+    if (wasEmailSent) showToast('Account created. Check your inbox to verify it.');
+    else showErrorToast('Account created, but the verification e-mail didn’t go out.');
+  }
+
+  return (
+    <PasswordForm
+      email={email}
+      onChangeEmail={onChangeEmail}
+      isNewPassword
+      submitLabel="Create account"
+      onSubmit={createAccount}
+    />
+  );
+}
+
+export function RequestCodeStep({ onChangeStep, ...emailProps }) {
+  const actions = useActions();
+
+  async function requestCode(email) {
+    await actions.requestSignInCode(email);
+    onChangeStep('enterCode');
+  }
+
+  return <EmailForm {...emailProps} submitLabel="Send code" onSubmit={requestCode} />;
+}
+
+export function ResetStep({ onChangeStep, ...emailProps }) {
+  const actions = useActions();
+
+  async function sendResetLink(email) {
+    await actions.sendPasswordReset(email);
+    onChangeStep('resetSent');
+  }
+
+  return <EmailForm {...emailProps} submitLabel="Send reset link" onSubmit={sendResetLink} />;
+}
+
+export function ResetSentStep({ onChangeStep }) {
+  return <Button label="Back to sign in" onPress={() => onChangeStep('password')} />;
+}
