@@ -34,7 +34,11 @@ export function AccountDetails({ user }) {
     <>
       <SyncStatusCard summary={summary} />
       <ListGroup label="Sync" footer="Workouts, exercises, routines and voice logs all sync.">
-        <ListRow icon="time" title="Last sync" value={formatLastSync(summary.lastSyncedAt, today)} />
+        <ListRow
+          icon="time"
+          title="Last sync"
+          value={formatLastSync(summary.lastSyncedAt, today)}
+        />
         <ListRow
           icon="cloud-upload"
           title="Waiting to sync"

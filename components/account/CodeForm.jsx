@@ -46,7 +46,11 @@ export function CodeForm({ email }) {
       />
       <RequestNotice request={signInRequest} />
       <RequestNotice request={resendRequest} />
-      <Button label="Sign in" isLoading={signInRequest.isPending} onPress={() => submitCode(code)} />
+      <Button
+        label="Sign in"
+        isLoading={signInRequest.isPending}
+        onPress={() => submitCode(code)}
+      />
       <Button
         label="Send a new code"
         variant="text"

@@ -16,7 +16,10 @@ export function DeleteAccountSheet({ email, onClose }) {
   const actions = useActions();
   const request = useCloudRequest();
   const [shouldWipe, setShouldWipe] = useState(false);
-  const [openStore] = useAsyncAction(actions.openSubscriptionManagement, 'Couldn’t open the store.');
+  const [openStore] = useAsyncAction(
+    actions.openSubscriptionManagement,
+    'Couldn’t open the store.',
+  );
   const [wipeDevice] = useAsyncAction(
     actions.wipeDevice,
     'Account deleted, but this phone’s log couldn’t be erased.',
