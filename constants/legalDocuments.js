@@ -19,6 +19,7 @@ const PRIVACY_SECTIONS = [
     heading: 'Your account and sync',
     paragraphs: [
       'An account is optional. If you create one, Google’s Firebase stores your email address for us and handles your sign-in. Sign-in codes go out through our email provider.',
+      'To limit abuse, our server briefly keeps a scrambled form of the email and IP address that asked for a code. Firebase’s own security and request logs include your IP address.',
       'While you’re signed in with Premium, your workouts, sets, notes, exercises, routines and voice log text are copied to Firebase so that your other devices can get them. They’re encrypted in transit and at rest, but not end to end. No other user can read them.',
     ],
   },

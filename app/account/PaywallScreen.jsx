@@ -1,4 +1,98 @@
-// PLACEHOLDER
-export function PaywallScreen() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPlanPrice } from '../../components/premium/formatPlanPrice';
+import { PaywallPitch } from '../../components/premium/PaywallPitch';
+import { PlanPicker } from '../../components/premium/PlanPicker';
+import { PurchaseNotice } from '../../components/premium/PurchaseNotice';
+import { useLegalDocuments } from '../../components/premium/useLegalDocuments';
+import { usePaywallExit } from '../../components/premium/usePaywallExit';
+import { usePlans } from '../../components/premium/usePlans';
+import { usePurchaseFlow } from '../../components/premium/usePurchaseFlow';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { SPACING } from '../../constants/tokens';
+import { useServices } from '../../context/ServicesContext';
+
+// The store already holds a subscription in these states, so Buy would only add a second one.
+const BLOCKING_OUTCOMES = ['pending', 'suspended'];
+
+export function PaywallScreen({ navigation, route }) {
+  const { billing } = useServices();
+  const { plans, errorCode, reloadPlans } = usePlans();
+  const { operation, outcome, buyPlan, restorePurchases } = usePurchaseFlow();
+  const openLegalDocument = useLegalDocuments();
+  const [chosenPlan, setChosenPlan] = useState(null);
+  usePaywallExit();
+
+  const offer = plans?.find(({ plan }) => plan === chosenPlan) ?? plans?.[0];
+  const isBlocked = BLOCKING_OUTCOMES.includes(outcome);
+
+  function getMainButtonProps() {
+    if (isBlocked) {
+      return { label: 'Back to training', variant: 'secondary', onPress: navigation.goBack };
+    }
+    if (errorCode) return { label: 'Try again', onPress: reloadPlans };
+    if (!offer) return { label: 'Getting prices', variant: 'secondary', isLoading: true };
+    if (operation === 'purchase') return { label: 'Waiting for the store', isLoading: true };
+    return {
+      label: `Buy for ${formatPlanPrice(offer)}`,
+      disabled: operation !== null,
+      onPress: () => buyPlan(offer.plan),
+    };
+  }
+
+  const footer = (
+    <>
+      <PurchaseNotice outcome={outcome ?? errorCode} />
+      <Button {...getMainButtonProps()} />
+      <View>
+        <Text variant="footnote" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+          Renews automatically. Cancel any time in {billing.storeName}. Logging is always free.
+        </Text>
+        <View style={styles.links}>
+          <Button
+            label="Restore"
+            variant="text"
+            isLoading={operation === 'restore'}
+            disabled={operation === 'purchase'}
+            onPress={restorePurchases}
+          />
+          <Button label="Terms" variant="text" onPress={() => openLegalDocument('terms')} />
+          <Button label="Privacy" variant="text" onPress={() => openLegalDocument('privacy')} />
+        </View>
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
+      }
+      footer={footer}
+    >
+      <PaywallPitch feature={route.params?.feature} />
+      {!errorCode && !isBlocked && (
+        <PlanPicker
+          offers={plans}
+          selectedPlan={offer?.plan}
+          disabled={operation !== null}
+          onChange={setChosenPlan}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  close: { alignSelf: 'flex-end', marginTop: SPACING.sm, marginBottom: -SPACING.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginBottom: -SPACING.sm,
+  },
+});

@@ -24,6 +24,11 @@ function createStoreError(code) {
   return new CodedError(code, `The sandbox store answered ${code}.`);
 }
 
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 function toPurchase({ purchaseId, plan, state, expiresAt, willRenew }) {
   const proof = createSandboxProof({ purchaseId, plan, expiresAt });
   return { productId: getProductId(plan), state, expiresAt, willRenew, proof };
@@ -34,7 +39,8 @@ function toPurchase({ purchaseId, plan, state, expiresAt, willRenew }) {
  * when the app restarts. It never renews by itself: a subscription lapses at its `expiresAt`.
  */
 export function createFakeBilling({ network, clock, storage }) {
-  const listeners = new Set();
+  const purchaseListeners = new Set();
+  const stateListeners = new Set();
   // A real store does not depend on the app's storage, so storage failures are ignored.
   let statePromise = storage
     .getItem(STORAGE_KEY)
@@ -45,12 +51,12 @@ export function createFakeBilling({ network, clock, storage }) {
     statePromise = statePromise.then((state) => ({ ...state, ...getChanges(state) }));
     const state = await statePromise;
     await storage.setItem(STORAGE_KEY, JSON.stringify(state)).catch(() => {});
-    return state;
+    stateListeners.forEach((listener) => listener(state));
   }
 
   async function updateSubscription(getSubscription) {
     await updateState((state) => ({ subscription: getSubscription(state.subscription) }));
-    listeners.forEach((listener) => listener());
+    purchaseListeners.forEach((listener) => listener());
   }
 
   function createSubscription({ plan = 'yearly', ...overrides } = {}) {
@@ -114,13 +120,11 @@ export function createFakeBilling({ network, clock, storage }) {
     },
   };
 
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
+  const subscribe = (listener) => addListener(purchaseListeners, listener);
 
   const controls = {
     getState: () => statePromise,
+    watchState: (listener) => addListener(stateListeners, listener),
     /** Sets any of `purchaseOutcome`, `isStoreAvailable` and `responseDelayMs`. */
     configure: (changes) => updateState(() => changes),
     /** Creates a subscription outside the app. With `isOnDevice: false`, only Restore finds it. */
