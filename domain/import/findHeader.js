@@ -1,0 +1,83 @@
+import { ImportError } from './ImportError';
+import { toLookupKey } from './toLookupKey';
+import { LAYOUTS, REQUIRED_FIELDS, UNITS_BY_NAME } from './layouts';
+import { parseCsvLine } from './readCsvRows';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SEARCHED_LENGTH = 16_384;
+const SEARCHED_LINE_COUNT = 30;
+
+/** Splits the folded header "weight kg" into `{ name: 'weight', unit: 'kg' }`. */
+function splitUnit(header) {
+  const words = header.split(' ');
+  const unit = UNITS_BY_NAME.get(words[words.length - 1]);
+  if (!unit) return { name: header, unit: null };
+  return { name: words.slice(0, -1).join(' ') || 'weight', unit };
+}
+
+function matchByName(layout, headers) {
+  const indexes = {};
+  const weightColumns = [];
+  headers.forEach((header, index) => {
+    const { name, unit } = splitUnit(header);
+    const field = Object.keys(layout.columns).find((key) => layout.columns[key].includes(name));
+    if (field) indexes[field] ??= index;
+    if (field === 'weight') weightColumns.push({ index, unit });
+  });
+  const isMatch = layout.identifyingFields.every((field) => field in indexes);
+  return isMatch ? { layout, indexes, weightColumns } : null;
+}
+
+function matchByPosition(layout, headers, firstRowCells) {
+  if (headers.length !== layout.translatedHeader?.columnCount || /^\d/.test(headers[0]))
+    return null;
+  const { indexes, patterns } = layout.translatedHeader;
+  const isMatch = Object.entries(patterns).every(([field, pattern]) =>
+    pattern.test(firstRowCells[indexes[field]]?.trim() ?? ''),
+  );
+  const weightColumns = [{ index: indexes.weight, unit: splitUnit(headers[indexes.weight]).unit }];
+  return isMatch ? { layout, indexes, weightColumns } : null;
+}
+
+function listMissingFields({ indexes }) {
+  return REQUIRED_FIELDS.filter((field) => !(field in indexes));
+}
+
+/** Returns every reading of `line` as a header: one for each delimiter and layout that fit. */
+function matchLine(line, nextLine) {
+  return DELIMITERS.filter((delimiter) => line.includes(delimiter)).flatMap((delimiter) => {
+    const headers = parseCsvLine(line, delimiter).map(toLookupKey);
+    const firstRowCells = parseCsvLine(nextLine, delimiter);
+    return [
+      ...LAYOUTS.map((layout) => matchByName(layout, headers)),
+      ...LAYOUTS.map((layout) => matchByPosition(layout, headers, firstRowCells)),
+    ]
+      .filter(Boolean)
+      .map((match) => ({ ...match, delimiter, columnCount: headers.length }));
+  });
+}
+
+/**
+ * Finds the header among the first lines of `text`, whose line ending must be LF. Returns
+ * `{ layout, indexes, weightColumns, delimiter, columnCount, rowNumber, endOffset }`.
+ */
+export function findHeader(text) {
+  const lines = text.slice(0, SEARCHED_LENGTH).split('\n', SEARCHED_LINE_COUNT);
+  let endOffset = 0;
+  for (const [index, line] of lines.entries()) {
+    endOffset += line.length + 1;
+    const nextLine = lines.slice(index + 1).find((candidate) => /\d/.test(candidate)) ?? '';
+    const matches = matchLine(line, nextLine);
+    const match = matches.find((candidate) => listMissingFields(candidate).length === 0);
+    if (match) return { ...match, rowNumber: index + 1, endOffset };
+    if (matches.length > 0) {
+      const details = { app: matches[0].layout.app, fields: listMissingFields(matches[0]) };
+      const message = `The ${details.app} header has no column for: ${details.fields.join(', ')}`;
+      throw new ImportError('missingColumns', message, details);
+    }
+  }
+  throw new ImportError(
+    'notWorkoutFile',
+    `No Strong, Hevy, FitNotes or Repcall header in the first ${SEARCHED_LINE_COUNT} lines`,
+  );
+}

@@ -1,0 +1,96 @@
+import { unescapeFormula } from '../export/formulaEscaping';
+import { ImportError } from './ImportError';
+import { findHeader } from './findHeader';
+import { assertFileSize } from './importLimits';
+import { readCsvRows } from './readCsvRows';
+
+// Text decoded as UTF-8 from UTF-16 has a NUL beside every ASCII character.
+const UTF16_TEXT = /^[^]{0,3}([ -~]\0){4}/;
+
+function normalizeText(text) {
+  assertFileSize(text.length);
+  if (UTF16_TEXT.test(text)) {
+    throw new ImportError('unsupportedEncoding', 'The file is encoded as UTF-16, not UTF-8');
+  }
+  const body = text.startsWith('\ufeff') ? text.slice(1) : text;
+  return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
+}
+
+function getCell(cells, index) {
+  return cells[index]?.trim() ?? '';
+}
+
+/**
+ * FitNotes for iOS fills a column for each unit. The one that the lifter typed has fewer decimals.
+ */
+function chooseWeightColumn(cells, weightColumns) {
+  if (weightColumns.length === 1) return weightColumns[0];
+  const isRound = ({ index }) => /^\d+([.,](0*|50*|[27]50*))?$/.test(getCell(cells, index));
+  const isFilled = ({ index }) => getCell(cells, index) !== '';
+  return weightColumns.find(isRound) ?? weightColumns.find(isFilled) ?? weightColumns[0];
+}
+
+function createRowReader({ layout, indexes, weightColumns, columnCount }) {
+  // A shorter row can be cut off inside a value, so it must reach past the last one that is read.
+  const lastIndex = Math.max(
+    ...['date', 'exercise', 'weight', 'reps', 'unit'].map((field) => indexes[field] ?? 0),
+  );
+  const minCellCount = Math.min(lastIndex + 2, columnCount);
+
+  return (cells, rowNumber) => {
+    const weightColumn = chooseWeightColumn(cells, weightColumns);
+    const exerciseName = getCell(cells, indexes.exercise);
+    return {
+      rowNumber,
+      // An unquoted delimiter in a value shifts every later value into the wrong column.
+      isMalformed: cells.length > columnCount || cells.length < minCellCount,
+      exerciseName: layout.isVerbatim ? unescapeFormula(exerciseName) : exerciseName,
+      date: getCell(cells, indexes.date),
+      endDate: getCell(cells, indexes.endDate),
+      duration: getCell(cells, indexes.duration),
+      category: getCell(cells, indexes.category),
+      setType: getCell(cells, indexes.setType),
+      weight: getCell(cells, weightColumn.index),
+      unit: getCell(cells, indexes.unit) || (weightColumn.unit ?? ''),
+      reps: getCell(cells, indexes.reps),
+      note: getCell(cells, indexes.note),
+    };
+  };
+}
+
+const DIGIT = /\d/;
+const NONZERO_DIGIT = /[1-9]/;
+// Set orders are numbers or single letters; "Rest Timer" and "Note" are translated with the app.
+const ANNOTATION_LABEL = /^\D{2,}$/;
+
+function describesSet(row, cells, layout) {
+  if (!DIGIT.test(row.date)) return cells.some((cell) => DIGIT.test(cell));
+  const isAnnotation =
+    layout.hasAnnotationRows && !NONZERO_DIGIT.test(row.reps) && ANNOTATION_LABEL.test(row.setType);
+  return !isAnnotation;
+}
+
+/**
+ * Reads the rows of an export as text fields, without interpreting them. Blank rows, repeated
+ * headers, and Strong's rest timer and note rows describe no set and are not returned.
+ * Resolves to `{ layout, rows, notesByDate }`.
+ */
+export async function readWorkoutFile(fileText, onProgress) {
+  const text = normalizeText(fileText);
+  const header = findHeader(text);
+  const { layout } = header;
+  const readRow = createRowReader(header);
+  const rows = [];
+  const notesByDate = new Map();
+  let rowNumber = header.rowNumber;
+
+  function onRow(cells) {
+    rowNumber += 1;
+    const row = readRow(cells, rowNumber);
+    if (row.note !== '' && !row.isMalformed) notesByDate.set(row.date, row.note);
+    if (describesSet(row, cells, layout)) rows.push(row);
+  }
+
+  await readCsvRows(text, header, { onRow, onProgress });
+  return { layout, rows, notesByDate };
+}

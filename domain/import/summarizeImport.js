@@ -1,0 +1,56 @@
+import { groupBy, sumBy } from '../../utils/collections';
+import { getVolumeInPounds } from '../training/summarizeWorkout';
+
+const LISTED_ROW_COUNT = 3;
+
+function bySetCount(first, second) {
+  return second.setCount - first.setCount;
+}
+
+function byNeedsReview(first, second) {
+  return Number(second.needsReview === true) - Number(first.needsReview === true);
+}
+
+/** Returns one item for each exercise and reason, with the numbers of its first rows. */
+function groupSkippedRows({ skippedRows, sourceExercises }) {
+  const sourcesByKey = new Map(sourceExercises.map((source) => [source.key, source]));
+  const groups = groupBy(skippedRows, ({ reason, sourceKey }) => `${reason} ${sourceKey}`);
+  return [...groups].map(([key, rows]) => {
+    const [{ exerciseName, reason, sourceKey }] = rows;
+    const source = sourcesByKey.get(sourceKey);
+    return {
+      key,
+      exerciseName,
+      reason,
+      setCount: rows.length,
+      rowNumbers: rows.slice(0, LISTED_ROW_COUNT).map((row) => row.rowNumber),
+      // Only a row that was left out for its name can be brought in by choosing an exercise.
+      source: source?.reason === reason && reason !== 'cardio' ? source : null,
+    };
+  });
+}
+
+/** Returns what the preview shows for the results of `parseWorkoutFile` and `planImport`. */
+export function summarizeImport(parsedFile, plan) {
+  const { additions, existingCounts } = plan;
+  const addedIds = new Set(additions.flatMap(({ sets }) => sets.map((set) => set.exerciseId)));
+  const addedSources = parsedFile.sourceExercises
+    .filter(({ exercise, setCount }) => setCount > 0 && addedIds.has(exercise.id))
+    .sort(bySetCount);
+  const isNew = ({ status }) => status === 'new' || status === 'mapped';
+
+  return {
+    app: parsedFile.app,
+    isUnitAssumed: parsedFile.isUnitAssumed,
+    firstDay: additions[0]?.workout.localStartTime.slice(0, 10) ?? null,
+    lastDay: additions.at(-1)?.workout.localStartTime.slice(0, 10) ?? null,
+    workoutCount: additions.length,
+    setCount: sumBy(additions, ({ sets }) => sets.length),
+    volumeLb: sumBy(additions, ({ sets }) => getVolumeInPounds(sets)),
+    existingCounts,
+    newSources: addedSources.filter(isNew).sort(byNeedsReview),
+    matchedSources: addedSources.filter((source) => !isNew(source)),
+    skippedGroups: groupSkippedRows(parsedFile).sort(bySetCount),
+    skippedSetCount: parsedFile.skippedRows.length,
+  };
+}

@@ -1,0 +1,5 @@
+/** Shortens `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
