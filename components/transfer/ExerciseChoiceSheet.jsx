@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { EQUIPMENT_TYPES, MUSCLE_GROUPS } from '../../constants/training';
+import { useOverlay } from '../../context/OverlayContext';
+import { useActions } from '../../context/StoreContext';
+import { capitalize } from '../../utils/formatText';
+import { ExercisePickerSheet } from '../exercise/ExercisePickerSheet';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { SectionLabel } from '../ui/SectionLabel';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+
+const EQUIPMENT_OPTIONS = EQUIPMENT_TYPES.map((value) => ({ value, label: capitalize(value) }));
+
+/** Decides what one exercise name of the file becomes. `source` is from `resolveExercises`. */
+export function ExerciseChoiceSheet({ source, onClose }) {
+  const { chooseImportExercise } = useActions();
+  const { openSheet } = useOverlay();
+  const [equipment, setEquipment] = useState(source.exercise?.equipment ?? EQUIPMENT_TYPES[0]);
+  const [muscleGroup, setMuscleGroup] = useState(
+    source.needsReview ? null : (source.exercise?.muscleGroup ?? null),
+  );
+  const isExisting = source.status === 'matched' || source.status === 'mapped';
+
+  function choose(choice) {
+    chooseImportExercise(source.key, choice);
+    onClose();
+  }
+
+  function pickExercise() {
+    openSheet(ExercisePickerSheet, {
+      title: 'Count as',
+      onSelect: (exercise) => choose({ exerciseId: exercise.id }),
+    });
+  }
+
+  return (
+    <Sheet
+      title={source.name}
+      footer={
+        <Button
+          label="Add as a new exercise"
+          disabled={muscleGroup === null}
+          onPress={() => choose({ equipment, muscleGroup })}
+        />
+      }
+    >
+      <ListGroup variant="inset">
+        <ListRow
+          icon="git-merge-outline"
+          title="Count as an existing exercise"
+          subtitle={isExisting ? source.exercise.name : null}
+          onPress={pickExercise}
+        />
+        {source.status !== 'skipped' && (
+          <ListRow
+            icon="remove-circle-outline"
+            tone="neutral"
+            title="Leave it out"
+            hasChevron={false}
+            onPress={() => choose({ isExcluded: true })}
+          />
+        )}
+      </ListGroup>
+      <SectionLabel label="Or add it, with its muscle group" />
+      <ChipRow isWrapping>
+        {MUSCLE_GROUPS.map((group) => (
+          <Chip
+            key={group}
+            label={capitalize(group)}
+            isSelected={group === muscleGroup}
+            onPress={() => setMuscleGroup(group)}
+          />
+        ))}
+      </ChipRow>
+      <SegmentedControl
+        label="Equipment"
+        options={EQUIPMENT_OPTIONS}
+        value={equipment}
+        onChange={setEquipment}
+      />
+    </Sheet>
+  );
+}
