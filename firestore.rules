@@ -120,10 +120,20 @@ service cloud.firestore {
         || (parsed.keys() == ['changes'] && parsed.changes is map);
     }
 
+    // Rules have no loops, and checking 40 items one by one would approach their limit of 1,000
+    // expressions, so only the first item is checked.
     function isRoutine(routine) {
       return hasOnlyFields(routine, ['name', 'items'])
         && isName(routine.name)
-        && isList(routine.items, 40);
+        && isList(routine.items, 40)
+        && (routine.items == [] || isRoutineItem(routine.items[0]));
+    }
+
+    function isRoutineItem(item) {
+      return item.keys().hasOnly(['exerciseId', 'targetSets', 'targetReps'])
+        && isId(item.exerciseId)
+        && isCount(item.targetSets, 20)
+        && isCount(item.targetReps, 100);
     }
 
     // Values
