@@ -9,6 +9,7 @@ import { OverlayProvider } from '../../context/OverlayContext';
 import { useActions, useAppState } from '../../context/StoreContext';
 import { useTheme } from '../../context/ThemeContext';
 import { AccountScreen } from '../account/AccountScreen';
+import { LegalScreen } from '../account/LegalScreen';
 import { PaywallScreen } from '../account/PaywallScreen';
 import { SignInScreen } from '../account/SignInScreen';
 import { ExerciseDetailScreen } from '../exercise/ExerciseDetailScreen';
@@ -51,6 +52,7 @@ function RootStack() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
           {/* These are not native modals, which would cover the sheets and toasts at the root. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
             <Stack.Screen name="WorkoutSummary" component={WorkoutSummaryScreen} />
