@@ -47,7 +47,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.jest, ...globals.node, setTimeZone: 'readonly' } },
+  },
   {
     files: ['**/*.config.js', '**/*.mjs', 'plugins/**', 'functions/**', 'dev/functions/**'],
     languageOptions: { globals: globals.node },

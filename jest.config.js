@@ -27,7 +27,7 @@ function createNodeProject(displayName, testMatch) {
     ...sharedConfig,
     displayName,
     testMatch,
-    testEnvironment: 'node',
+    testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
     transform: { '\\.m?js$': 'babel-jest' },
   };
 }

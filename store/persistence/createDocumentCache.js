@@ -4,7 +4,7 @@ import { CodedError } from '../../utils/CodedError';
 import { splitIntoChunks } from '../../utils/collections';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { createDocumentStorage } from './createDocumentStorage';
-import { getDocumentKind, isVoiceLogKey, isWorkoutKey, parseStorageKey } from './documentIds';
+import { getDocumentKind, parseStorageKey } from './documentIds';
 import { EMPTY_RECORD_STATE, joinRecordStates, updateRecordState } from './recordState';
 
 const RECENT_WORKOUT_COUNT = 14;
@@ -47,10 +47,8 @@ export function createDocumentCache(storage, store) {
   }
 
   async function loadRecent() {
-    const keys = await documentStorage.listKeys();
-    const workoutKeys = keys.filter(isWorkoutKey);
-    olderKeys = [...workoutKeys.slice(0, -RECENT_WORKOUT_COUNT), ...keys.filter(isVoiceLogKey)];
-    const otherKeys = keys.filter((key) => !isWorkoutKey(key) && !isVoiceLogKey(key));
+    const { workoutKeys, voiceLogKeys, otherKeys } = await documentStorage.listKeys();
+    olderKeys = workoutKeys.slice(0, -RECENT_WORKOUT_COUNT).concat(voiceLogKeys);
     publish(await readDocuments([...otherKeys, ...workoutKeys.slice(-RECENT_WORKOUT_COUNT)]));
   }
 

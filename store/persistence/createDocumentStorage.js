@@ -6,6 +6,7 @@ import {
   getDocumentKind,
   isStorageKey,
   parseStorageKey,
+  partitionKeys,
 } from './documentIds';
 import { isRecordDocument } from './recordDocument';
 import { decodeValue, encodeValue } from './storedValue';
@@ -27,7 +28,7 @@ export function createDocumentStorage(storage) {
   const unreadableTextByKey = new Map();
 
   async function listKeys() {
-    return (await storage.getAllKeys()).filter(isStorageKey).sort();
+    return partitionKeys(await storage.getAllKeys());
   }
 
   /** Returns `{ documentId, data }` for each readable key. */

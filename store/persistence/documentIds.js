@@ -2,6 +2,8 @@
 // 'repcall/<kind>/<name>', with the start time before the name for a workout.
 
 const KEY_PREFIX = 'repcall/';
+const WORKOUT_KEY_PREFIX = `${KEY_PREFIX}workout/`;
+const VOICE_LOG_KEY_PREFIX = `${KEY_PREFIX}voiceLogs/`;
 const TIME_DIGIT_COUNT = 14;
 
 export const BACKUP_KEY_PREFIX = 'repcall-backup/';
@@ -34,19 +36,23 @@ export function createStorageKey(documentId, data) {
   // A synced set or voice log can arrive before its workout.
   const time = data.workouts[0]?.startedAt ?? (data.sets[0] ?? data.voiceLogs[0]).createdAt;
   const sortableTime = String(Math.max(0, time)).padStart(TIME_DIGIT_COUNT, '0');
-  return `${KEY_PREFIX}workout/${sortableTime}/${name}`;
+  return `${WORKOUT_KEY_PREFIX}${sortableTime}/${name}`;
 }
 
 export function isStorageKey(key) {
   return key.startsWith(KEY_PREFIX);
 }
 
-export function isWorkoutKey(key) {
-  return key.startsWith(`${KEY_PREFIX}workout/`);
-}
-
-export function isVoiceLogKey(key) {
-  return key.startsWith(`${KEY_PREFIX}voiceLogs/`);
+/** Splits the app's keys by kind, with `workoutKeys` oldest first. Other libraries' keys are left out. */
+export function partitionKeys(allKeys) {
+  const partition = { workoutKeys: [], voiceLogKeys: [], otherKeys: [] };
+  for (const key of allKeys) {
+    if (key.startsWith(WORKOUT_KEY_PREFIX)) partition.workoutKeys.push(key);
+    else if (key.startsWith(VOICE_LOG_KEY_PREFIX)) partition.voiceLogKeys.push(key);
+    else if (isStorageKey(key)) partition.otherKeys.push(key);
+  }
+  partition.workoutKeys.sort();
+  return partition;
 }
 
 export function parseStorageKey(key) {
