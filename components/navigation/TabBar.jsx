@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
 import { useStyles } from '../../context/ThemeContext';
 import { selectActiveWorkoutStart } from '../../store/today/todaySelectors';
+import { BottomFade } from '../ui/BottomFade';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -50,7 +51,7 @@ function Tab({ name, isSelected, onPress }) {
 /** Pass as `tabBar={(props) => <TabBar {...props} />}`. Screens reserve `useBottomInset()`. */
 export function TabBar({ state, navigation }) {
   const styles = useStyles(createStyles);
-  const bottom = useTabBarOffset();
+  const paddingBottom = useTabBarOffset();
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -58,7 +59,10 @@ export function TabBar({ state, navigation }) {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      <View style={styles.backdrop}>
+        <BottomFade />
+      </View>
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -77,11 +81,14 @@ function createStyles({ colors, shadows }) {
   return {
     container: {
       position: 'absolute',
-      left: SPACING.xl,
-      right: SPACING.xl,
+      left: 0,
+      right: 0,
+      bottom: 0,
+      paddingHorizontal: SPACING.xl,
       alignItems: 'center',
       pointerEvents: 'box-none',
     },
+    backdrop: { ...StyleSheet.absoluteFill, top: SPACING.lg },
     bar: {
       flexDirection: 'row',
       width: '100%',

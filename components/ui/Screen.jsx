@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeContext';
 import { useBottomInset } from '../navigation/useBottomInset';
+import { BottomFade } from './BottomFade';
 
 /** Returns the `contentContainerStyle` of a list in a Screen with `isScrollable={false}`. */
 export function useListContentStyle() {
@@ -46,7 +47,10 @@ export function Screen({
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>
+            <BottomFade />
+            {footer}
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -60,6 +64,6 @@ function createStyles({ colors }) {
     fill: { flex: 1 },
     header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
     content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   };
 }

@@ -69,7 +69,7 @@ export function Stepper({
           )}
         </View>
         <StepperButton icon="remove" label={`Decrease ${name}`} onStep={() => applyStep(-step)} />
-        <View style={styles.value}>
+        <View style={[styles.value, unit && styles.valueWithUnit]}>
           <TextInput
             aria-label={label}
             value={text}
@@ -112,7 +112,8 @@ function createStyles({ colors }) {
     invalid: { borderColor: colors.danger },
     labels: { flex: 1, paddingRight: SPACING.xs },
     value: { width: '32%', alignItems: 'center' },
-    unit: { position: 'absolute', bottom: -7, pointerEvents: 'none' },
+    valueWithUnit: { top: -5 },
+    unit: { position: 'absolute', bottom: -9, pointerEvents: 'none' },
     input: {
       width: '100%',
       minHeight: SIZES.touchTarget,
