@@ -43,7 +43,18 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-native*', '@react-*/*', 'expo*', '@expo*/*', 'firebase*'] },
+        {
+          patterns: [
+            'react',
+            'react-native*',
+            '@react-*/*',
+            'expo',
+            'expo/*',
+            'expo-*',
+            '@expo*/*',
+            'firebase*',
+          ],
+        },
       ],
     },
   },

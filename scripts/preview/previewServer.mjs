@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli.mjs';
+
 const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
 const START_TIMEOUT_MS = 120_000;
 
@@ -13,13 +13,7 @@ export function spawnPreviewServer({ port, stdio = 'inherit', environment }) {
   const expoArguments = ['start', DEV_DIRECTORY, '--localhost', '--port', String(port)];
   return spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
     stdio,
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
-      ...environment,
-    },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
 }
 

@@ -1,0 +1,9 @@
+import { createRequire } from 'node:module';
+
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
