@@ -75,7 +75,7 @@ function parseInput(schema, data) {
   return result.data;
 }
 
-// Google's front end appends the address that it saw; the caller may have written earlier entries.
+// The caller can write any entry but the last, which Google's front end appends.
 function getCallerAddress(httpRequest) {
   const forwardedAddresses = httpRequest.get('x-forwarded-for')?.split(',');
   return forwardedAddresses?.at(-1).trim() ?? 'unknown';
