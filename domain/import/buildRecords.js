@@ -22,7 +22,7 @@ function listSourceExercises(rows, getSourceKey) {
   for (const { exerciseName: name, category, isMalformed } of rows) {
     const key = getSourceKey(name);
     if (isMalformed || key === '' || sourcesByKey.has(key)) continue;
-    sourcesByKey.set(key, { key, name: name.replace(/\s+/g, ' '), category });
+    sourcesByKey.set(key, { key, name: name.replace(/[\s\0-\x1f]+/g, ' '), category });
   }
   assertRecordCount(sourcesByKey.size, MAX_EXERCISES_PER_FILE, 'exercises');
   return [...sourcesByKey.values()];

@@ -54,15 +54,15 @@ export function createValueReader({ layout, rows }, options) {
   const defaultUnit = texts.weights.size > 0 ? chooseDefaultUnit(fileUnits, options.unit) : null;
 
   function readWeight(text) {
-    const weight = parseNumber(text, decimalSeparator);
+    const weight = parseNumber(text.normalize('NFKC'), decimalSeparator);
     // Strong converts between units without rounding: 50 lb is written as 22.679618500000003.
     return weight === null || layout.isVerbatim ? weight : Math.round(weight * 100) / 100;
   }
 
   return {
     isUnitAssumed: fileUnits.size === 0,
-    readDate: memoizeByText((text) => parseDate(text, dateOrder)),
-    readReps: memoizeByText((text) => parseNumber(text, decimalSeparator)),
+    readDate: memoizeByText((text) => parseDate(text.normalize('NFKC'), dateOrder)),
+    readReps: memoizeByText((text) => parseNumber(text.normalize('NFKC'), decimalSeparator)),
     readWeight: memoizeByText(readWeight),
     readUnit: memoizeByText((text) => (text === '' ? defaultUnit : findUnit(text))),
     readIsWarmup: memoizeByText((text) => WARMUP_SET_TYPES.includes(toLookupKey(text))),

@@ -1,11 +1,12 @@
 import { ImportError } from './ImportError';
 import { toLookupKey } from './toLookupKey';
-import { LAYOUTS, REQUIRED_FIELDS, UNITS_BY_NAME } from './layouts';
+import { LAYOUTS, UNITS_BY_NAME } from './layouts';
 import { parseCsvLine } from './readCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_LENGTH = 16_384;
 const SEARCHED_LINE_COUNT = 30;
+const MIN_MATCHED_FIELD_COUNT = 4;
 
 /** Splits the folded header "weight kg" into `{ name: 'weight', unit: 'kg' }`. */
 function splitUnit(header) {
@@ -24,7 +25,7 @@ function matchByName(layout, headers) {
     if (field) indexes[field] ??= index;
     if (field === 'weight') weightColumns.push({ index, unit });
   });
-  const isMatch = layout.identifyingFields.every((field) => field in indexes);
+  const isMatch = countFields({ indexes }) >= MIN_MATCHED_FIELD_COUNT;
   return isMatch ? { layout, indexes, weightColumns } : null;
 }
 
@@ -39,8 +40,12 @@ function matchByPosition(layout, headers, firstRowCells) {
   return isMatch ? { layout, indexes, weightColumns } : null;
 }
 
-function listMissingFields({ indexes }) {
-  return REQUIRED_FIELDS.filter((field) => !(field in indexes));
+function countFields({ indexes }) {
+  return Object.keys(indexes).length;
+}
+
+function listMissingFields({ layout, indexes }) {
+  return layout.requiredFields.filter((field) => !(field in indexes));
 }
 
 /** Returns every reading of `line` as a header: one for each delimiter and layout that fit. */
@@ -71,7 +76,8 @@ export function findHeader(text) {
     const match = matches.find((candidate) => listMissingFields(candidate).length === 0);
     if (match) return { ...match, rowNumber: index + 1, endOffset };
     if (matches.length > 0) {
-      const details = { app: matches[0].layout.app, fields: listMissingFields(matches[0]) };
+      const [closest] = matches.sort((first, second) => countFields(second) - countFields(first));
+      const details = { app: closest.layout.app, fields: listMissingFields(closest) };
       const message = `The ${details.app} header has no column for: ${details.fields.join(', ')}`;
       throw new ImportError('missingColumns', message, details);
     }

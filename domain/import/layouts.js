@@ -1,13 +1,14 @@
+const SET_FIELDS = ['date', 'exercise', 'weight', 'reps'];
+
 /**
  * The export layouts. `columns` lists the header spellings of each field, as `toLookupKey` returns
  * them. A weight header may end with a unit ("Weight (kg)") or be only a unit ("kg").
- * `identifyingFields` tell the layouts apart; every layout also needs `REQUIRED_FIELDS`.
  */
 export const LAYOUTS = [
   {
     app: 'Strong',
     hasAnnotationRows: true,
-    identifyingFields: ['exercise', 'setType'],
+    requiredFields: SET_FIELDS,
     columns: {
       date: ['date', 'datum'],
       duration: ['duration', 'duration sec', 'workout duration', 'dauer', 'duree'],
@@ -15,7 +16,7 @@ export const LAYOUTS = [
       setType: ['set order', 'reihenfolge festlegen', 'ordre de la serie'],
       weight: ['weight', 'gewicht', 'poids'],
       unit: ['weight unit'],
-      reps: ['reps', 'wiederh'],
+      reps: ['reps', 'wiederh', 'wiederholungen', 'repetitions'],
       note: ['workout notes', 'workout notizen', 'notes dentrainement', 'notes de lentrainement'],
     },
     // Strong translates its header and keeps the column order, so a header in any other language
@@ -35,7 +36,7 @@ export const LAYOUTS = [
   },
   {
     app: 'Hevy',
-    identifyingFields: ['exercise', 'setType'],
+    requiredFields: SET_FIELDS,
     columns: {
       date: ['start time'],
       endDate: ['end time'],
@@ -48,7 +49,7 @@ export const LAYOUTS = [
   },
   {
     app: 'FitNotes',
-    identifyingFields: ['exercise', 'category'],
+    requiredFields: [...SET_FIELDS, 'category'],
     columns: {
       date: ['date'],
       exercise: ['exercise'],
@@ -62,19 +63,17 @@ export const LAYOUTS = [
     app: 'Repcall',
     // Names and weights are Repcall's own values: they are neither interpreted nor rounded.
     isVerbatim: true,
-    identifyingFields: ['exercise', 'setType', 'unit'],
+    requiredFields: [...SET_FIELDS, 'set', 'unit'],
     columns: {
       date: ['date'],
       exercise: ['exercise'],
-      setType: ['set'],
+      set: ['set'],
       weight: ['weight'],
       unit: ['unit'],
       reps: ['reps'],
     },
   },
 ];
-
-export const REQUIRED_FIELDS = ['date', 'exercise', 'weight', 'reps'];
 
 export const WARMUP_SET_TYPES = ['w', 'warmup', 'warm up'];
 

@@ -7,6 +7,12 @@ import { readCsvRows } from './readCsvRows';
 // Text decoded as UTF-8 from UTF-16 has a NUL beside every ASCII character.
 const UTF16_TEXT = /^[^]{0,3}([ -~]\0){4}/;
 
+const WEIGHT_WITH_UNIT = /^(.*\d)\s*(kgs?|lbs?)$/i;
+const DIGIT = /[\d\u0660-\u0669\uff10-\uff19]/;
+const ZERO_OR_BLANK = /^[0.,]*$/;
+// Set orders are numbers or single letters; "Rest Timer" and "Note" are translated with the app.
+const ANNOTATION_LABEL = /^\D{2,}$/;
+
 function normalizeText(text) {
   assertFileSize(text.length);
   if (UTF16_TEXT.test(text)) {
@@ -40,6 +46,8 @@ function createRowReader({ layout, indexes, weightColumns, columnCount }) {
   return (cells, rowNumber) => {
     const weightColumn = chooseWeightColumn(cells, weightColumns);
     const exerciseName = getCell(cells, indexes.exercise);
+    const weightText = getCell(cells, weightColumn.index);
+    const [, weight = weightText, weightUnit] = WEIGHT_WITH_UNIT.exec(weightText) ?? [];
     return {
       rowNumber,
       // An unquoted delimiter in a value shifts every later value into the wrong column.
@@ -50,23 +58,18 @@ function createRowReader({ layout, indexes, weightColumns, columnCount }) {
       duration: getCell(cells, indexes.duration),
       category: getCell(cells, indexes.category),
       setType: getCell(cells, indexes.setType),
-      weight: getCell(cells, weightColumn.index),
-      unit: getCell(cells, indexes.unit) || (weightColumn.unit ?? ''),
+      weight,
+      unit: weightUnit ?? (getCell(cells, indexes.unit) || (weightColumn.unit ?? '')),
       reps: getCell(cells, indexes.reps),
       note: getCell(cells, indexes.note),
     };
   };
 }
 
-const DIGIT = /\d/;
-const NONZERO_DIGIT = /[1-9]/;
-// Set orders are numbers or single letters; "Rest Timer" and "Note" are translated with the app.
-const ANNOTATION_LABEL = /^\D{2,}$/;
-
 function describesSet(row, cells, layout) {
   if (!DIGIT.test(row.date)) return cells.some((cell) => DIGIT.test(cell));
   const isAnnotation =
-    layout.hasAnnotationRows && !NONZERO_DIGIT.test(row.reps) && ANNOTATION_LABEL.test(row.setType);
+    layout.hasAnnotationRows && ZERO_OR_BLANK.test(row.reps) && ANNOTATION_LABEL.test(row.setType);
   return !isAnnotation;
 }
 
