@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { useActions } from '../../context/StoreContext';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { useAsyncAction } from '../ui/useAsyncAction';
+
+export function EmptyHistory({ onAddPastWorkout }) {
+  const navigation = useNavigation();
+  const { startWorkout } = useActions();
+  const [startAndOpenWorkout] = useAsyncAction(async () => {
+    await startWorkout();
+    navigation.navigate('Today');
+  });
+
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title="No workouts yet"
+      message="Say your first set and it will show up here."
+      actionLabel="Start workout"
+      onAction={startAndOpenWorkout}
+    >
+      <View style={styles.otherActions}>
+        <Button variant="text" label="Add a past workout" onPress={onAddPastWorkout} />
+        <Button
+          variant="text"
+          label="Import from another app"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </View>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  otherActions: { marginTop: -SPACING.md },
+});

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+import { useAppState } from '../../context/StoreContext';
+import { selectIsHistoryLoaded } from '../../store/workouts/workoutSelectors';
+import { LoadingState } from '../ui/LoadingState';
+import { useListContentStyle } from '../ui/Screen';
+
+// FlashList would otherwise keep the previous first row in view and hide a new one above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+/**
+ * Lists the `{ rows, hasMore }` of `selectPage(state, rowLimit)`, and raises `rowLimit` by
+ * `pageSize` near the end. Each row has a `key` and a `type`. `footer` follows the very last row.
+ */
+export function PagedList({
+  selectPage,
+  pageSize,
+  renderRow,
+  header,
+  footer,
+  loadingMessage,
+  ref,
+}) {
+  const [rowLimit, setRowLimit] = useState(pageSize);
+  const { rows, hasMore } = useAppState(selectPage, rowLimit);
+  const isHistoryLoaded = useAppState(selectIsHistoryLoaded);
+
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        isHistoryLoaded && !hasMore ? footer : <LoadingState message={loadingMessage} />
+      }
+      onEndReached={() => hasMore && setRowLimit(rows.length + pageSize)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={useListContentStyle()}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { createSelector } from 'reselect';
+
+import { buildVoiceLogPage, countVoiceLogs } from '../../domain/history/voiceLogRows';
+import { selectFirstVisibleDay } from '../premium/premiumSelectors';
+import { selectTimeline } from '../workouts/workoutSelectors';
+
+/** The voice logs of each workout, newest workout first, then those without a workout by month. */
+const selectVoiceLogGroups = createSelector(
+  [selectTimeline, (state) => state.voiceLogsByMonth],
+  (timeline, voiceLogsByMonth) =>
+    timeline
+      .map(({ voiceLogs }) => voiceLogs)
+      .reverse()
+      .concat(Object.values(voiceLogsByMonth)),
+);
+
+/** Takes `(state, limit)`; see `buildVoiceLogPage`. */
+export const selectVoiceLogPage = createSelector(
+  [selectVoiceLogGroups, selectFirstVisibleDay, (state, limit) => limit],
+  buildVoiceLogPage,
+);
+
+export const selectVoiceLogCounts = createSelector(
+  [selectVoiceLogGroups, selectFirstVisibleDay],
+  countVoiceLogs,
+);
