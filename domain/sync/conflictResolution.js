@@ -17,5 +17,7 @@ export function shouldStoreRemoteRecord({ remoteRecord, localRecord, isLocalPend
   }
   // An identical record is stored only to take it off the queue: the server already has it.
   if (isDeepEqual(remoteRecord, localRecord)) return isLocalPending;
-  return !isLocalPending;
+  // Ties are common: a device whose clock is behind stamps every edit with `previous + 1`.
+  const isDeletedRemotely = remoteRecord.deleted && !localRecord.deleted;
+  return isDeletedRemotely || !isLocalPending;
 }

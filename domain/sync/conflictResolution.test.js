@@ -1,6 +1,6 @@
 import { isDeepEqual, shouldStoreRemoteRecord } from './conflictResolution';
 
-const localRecord = { id: 'a', reps: 5, updatedAt: 100 };
+const localRecord = { id: 'a', reps: 5, updatedAt: 100, deleted: false };
 
 test('a record that the device lacks is stored', () => {
   expect(shouldStoreRemoteRecord({ remoteRecord: localRecord, isLocalPending: false })).toBe(true);
@@ -11,6 +11,7 @@ test.each([
   ['an older remote record loses', { reps: 6, updatedAt: 99 }, false, false],
   ['a tie goes to the remote record', { reps: 6 }, false, true],
   ['a tie goes to a pending local record', { reps: 6 }, true, false],
+  ['a tie goes to a remote deletion', { deleted: true }, true, true],
   ['an identical record causes no write', {}, false, false],
   ['an identical record replaces a pending one', {}, true, true],
 ])('%s', (title, changes, isLocalPending, expected) => {

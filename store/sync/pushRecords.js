@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { shouldStoreRemoteRecord } from '../../domain/sync/conflictResolution';
 import { splitIntoChunks } from '../../utils/collections';
 
 export const MAX_CONCURRENT_WRITES = 16;
@@ -9,7 +10,7 @@ const BATCH_SIZE = 200;
 
 const REFUSAL_CODES = ['permissionDenied', 'invalidInput'];
 
-/** Resolves to 'pushed', 'superseded' (the cloud's record is newer, and was stored) or 'refused'. */
+/** Resolves to 'pushed', 'superseded' (the cloud's record won, and was stored) or 'refused'. */
 async function pushRecord(session, { collection, record }) {
   try {
     await session.putRecord(collection, record);
@@ -18,7 +19,10 @@ async function pushRecord(session, { collection, record }) {
     if (!REFUSAL_CODES.includes(error.code)) throw error;
   }
   const remoteRecord = await session.fetchRecord(collection, record.id);
-  if (!remoteRecord || remoteRecord.updatedAt <= record.updatedAt) return 'refused';
+  const isSuperseded =
+    remoteRecord !== null &&
+    shouldStoreRemoteRecord({ remoteRecord, localRecord: record, isLocalPending: true });
+  if (!isSuperseded) return 'refused';
   await session.storeRemoteRecords(collection, [remoteRecord]);
   return 'superseded';
 }

@@ -10,20 +10,18 @@ export const selectDataOwner = (state) => state.sync.owner;
 /** `{ direction: 'download' | 'upload', doneCount, totalCount }` during a long sync, or null. */
 export const selectSyncProgress = (state) => state.sync.progress;
 
-function hasOtherOwner(state) {
-  const owner = selectDataOwner(state);
-  return owner !== null && owner.uid !== selectAccountUser(state).uid;
+function selectIsUserOwner(state) {
+  const user = selectAccountUser(state);
+  return user !== null && user.uid === selectDataOwner(state)?.uid;
 }
+
+const selectLastSyncedAt = (state) => (selectIsUserOwner(state) ? state.sync.lastSyncedAt : null);
 
 /** The uid of the account that the local records may be synced with, or null. */
 export function selectSyncableUid(state) {
-  const user = selectAccountUser(state);
   const canSync =
-    user !== null &&
-    user.uid === selectDataOwner(state)?.uid &&
-    !state.account.isDeleting &&
-    selectIsEntitledToSync(state);
-  return canSync ? user.uid : null;
+    selectIsUserOwner(state) && !state.account.isDeleting && selectIsEntitledToSync(state);
+  return canSync ? selectAccountUser(state).uid : null;
 }
 
 function getUnentitledStatus({ entitlement, hasVerificationFailed }) {
@@ -41,7 +39,7 @@ export function selectSyncStatus(state) {
   if (!sync.isOnline) return 'offline';
   if (sync.isRunning) return 'syncing';
   if (sync.errorCode) return 'failed';
-  return state.pendingCount > 0 || sync.lastSyncedAt === null ? 'waiting' : 'synced';
+  return state.pendingCount > 0 || selectLastSyncedAt(state) === null ? 'waiting' : 'synced';
 }
 
 /** What the status of sync is described with. `lastSyncedAt` is null for another account's data. */
@@ -50,7 +48,7 @@ export const selectSyncSummary = createSelector(
     selectSyncStatus,
     selectPendingCount,
     selectSyncProgress,
-    (state) => (selectAccountUser(state) && !hasOtherOwner(state) ? state.sync.lastSyncedAt : null),
+    selectLastSyncedAt,
     (state) => state.sync.errorCode,
     (state) => state.sync.refusedCount,
     (state) => state.account.proofErrorCode,

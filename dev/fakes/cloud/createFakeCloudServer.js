@@ -1,7 +1,10 @@
 import { CloudError } from '../../../domain/sync/CloudError';
 import { bindToNetwork } from '../../cloud/bindToNetwork';
+import { createSandboxProof } from '../../functions/sandboxProof';
 import { createFakeAccounts } from './createFakeAccounts';
 import { createFakeDocuments } from './createFakeDocuments';
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 function toUser(session) {
   if (!session) return null;
@@ -114,9 +117,23 @@ function createClient({ accounts, documents, network }) {
 export function createFakeCloudServer({ clock }) {
   const accounts = createFakeAccounts(clock);
   const documents = createFakeDocuments(clock);
+
+  /** Adds an account and returns its uid. A subscriber has bought Premium elsewhere. */
+  function addLogin({ email, password, isSubscriber = false, isEmailVerified = true }) {
+    const { uid } = accounts.addAccount({ email, password, isEmailVerified });
+    if (isSubscriber) setPremiumExpiry(uid, clock.now() + YEAR_MS);
+    return uid;
+  }
+
+  function setPremiumExpiry(uid, expiresAt) {
+    accounts.claimPurchase(uid, createSandboxProof({ purchaseId: uid, plan: 'yearly', expiresAt }));
+  }
+
   return {
     accounts,
     documents,
+    addLogin,
+    setPremiumExpiry,
     createClient: ({ network }) => createClient({ accounts, documents, network }),
   };
 }

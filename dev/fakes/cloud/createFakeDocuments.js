@@ -4,6 +4,12 @@ import { RECORD_SCHEMAS } from './recordSchemas';
 
 const copyRecord = (record) => JSON.parse(JSON.stringify(record));
 
+function getMinUpdatedAt(storedRecord, record) {
+  if (!storedRecord) return 0;
+  const isRestoring = storedRecord.deleted && !record.deleted;
+  return storedRecord.updatedAt + (isRestoring ? 1 : 0);
+}
+
 /** Firestore's `users` tree in memory, with the checks that the rules make on a document. */
 export function createFakeDocuments(clock) {
   const collectionsByUid = new Map();
@@ -58,8 +64,8 @@ export function createFakeDocuments(clock) {
       const documents = getCollection(uid, collectionName);
       const validation = RECORD_SCHEMAS[collectionName].safeParse(record);
       if (!validation.success) throw new CloudError('permissionDenied', validation.error.message);
-      if (record.updatedAt < documents.get(record.id)?.record.updatedAt) {
-        throw new CloudError('permissionDenied', `updatedAt of ${record.id} would decrease`);
+      if (record.updatedAt < getMinUpdatedAt(documents.get(record.id)?.record, record)) {
+        throw new CloudError('permissionDenied', `updatedAt of ${record.id} is too low`);
       }
       usage.writeCount += 1;
       const position = { syncedAtMicros, id: record.id };
