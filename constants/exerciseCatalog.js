@@ -7,7 +7,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Bench Press',
     muscleGroup: 'chest',
     equipment: 'barbell',
-    aliases: ['bench', 'flat bench', 'flat bench press', 'chest press', 'flat press', 'BP'],
+    aliases: ['bench', 'flat bench', 'flat bench press', 'barbell chest press', 'flat press', 'BP'],
   },
   {
     id: '23a1b404-7571-4a27-a281-35e5530e4f97',
@@ -24,6 +24,23 @@ const BUILT_IN_EXERCISES = [
     aliases: ['deads', 'DL', 'conventional deadlift', 'conventional'],
   },
   {
+    id: '82728626-c27c-489d-99d2-0d1c137871fa',
+    name: 'Dumbbell Shoulder Press',
+    muscleGroup: 'shoulders',
+    equipment: 'dumbbell',
+    aliases: [
+      'shoulder press',
+      'dumbbell overhead press',
+      'dumbbell OHP',
+      'dumbbell military press',
+      'overhead shoulder press',
+      'seated dumbbell press',
+      'seated shoulder press',
+      'seated dumbbell overhead press',
+      'seated dumbbell shoulder press',
+    ],
+  },
+  {
     id: '9aac546e-7231-4f40-a53e-1806043938fe',
     name: 'Overhead Press',
     muscleGroup: 'shoulders',
@@ -36,8 +53,8 @@ const BUILT_IN_EXERCISES = [
       'press',
       'overhead',
       'standing press',
+      'shoulder press',
       'barbell shoulder press',
-      'standing barbell shoulder press',
     ],
   },
   {
@@ -75,7 +92,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Incline Bench Press',
     muscleGroup: 'chest',
     equipment: 'barbell',
-    aliases: ['incline bench', 'incline press', 'incline', 'incline chest press'],
+    aliases: ['incline bench', 'incline press', 'incline', 'incline barbell chest press'],
   },
   {
     id: '854ea3ff-2098-43ff-a7ba-cf7cc941d555',
@@ -88,7 +105,6 @@ const BUILT_IN_EXERCISES = [
       'incline dumbbell chest press',
       'incline dumbbell',
       'incline press',
-      'incline chest press',
     ],
   },
   {
@@ -97,23 +113,6 @@ const BUILT_IN_EXERCISES = [
     muscleGroup: 'biceps',
     equipment: 'dumbbell',
     aliases: ['hammers', 'hammer biceps curl', 'neutral-grip curl'],
-  },
-  {
-    id: '82728626-c27c-489d-99d2-0d1c137871fa',
-    name: 'Dumbbell Shoulder Press',
-    muscleGroup: 'shoulders',
-    equipment: 'dumbbell',
-    aliases: [
-      'shoulder press',
-      'dumbbell overhead press',
-      'dumbbell OHP',
-      'dumbbell military press',
-      'overhead shoulder press',
-      'seated dumbbell press',
-      'seated shoulder press',
-      'seated dumbbell overhead press',
-      'seated dumbbell shoulder press',
-    ],
   },
   {
     id: 'c12ce41e-5d72-4978-8812-358ecd604765',
@@ -141,7 +140,6 @@ const BUILT_IN_EXERCISES = [
       'flat dumbbell press',
       'flat dumbbell bench',
       'flat dumbbell bench press',
-      'chest press',
     ],
   },
   {
@@ -488,7 +486,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Decline Bench Press',
     muscleGroup: 'chest',
     equipment: 'barbell',
-    aliases: ['decline bench', 'decline press', 'decline', 'decline chest press'],
+    aliases: ['decline bench', 'decline press', 'decline', 'decline barbell chest press'],
   },
   {
     id: '34963cfa-c31c-4dd7-bc22-9b3a739f2325',

@@ -1,4 +1,5 @@
 import { EQUIPMENT_TYPES } from '../../constants/training';
+import { findUntrackedKindOfWords } from './findUntrackedKind';
 import { getNameKey, normalizeName } from './normalizeName';
 
 function isEquipmentWord(word) {
@@ -38,6 +39,8 @@ export function createExerciseIndex(exercises) {
   function findCandidates(nameWords) {
     const exactCandidates = candidatesByNameKey.get(getNameKey(nameWords));
     if (exactCandidates) return exactCandidates;
+    // "Chest press" is a machine, although "dumbbell chest press" is an alias.
+    if (findUntrackedKindOfWords(nameWords)) return [];
 
     const candidates = candidatesByMovementKey.get(getMovementKey(nameWords)) ?? [];
     const equipment = nameWords.find(isEquipmentWord);

@@ -10,6 +10,7 @@ export const UNTRACKED_EQUIPMENT = {
 export const UNTRACKED_MOVEMENTS = {
   machine: [
     'leg press',
+    'chest press',
     'leg extension',
     'leg curl',
     'hamstring curl',

@@ -1,0 +1,65 @@
+import { assignChainRoles } from './assignChainRoles';
+import { assignLooseRoles } from './assignLooseRoles';
+import { isWeightLike, splitBefore } from './tokens';
+
+const MAX_EFFORT_RATING = 10;
+
+/** A chain is a run of numbers that link words join, such as "3 sets of 10 at 225". */
+export function splitChains(numbers) {
+  return splitBefore(numbers, (number) => number.link === null || number.boundary === 'then');
+}
+
+function isCertainWeight(number) {
+  return number.role === 'weight' || (!number.role && isWeightLike(number));
+}
+
+/** The 9 of "265 for 4 at 9" rates the effort, because the set already has its weight. */
+function isEffortRating(numbers, index) {
+  const number = numbers[index];
+  if (number.role || number.link !== 'at' || number.value > MAX_EFFORT_RATING || index < 2)
+    return false;
+  const before = numbers
+    .slice(Math.max(0, index - 3), index)
+    .filter(({ role }) => role !== 'setCount');
+  const [first, second] = before.slice(-2);
+  const isSmallPair = second?.link === 'for' && !first.role && first.value > MAX_EFFORT_RATING;
+  return before.length >= 2 && (isSmallPair || before.some(isCertainWeight));
+}
+
+/** "Four times" counts reps, unless another number does. */
+function resolveTimes(numbers) {
+  const hasReps = numbers.some((number) => number.role === 'reps');
+  for (const number of numbers) {
+    if (number.role === 'times') number.role = hasReps ? 'setCount' : 'reps';
+  }
+}
+
+/**
+ * Returns the `spokenNumbers` of one exercise, each with a `role`: `setCount`, `reps` or `weight`.
+ * A role that could be wrong has `isGuess`. `lastWeight` is in the spoken unit, or null.
+ */
+export function assignRoles(spokenNumbers, { lastWeight, isDumbbell }) {
+  // The rules below fill in these copies.
+  const numbers = spokenNumbers
+    .filter((_, index) => !isEffortRating(spokenNumbers, index))
+    .map((number) => ({ ...number }));
+  for (const number of numbers) {
+    if (!number.role && number.direction && number.link !== 'for') number.role = 'weight';
+  }
+
+  const chains = splitChains(numbers);
+  const hints = {
+    isDumbbell,
+    knownWeight:
+      numbers.find((number) => isCertainWeight(number) && !number.direction)?.value ?? lastWeight,
+    hasSeparateWeight: chains.some(
+      (chain) =>
+        chain.some(isCertainWeight) &&
+        chain.every((number) => isCertainWeight(number) || number.role === 'setCount'),
+    ),
+  };
+  for (const chain of chains) assignChainRoles(chain, hints, numbers);
+  assignLooseRoles(numbers, hints);
+  resolveTimes(numbers);
+  return numbers;
+}

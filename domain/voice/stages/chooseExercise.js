@@ -1,0 +1,81 @@
+import { EQUIPMENT_TYPES } from '../../../constants/training';
+import { BODY_PARTS } from '../vocabulary/nameWords';
+import { hasType, isNumber } from './tokens';
+
+/** Breaks a tie by the most recent use, then by the order of `candidates`. */
+export function chooseCandidate(candidates, { currentExerciseId, lastSets }) {
+  if (candidates.length <= 1) return candidates[0] ?? null;
+  const recentIds = [currentExerciseId, ...lastSets.map((set) => set.exerciseId)];
+  const recentId = recentIds.find((id) => candidates.some((exercise) => exercise.id === id));
+  return candidates.find((exercise) => exercise.id === recentId) ?? candidates[0];
+}
+
+/** The last name before the numbers owns them, or else the first name after them. */
+function findMainName(clause) {
+  const firstNumberIndex = clause.findIndex(isNumber);
+  const names = clause.filter((token) => token.type === 'exercise');
+  const leadingNames = names.filter(
+    (name) => firstNumberIndex < 0 || clause.indexOf(name) < firstNumberIndex,
+  );
+  const knownNames = leadingNames.filter((name) => !name.isUnrecognized);
+  return knownNames.pop() ?? leadingNames.pop() ?? names[0];
+}
+
+/** Lists the other name words that qualify `mainName`: "with dumbbells", "on the Smith machine". */
+function listQualifiers(clause, mainName) {
+  const mainIndex = clause.indexOf(mainName);
+  return clause.filter((token, index) => {
+    if (token === mainName || !hasType(token, ['exercise', 'fragment'])) return false;
+    const between = clause.slice(Math.min(index, mainIndex), Math.max(index, mainIndex));
+    const isRemark =
+      token.unknownWords.length > 0 || token.words.every((word) => BODY_PARTS.has(word));
+    return !isRemark && !between.some((other) => other.type === 'then');
+  });
+}
+
+function applyQualifier(name, qualifier, matcher) {
+  const words = [...name.words, ...qualifier.words];
+  const candidates = matcher.findCandidates(words);
+  const isEquipment =
+    qualifier.type === 'fragment' &&
+    (qualifier.untrackedKind !== null ||
+      qualifier.words.some((word) => EQUIPMENT_TYPES.includes(word)));
+  if (candidates.length > 0 || isEquipment) {
+    return { ...name, words, candidates, text: `${name.text} ${qualifier.text}` };
+  }
+  // "Bench and squat 3 by 5" names two exercises for one set.
+  const isRival = qualifier.type === 'exercise' && qualifier.candidates[0] !== name.candidates[0];
+  return isRival ? { ...name, isGuess: true } : name;
+}
+
+/** "The 80s" and "in each hand" select the dumbbell form of a name, if there is one. */
+function preferDumbbells(name, clause, matcher) {
+  if (
+    !clause.some((token) => token.isDumbbell || token.type === 'perHand') ||
+    name.words.includes('barbell')
+  )
+    return name;
+  const candidates = matcher.findCandidates([...name.words, 'dumbbell']);
+  return candidates.length > 0 && name.candidates.length > 0 ? { ...name, candidates } : name;
+}
+
+/**
+ * Returns the exercise that `clause` names as `{ exercise, spokenName, isGuess, untrackedKind,
+ * isUnrecognized }`, where `exercise` is null for an unknown name. Returns null if it names none.
+ */
+export function chooseExercise(clause, matcher, context) {
+  const mainName = findMainName(clause);
+  if (!mainName) return null;
+  const qualifiedName = listQualifiers(clause, mainName).reduce(
+    (name, qualifier) => applyQualifier(name, qualifier, matcher),
+    mainName,
+  );
+  const name = preferDumbbells(qualifiedName, clause, matcher);
+  return {
+    exercise: chooseCandidate(name.candidates, context),
+    spokenName: name.text,
+    isGuess: name.isGuess,
+    untrackedKind: name.untrackedKind,
+    isUnrecognized: name.isUnrecognized === true && name.candidates.length === 0,
+  };
+}

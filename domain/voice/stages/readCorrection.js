@@ -1,0 +1,100 @@
+import { findInvalidFields } from '../../training/setValidation';
+import { findNearestRole } from './applySelfCorrections';
+import { listGroupNumbers } from './groupSets';
+import { isWeightOutlier } from './listEntryWarnings';
+import { findRemarks } from './removeRemarks';
+import { startsCorrection } from './splitClauses';
+import { hasType, isNumber, skipTokens } from './tokens';
+
+/** Tests whether the transcript changes the previous set: "make that seven", "8, not 10". */
+function isCorrection(tokens, draft, hasTarget) {
+  const startIndex = skipTokens(tokens, 0, ['filler', 'comma']);
+  const isWholeSet = Boolean(draft.reps && draft.weight);
+  if (startsCorrection(tokens, startIndex)) return hasTarget || !isWholeSet;
+  const hasNegation = findRemarks(tokens, 'not').length > 0;
+  return !isWholeSet && (tokens[startIndex]?.type === 'restatement' || hasNegation);
+}
+
+/** Tests whether `draft` supplies a value that `pendingEntry` lacks, without starting another exercise. */
+function completesEntry(draft, pendingEntry) {
+  const exerciseId = draft.name?.exercise?.id;
+  const numbers = listGroupNumbers(draft);
+  if (pendingEntry.exerciseId === null && exerciseId) return !(draft.reps && draft.weight);
+  if (draft.name && exerciseId !== pendingEntry.exerciseId) return false;
+  return numbers.some(
+    (number) =>
+      pendingEntry[number.role] === null || (number.isLoose && pendingEntry.weight === null),
+  );
+}
+
+/** A bare small number fills the missing field of `target`, or replaces the value nearest to it. */
+function chooseRole(number, target, tokens) {
+  if (!target || target.reps === null) return 'reps';
+  if (target.weight === null) return 'weight';
+  const negated = findRemarks(tokens, 'not')
+    .flatMap((remark) => remark.tokens)
+    .find(isNumber);
+  return findNearestRole((negated ?? number).value, { reps: target.reps, weight: target.weight });
+}
+
+function listChanges(draft, target, tokens) {
+  const changes = {};
+  const numbers = listGroupNumbers(draft);
+  for (const number of numbers) {
+    const role =
+      number.isLoose && numbers.length === 1 ? chooseRole(number, target, tokens) : number.role;
+    // "Change 225 to 235" ends with the new value.
+    const value = number.rangeEnd ?? number.value;
+    changes[role] =
+      number.direction && target?.[role] ? target[role] + number.direction * value : value;
+    if (number.unit && !number.direction) changes.unit = number.unit;
+  }
+  const unitToken = tokens.find((token) => hasType(token, ['lb', 'kg']));
+  if (unitToken) changes.unit = unitToken.type;
+  if (draft.name) changes.exerciseId = draft.name.exercise.id;
+  if (draft.isWarmup) changes.isWarmup = true;
+  else if (findRemarks(tokens, 'warmup').length > 0) changes.isWarmup = false;
+  return changes;
+}
+
+function listWarnings(changes, draft, target, exercise) {
+  const changed = { ...target, ...changes };
+  const invalidFields = findInvalidFields(changed).filter((field) => field in changes);
+  const warnings = invalidFields.map((field) => ({ code: 'outOfRange', field }));
+  if (draft.name?.isGuess) warnings.push({ code: 'fuzzyExercise', field: 'exerciseId' });
+  for (const number of listGroupNumbers(draft)) {
+    if (number.isGuess && !number.rangeEnd)
+      warnings.push({
+        code: 'ambiguousNumbers',
+        field: number.role,
+        canSwap: number.canSwap === true,
+      });
+  }
+  const hasNewWeight = 'weight' in changes && !invalidFields.includes('weight') && !draft.name;
+  if (hasNewWeight && target?.weight && isWeightOutlier(changed, exercise, target)) {
+    warnings.push({ code: 'weightOutlier', field: 'weight' });
+  }
+  if (draft.unknownWords.length > 0)
+    warnings.push({ code: 'unknownWords', field: null, words: draft.unknownWords });
+  return warnings.map((warning) => ({ ...warning, entryIndex: 0 }));
+}
+
+/**
+ * Returns `{ changes, warnings }` if the transcript corrects or completes the pending entry or the
+ * last set, or else null. `changes` is empty if the new value was not understood.
+ */
+export function readCorrection(tokens, drafts, impliedExercise, { unit, lastSets, pendingEntry }) {
+  if (drafts.length > 1) return null;
+  const [draft] = drafts;
+  const target = pendingEntry ?? lastSets[0];
+  if (
+    !isCorrection(tokens, draft, target !== undefined) &&
+    !(pendingEntry && completesEntry(draft, pendingEntry))
+  )
+    return null;
+  if (draft.name && !draft.name.exercise)
+    return draft.reps && draft.weight ? null : { changes: {}, warnings: [] };
+
+  const changes = listChanges(draft, target, tokens);
+  return { changes, warnings: listWarnings(changes, draft, { unit, ...target }, impliedExercise) };
+}

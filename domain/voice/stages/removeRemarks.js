@@ -1,0 +1,118 @@
+import { hasType, isNumber, skipTokens } from './tokens';
+
+const MAX_EFFORT_RATING = 10;
+const LABEL_TYPES = ['reps', 'sets', 'set', 'lb', 'kg'];
+const RATING_GAP_TYPES = ['filler', 'common', 'of', 'at', 'repeat'];
+
+// Each rule takes the index of a token and returns the index after the remark that starts there,
+// or null if none does.
+
+/** "90 seconds", "2 miles" and "1 to 2 minutes". */
+function skipMeasurement(tokens, index) {
+  if (!isNumber(tokens[index])) return null;
+  const isRange = hasType(tokens[index + 1], ['to', 'or']) && isNumber(tokens[index + 2]);
+  const unitIndex = index + (isRange ? 3 : 1);
+  return hasType(tokens[unitIndex], ['otherUnit', 'distance', 'percent']) ? unitIndex + 1 : null;
+}
+
+/** "3 left in reserve", "two more sets to go", "2 RIR" and "90s rest". */
+function skipTrailingRating(tokens, index) {
+  const token = tokens[index];
+  if (!isNumber(token) && !hasType(token, ['repeat', 'oneMoreRep'])) return null;
+  // In "225 for 5 RPE 8" and "30 for 10 left arm", the number belongs to the set.
+  if (hasType(tokens[index - 1], ['for', 'by', 'of'])) return null;
+
+  const isRange = hasType(tokens[index + 1], ['to', 'or']) && isNumber(tokens[index + 2]);
+  const markerIndex = skipTokens(tokens, index + (isRange ? 3 : 1), [
+    'more',
+    'reps',
+    'sets',
+    'set',
+  ]);
+  const marker = tokens[markerIndex];
+  const next = tokens[skipTokens(tokens, markerIndex + 1, RATING_GAP_TYPES)];
+  if (marker?.type === 'rest') return token.isPlural && !isNumber(next) ? markerIndex + 1 : null;
+  if (token.value > MAX_EFFORT_RATING) return null;
+
+  const isRemaining = marker?.type === 'remaining' && tokens[markerIndex + 1]?.type !== 'name';
+  const hasOwnRating = isNumber(next) && next.value <= MAX_EFFORT_RATING;
+  const isRating = marker?.type === 'effort' && markerIndex === index + 1 && !hasOwnRating;
+  return isRemaining || isRating ? markerIndex + 1 : null;
+}
+
+/** "RPE 8", "felt like an 8 or 9", "could have done two more" and "rest 90". */
+function skipLeadingRating(tokens, index) {
+  if (!hasType(tokens[index], ['effort', 'estimate', 'rest'])) return null;
+  const isRest = tokens[index].type === 'rest';
+  const numberIndex = skipTokens(
+    tokens,
+    index + 1,
+    isRest ? ['filler', 'for', 'of'] : RATING_GAP_TYPES,
+  );
+  const next = tokens[numberIndex + 1];
+  if (!isNumber(tokens[numberIndex])) {
+    return tokens[numberIndex]?.type === 'oneMoreRep' ? numberIndex + 1 : numberIndex;
+  }
+  const startsSet =
+    hasType(next, ['for', 'by', 'at', 'lb', 'kg', 'sets']) &&
+    (isRest || tokens[numberIndex].value > MAX_EFFORT_RATING);
+  if (startsSet) return index + 1;
+  const isRange = hasType(next, ['to', 'or']) && isNumber(tokens[numberIndex + 2]);
+  return skipTokens(tokens, numberIndex + (isRange ? 3 : 1), ['more', 'reps', 'otherUnit']);
+}
+
+/** "Next time I'll try 235" and "are you using this bench", up to the end of the clause. */
+function skipAside(tokens, index) {
+  if (tokens[index].type !== 'aside') return null;
+  let endIndex = index + 1;
+  while (endIndex < tokens.length && !hasType(tokens[endIndex], ['comma', 'then', 'correction']))
+    endIndex += 1;
+  return endIndex;
+}
+
+/** "Not 8", "instead of 225 pounds" and "not bench". */
+function skipNegatedValue(tokens, index) {
+  if (tokens[index].type !== 'not') return null;
+  const valueIndex = skipTokens(tokens, index + 1, ['filler']);
+  if (isNumber(tokens[valueIndex])) return skipTokens(tokens, valueIndex + 1, LABEL_TYPES);
+  const endIndex = skipTokens(tokens, valueIndex, ['name', 'warmup']);
+  return endIndex > valueIndex ? endIndex : null;
+}
+
+const REMARK_RULES = [
+  skipMeasurement,
+  skipTrailingRating,
+  skipLeadingRating,
+  skipAside,
+  skipNegatedValue,
+];
+
+function findRemarkEnd(tokens, index) {
+  for (const skipRemark of REMARK_RULES) {
+    const endIndex = skipRemark(tokens, index);
+    if (endIndex !== null) return endIndex;
+  }
+  return null;
+}
+
+/** Replaces each remark with one `remark` token, which keeps the replaced `tokens`. */
+export function removeRemarks(tokens) {
+  const result = [];
+  for (let index = 0; index < tokens.length;) {
+    const endIndex = findRemarkEnd(tokens, index);
+    result.push(
+      endIndex === null
+        ? tokens[index]
+        : { type: 'remark', text: '', tokens: tokens.slice(index, endIndex) },
+    );
+    index = endIndex ?? index + 1;
+  }
+  return result;
+}
+
+/** Returns the remarks among `tokens` that contain a token of `type`. */
+export function findRemarks(tokens, type) {
+  return tokens.filter(
+    (token) => token.type === 'remark' && token.tokens.some((part) => part.type === type),
+  );
+}

@@ -1,0 +1,70 @@
+import { foldText } from '../../exercise/normalizeName';
+
+/** Notation around digits, rewritten in order so that the later stages see only plain words. */
+const NOTATION_RULES = [
+  // "1,025"
+  { pattern: /\b1,([0-5]\d\d)\b/g, replacement: '1$1' },
+  // "67,5" and "20,5 kg" have a decimal comma; "225,5" and "8,7,5" are lists.
+  { pattern: /(^|[^\d,])(\d*[27]),5(?!,?\d)/g, replacement: '$1$2.5' },
+  { pattern: /(\d),(5|25|75)(?= ?(k|lb|pound))/g, replacement: '$1.$2' },
+  // "7 1/2" and "27½"
+  { pattern: /(\d)( 1\/2\b| ?½)/g, replacement: '$1 and a half ' },
+  // "£55", "55£" and "55#"
+  { pattern: /£ ?([\d.]*\d)/g, replacement: '$1 lb ' },
+  { pattern: /(\d)( ?£|#)/g, replacement: '$1 lb ' },
+  // "80kgx5"
+  { pattern: /(kgs?|lbs?)x/g, replacement: '$1 x ' },
+  // "8-10"
+  { pattern: /(\d)[-–](?=\d)/g, replacement: '$1 to ' },
+];
+
+const SYMBOL_WORDS = new Map(
+  Object.entries({
+    '×': 'x',
+    '*': 'x',
+    '@': 'at',
+    '&': 'and',
+    '+': 'plus',
+    '%': 'percent',
+    '°': 'degrees',
+    '→': 'then',
+  }),
+);
+const PUNCTUATION = new Set([',', '.', ';', ':', '!', '?', '\n', '(', ')', '—', '|']);
+
+const CLOCK_TIME = /\d\d?:[0-5]\d(?!\d)/;
+const NUMERAL = /\d+(?:\.\d+)?(?:(?:s|st|nd|rd|th)\b)?/;
+const LETTERS = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/;
+const ANY_SYMBOL = /[^ ]/;
+const WORD_PATTERN = new RegExp(
+  [CLOCK_TIME, NUMERAL, LETTERS, ANY_SYMBOL].map(({ source }) => source).join('|'),
+  'g',
+);
+
+function rewriteNotation(text) {
+  if (!/\d/.test(text)) return text;
+  return NOTATION_RULES.reduce(
+    (result, rule) => result.replace(rule.pattern, rule.replacement),
+    text,
+  );
+}
+
+function isLetter(word) {
+  return word.length === 1 && word >= 'a' && word <= 'z';
+}
+
+/** Splits `transcript` into lowercase words and numerals. Every pause mark becomes the word ",". */
+export function splitTranscript(transcript) {
+  const words = [];
+  for (const word of rewriteNotation(foldText(transcript)).match(WORD_PATTERN) ?? []) {
+    if (SYMBOL_WORDS.has(word)) {
+      words.push(SYMBOL_WORDS.get(word));
+    } else if (PUNCTUATION.has(word)) {
+      const isAbbreviation = word === '.' && isLetter(words[words.length - 1] ?? '');
+      if (!isAbbreviation) words.push(',');
+    } else if (word.length > 1 || (word >= '0' && word <= '9') || LETTERS.test(word)) {
+      words.push(word);
+    }
+  }
+  return words;
+}

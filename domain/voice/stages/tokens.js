@@ -1,0 +1,38 @@
+/** No lifter means more reps than this without saying "reps". */
+export const MAX_USUAL_REPS = 30;
+/** No lifter means more sets than this without saying "sets". */
+export const MAX_USUAL_SETS = 6;
+
+export const LINK_TYPES = ['at', 'for', 'by', 'of'];
+export const BOUNDARY_TYPES = ['comma', 'then', 'setMarker'];
+
+/** Tests the type of `token`, which is undefined beyond either end of a token list. */
+export function hasType(token, types) {
+  return token !== undefined && types.includes(token.type);
+}
+
+export function isNumber(token) {
+  return token !== undefined && token.type === 'number';
+}
+
+/** Tests whether a number without a label can only be a weight. */
+export function isWeightLike({ value }) {
+  return value > MAX_USUAL_REPS || !Number.isInteger(value);
+}
+
+/** Returns the index of the first token from `startIndex` whose type is not in `skippedTypes`. */
+export function skipTokens(tokens, startIndex, skippedTypes, step = 1) {
+  let index = startIndex;
+  while (hasType(tokens[index], skippedTypes)) index += step;
+  return index;
+}
+
+/** Splits `items` into groups, starting a new group at each item for which `startsGroup` holds. */
+export function splitBefore(items, startsGroup) {
+  const groups = [];
+  items.forEach((item, index) => {
+    if (index === 0 || startsGroup(item, index)) groups.push([]);
+    groups[groups.length - 1].push(item);
+  });
+  return groups;
+}
