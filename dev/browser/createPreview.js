@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { createFakeCloudServer } from '../fakes/cloud/createFakeCloudServer';
 import { createEntry, getExerciseId, logPastWorkout, seedServices } from '../sample/seedServices';
 import { createPreviewServices } from './createPreviewServices';
 import { getSelectedDataSource, loadDataSource, openDataSource } from './dataSources';
@@ -27,6 +28,7 @@ export function createPreview() {
   const preview = {
     store,
     restart,
+    createFakeCloudServer,
     createEntry,
     getExerciseId,
     logPastWorkout,
