@@ -19,15 +19,15 @@ const PRIVACY_SECTIONS = [
     heading: 'Your account and sync',
     paragraphs: [
       'An account is optional. If you create one, Google’s Firebase stores your email address for us and handles your sign-in. Sign-in codes go out through our email provider.',
-      'To limit abuse, our server briefly keeps a scrambled form of the email and IP address that asked for a code. Firebase’s own security and request logs include your IP address.',
-      'While you’re signed in with Premium, your workouts, sets, notes, exercises, routines and voice log text are copied to Firebase so that your other devices can get them. They’re encrypted in transit and at rest, but not end to end. No other user can read them.',
+      'To limit abuse, our server keeps a scrambled form of the email and IP address that asked for a code, which expires within a day. Firebase’s own request logs include your IP address and device type.',
+      'While you’re signed in with Premium, your workouts, sets, notes, exercises, routines and voice log text are copied to Firebase so that your other devices can get them. They’re encrypted in transit and at rest, but not end to end. No other user can read them. Something you delete stays there, marked as deleted, until you delete your account; a deleted voice log loses its text.',
     ],
   },
   {
     heading: 'Purchases',
     paragraphs: [
       'Apple or Google takes the payment. We never see your card or billing address.',
-      'If you’re signed in, Repcall sends the store’s proof of purchase to our server, which checks it with the store and keeps the purchase’s identifier, plan and expiry with your account.',
+      'If you’re signed in, Repcall sends the store’s proof of purchase to our server, which checks it with the store and keeps that proof, your plan and its expiry with your account.',
     ],
   },
   {

@@ -1,8 +1,9 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BenefitList } from '../../components/premium/BenefitList';
 import { formatPlanPrice } from '../../components/premium/formatPlanPrice';
-import { PaywallPitch } from '../../components/premium/PaywallPitch';
+import { PaywallHeadline } from '../../components/premium/PaywallHeadline';
 import { PlanPicker } from '../../components/premium/PlanPicker';
 import { PurchaseNotice } from '../../components/premium/PurchaseNotice';
 import { useLegalDocuments } from '../../components/premium/useLegalDocuments';
@@ -18,6 +19,8 @@ import { useServices } from '../../context/ServicesContext';
 
 // The store already holds a subscription in these states, so Buy would only add a second one.
 const BLOCKING_OUTCOMES = ['pending', 'suspended'];
+// Below this height the benefits would push the plans off the screen, so they come last.
+const MIN_REGULAR_HEIGHT = 760;
 
 export function PaywallScreen({ navigation, route }) {
   const { billing } = useServices();
@@ -25,10 +28,19 @@ export function PaywallScreen({ navigation, route }) {
   const { operation, outcome, buyPlan, restorePurchases } = usePurchaseFlow();
   const openLegalDocument = useLegalDocuments();
   const [chosenPlan, setChosenPlan] = useState(null);
+  const scrollRef = useRef(null);
+  const { height, fontScale } = useWindowDimensions();
   usePaywallExit();
 
+  const feature = route.params?.feature;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const offer = plans?.find(({ plan }) => plan === chosenPlan) ?? plans?.[0];
   const isBlocked = BLOCKING_OUTCOMES.includes(outcome);
+
+  // A notice makes the footer taller, which would otherwise cover the plans.
+  function keepPlansInView() {
+    if (outcome && !isCompact) scrollRef.current.scrollToEnd();
+  }
 
   function getMainButtonProps() {
     if (isBlocked) {
@@ -50,7 +62,7 @@ export function PaywallScreen({ navigation, route }) {
       <Button {...getMainButtonProps()} />
       <View>
         <Text variant="footnote" color="muted" align="center" maxFontSizeMultiplier={1.3}>
-          Renews automatically. Cancel any time in {billing.storeName}. Logging is always free.
+          {`Renews automatically. Cancel any time in ${billing.storeName}.\nLogging is free without a subscription.`}
         </Text>
         <View style={styles.links}>
           <Button
@@ -73,8 +85,10 @@ export function PaywallScreen({ navigation, route }) {
         <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
       }
       footer={footer}
+      scrollProps={{ ref: scrollRef, onLayout: keepPlansInView }}
     >
-      <PaywallPitch feature={route.params?.feature} />
+      <PaywallHeadline feature={feature} />
+      {!isCompact && <BenefitList feature={feature} />}
       {!errorCode && !isBlocked && (
         <PlanPicker
           offers={plans}
@@ -83,6 +97,7 @@ export function PaywallScreen({ navigation, route }) {
           onChange={setChosenPlan}
         />
       )}
+      {isCompact && <BenefitList feature={feature} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { usePremiumGate } from '../../components/premium/usePremiumGate';
@@ -31,6 +31,7 @@ export function RoutineEditorScreen({ navigation, route }) {
   const [items, setItems] = useState(initialDraft.items);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const listRef = useRef(null);
 
   const draft = { name, items };
   const invalidFields = findInvalidDraftFields(draft);
@@ -45,13 +46,14 @@ export function RoutineEditorScreen({ navigation, route }) {
   function submitDraft() {
     setHasSubmitted(true);
     if (invalidFields.length === 0) requirePremium('routines', saveRoutine);
+    else listRef.current.scrollToOffset({ offset: 0 });
   }
 
   usePreventRemove(!isSaved && !areDraftsEqual(draft, initialDraft), ({ data }) => {
     Keyboard.dismiss();
     showDialog({
       title: 'Discard your changes?',
-      message: 'This routine has changes that aren’t saved.',
+      message: 'You haven’t saved this routine yet.',
       actions: [
         { label: 'Discard', variant: 'danger', onPress: () => navigation.dispatch(data.action) },
       ],
@@ -66,14 +68,14 @@ export function RoutineEditorScreen({ navigation, route }) {
   const listHeader = (
     <View style={styles.listHeader}>
       <ScreenHeader
-        overline={formatRoutineSize(items)}
+        overline={items.length > 0 ? formatRoutineSize(items) : 'No exercises yet'}
         title={routineId ? 'Edit routine' : 'New routine'}
       />
       <TextField
         label="Name"
         value={name}
         onChangeText={setName}
-        placeholder="Push A"
+        placeholder="For example, Push A"
         autoFocus={initialDraft.name === ''}
         autoCapitalize="words"
         returnKeyType="done"
@@ -105,7 +107,13 @@ export function RoutineEditorScreen({ navigation, route }) {
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={<Button label="Save routine" isLoading={isSaving} onPress={submitDraft} />}
     >
-      <RoutineItemList items={items} onUpdate={setItems} header={listHeader} footer={listFooter} />
+      <RoutineItemList
+        ref={listRef}
+        items={items}
+        onUpdate={setItems}
+        header={listHeader}
+        footer={listFooter}
+      />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function RoutinesScreen({ navigation }) {
         <EmptyState
           icon="list"
           title="No routines yet"
-          message="Plan your exercises once. Then “185 for 8” is all you need to say."
+          message="Plan your exercises once. After that, “185 for 8” is all you need to say."
           actionLabel="New routine"
           onAction={() => openEditor()}
         />
@@ -63,8 +63,6 @@ export function RoutinesScreen({ navigation }) {
     <Screen
       header={
         <ScreenHeader
-          overline={hasRoutines ? formatCount(summaries.length, 'routine') : 'Plan your training'}
-          title="Routines"
           onBack={navigation.goBack}
           actions={
             isPremium &&
@@ -75,6 +73,10 @@ export function RoutinesScreen({ navigation }) {
         />
       }
     >
+      <ScreenHeader
+        overline={hasRoutines ? formatCount(summaries.length, 'routine') : 'Plan your training'}
+        title="Routines"
+      />
       {renderContent()}
     </Screen>
   );

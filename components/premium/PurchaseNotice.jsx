@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useAppState } from '../../context/StoreContext';
+import { selectAccountUser } from '../../store/account/accountSelectors';
 import { Notice } from '../ui/Notice';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useSubscriptionManagement } from './useSubscriptionManagement';
@@ -54,6 +56,7 @@ const NOTICES = {
 export function PurchaseNotice({ outcome }) {
   const navigation = useNavigation();
   const { cloud } = useServices();
+  const accountUser = useAppState(selectAccountUser);
   const openManagement = useSubscriptionManagement();
   const notice = NOTICES[outcome];
   // Notice announces the danger tone itself.
@@ -63,7 +66,7 @@ export function PurchaseNotice({ outcome }) {
   if (outcome === 'suspended') {
     return <Notice {...notice} actionLabel="Manage subscription" onAction={openManagement} />;
   }
-  if (outcome === 'notFound' && cloud) {
+  if (outcome === 'notFound' && cloud && !accountUser) {
     return (
       <Notice
         {...notice}

@@ -14,7 +14,7 @@ const MOVES = [
 ];
 
 /** `onUpdate` receives a function from the current items to the new ones. */
-export function RoutineItemList({ items, onUpdate, header, footer }) {
+export function RoutineItemList({ ref, items, onUpdate, header, footer }) {
   const { openSheet } = useOverlay();
   // Only vertical movement drags, which leaves the swipe back to the navigator.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
@@ -48,6 +48,7 @@ export function RoutineItemList({ items, onUpdate, header, footer }) {
 
   return (
     <ReorderableList
+      ref={ref}
       data={items}
       keyExtractor={(item) => item.exerciseId}
       renderItem={({ item, index }) => (

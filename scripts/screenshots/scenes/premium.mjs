@@ -73,12 +73,11 @@ export const SCENES = [
   },
   {
     name: 'subscription-grace-period',
-    isPremium: true,
-    seed: async ({ database }, { services }) => {
-      await services.billing.controls.configure({ isStoreAvailable: false });
-      const storeEntitlement = { premium: true, plan: 'monthly', expiresAt: Date.now() - 1000 };
-      await database.setValue('entitlements', { storeEntitlement });
+    seed: async ({ actions }, { services: { billing } }) => {
+      await billing.controls.subscribe({ plan: 'monthly', expiresAt: Date.now() + 1000 });
+      await actions.refreshEntitlement();
+      await billing.controls.configure({ isStoreAvailable: false });
     },
-    run: (page) => showSubscriptionSettings(page, 'Manage subscription'),
+    run: (page) => showSubscriptionSettings(page, /^Couldn’t confirm your renewal/),
   },
 ];

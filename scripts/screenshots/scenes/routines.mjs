@@ -51,6 +51,14 @@ export const SCENES = [
   createScene('routines-editor-errors', ['New routine', 'Save routine']),
   createScene('routines-editor-targets', [/^Push A/, /^Incline Dumbbell Press,/]),
   createScene('routines-editor-discard', [/^Push A/, /^Bench Press,/, 'Move down', 'Back']),
+  createScene('routines-mid-workout', [
+    'Start Legs',
+    'Add set',
+    /^Save/,
+    'Workout menu',
+    'Routines',
+    'Start Push A',
+  ]),
   createScene('routines-locked', [], {
     run: async (page) => {
       await press(page, /^Routines/);

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { useAppState } from '../../context/StoreContext';
+import { selectHiddenWorkoutCount } from '../../store/premium/premiumSelectors';
+import { formatNumber } from '../../utils/formatNumber';
+import { Text } from '../ui/Text';
+
+const HEADLINES = {
+  history: 'Keep every workout you log',
+  charts: 'See how strong you’re getting',
+  sync: 'Your log on every device',
+  routines: 'Walk in with a plan, every time',
+  export: 'Take your training data anywhere',
+};
+const DEFAULT_HEADLINE = 'Get more from every workout';
+
+function getHeadline(feature, hiddenWorkoutCount) {
+  if (feature !== 'history' || hiddenWorkoutCount === 0) {
+    return HEADLINES[feature] ?? DEFAULT_HEADLINE;
+  }
+  if (hiddenWorkoutCount === 1) return 'Get your older workout back';
+  return `Get your ${formatNumber(hiddenWorkoutCount)} older workouts back`;
+}
+
+/** Speaks to the `feature` that was tapped. */
+export function PaywallHeadline({ feature }) {
+  const hiddenWorkoutCount = useAppState(selectHiddenWorkoutCount);
+
+  return (
+    <View style={styles.titles}>
+      <Text variant="overline" color="accent">
+        Repcall Premium
+      </Text>
+      <Text role="heading" variant="largeTitle">
+        {getHeadline(feature, hiddenWorkoutCount)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { gap: SPACING.xs, paddingHorizontal: SPACING.xs } });
