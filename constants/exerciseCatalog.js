@@ -50,6 +50,8 @@ const BUILT_IN_EXERCISES = [
       'military press',
       'military',
       'strict press',
+      'strict military press',
+      'standing military press',
       'press',
       'overhead',
       'standing press',
@@ -314,13 +316,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Bulgarian Split Squat',
     muscleGroup: 'quads',
     equipment: 'dumbbell',
-    aliases: [
-      'Bulgarian',
-      'Bulgarian squat',
-      'BSS',
-      'split squat',
-      'rear-foot elevated split squat',
-    ],
+    aliases: ['Bulgarian', 'Bulgarian squat', 'BSS', 'rear-foot elevated split squat'],
   },
   {
     id: 'fd8f6b00-42c1-4a25-8556-2605dc18e984',
@@ -517,11 +513,18 @@ const BUILT_IN_EXERCISES = [
     aliases: [],
   },
   {
+    id: '54618edd-6cf8-4894-8551-ddd38e0eb5bd',
+    name: 'Dumbbell Split Squat',
+    muscleGroup: 'quads',
+    equipment: 'dumbbell',
+    aliases: ['split squat'],
+  },
+  {
     id: 'b973dace-8a5a-41ed-97d4-238fd3cf6feb',
     name: 'Barbell Split Squat',
     muscleGroup: 'quads',
     equipment: 'barbell',
-    aliases: ['barbell Bulgarian split squat'],
+    aliases: ['split squat'],
   },
   {
     id: '3f52788c-faae-4a83-9154-0a36aafc2299',
@@ -893,6 +896,13 @@ const BUILT_IN_EXERCISES = [
     muscleGroup: 'biceps',
     equipment: 'barbell',
     aliases: [],
+  },
+  {
+    id: 'b46ffbab-4d8e-4d15-a495-5e694ec95c2c',
+    name: 'Clean',
+    muscleGroup: 'back',
+    equipment: 'barbell',
+    aliases: ['squat clean', 'full clean'],
   },
   {
     id: '7df737e4-ba84-4286-8d00-ab2748ddab8e',

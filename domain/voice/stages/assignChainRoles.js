@@ -113,7 +113,7 @@ function assignCounts(chain, numbers) {
     const hasReps = hasRole(chain, 'reps');
     const isSurplus = hasReps && hasRole(chain, 'setCount');
     number.role = hasReps && !isSurplus ? 'setCount' : 'reps';
-    number.isGuess ||= isSurplus || (number.role === 'setCount' && number.value > MAX_SCHEME_SETS);
+    number.isGuess ||= isSurplus || (number.role === 'setCount' && number.value > MAX_USUAL_SETS);
   }
 }
 

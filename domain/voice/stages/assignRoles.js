@@ -1,8 +1,6 @@
 import { assignChainRoles } from './assignChainRoles';
 import { assignLooseRoles } from './assignLooseRoles';
-import { isWeightLike, splitBefore } from './tokens';
-
-const MAX_EFFORT_RATING = 10;
+import { isWeightLike, MAX_EFFORT_RATING, MAX_USUAL_SETS, splitBefore } from './tokens';
 
 /** A chain is a run of numbers that link words join, such as "3 sets of 10 at 225". */
 export function splitChains(numbers) {
@@ -24,6 +22,20 @@ function isEffortRating(numbers, index) {
   const [first, second] = before.slice(-2);
   const isSmallPair = second?.link === 'for' && !first.role && first.value > MAX_EFFORT_RATING;
   return before.length >= 2 && (isSmallPair || before.some(isCertainWeight));
+}
+
+/** In "3 x 60 kg, 10 reps" the first number counts sets, or dumbbells if it is 2. */
+function resolveLeadingSetCount(numbers, isDumbbell) {
+  const [first, weight, reps] = numbers;
+  const hasShape =
+    numbers.length === 3 &&
+    weight.role === 'weight' &&
+    weight.link === 'by' &&
+    reps.isLabelled &&
+    reps.role === 'reps';
+  if (!hasShape || first.isLabelled || first.value > MAX_USUAL_SETS) return;
+  first.role = 'setCount';
+  first.isGuess ||= isDumbbell && first.value === 2;
 }
 
 /** "Four times" counts reps, unless another number does. */
@@ -60,6 +72,7 @@ export function assignRoles(spokenNumbers, { lastWeight, isDumbbell }) {
   };
   for (const chain of chains) assignChainRoles(chain, hints, numbers);
   assignLooseRoles(numbers, hints);
+  resolveLeadingSetCount(numbers, isDumbbell);
   resolveTimes(numbers);
   return numbers;
 }

@@ -1,5 +1,6 @@
 import { EQUIPMENT_TYPES } from '../../../constants/training';
 import { BODY_PARTS } from '../vocabulary/nameWords';
+import { isStyleOnly } from './createNameMatcher';
 import { hasType, isNumber } from './tokens';
 
 /** Breaks a tie by the most recent use, then by the order of `candidates`. */
@@ -21,6 +22,10 @@ function findMainName(clause) {
   return knownNames.pop() ?? leadingNames.pop() ?? names[0];
 }
 
+function namesEquipment({ words, untrackedKind }) {
+  return untrackedKind !== null || words.some((word) => EQUIPMENT_TYPES.includes(word));
+}
+
 /** Lists the other name words that qualify `mainName`: "with dumbbells", "on the Smith machine". */
 function listQualifiers(clause, mainName) {
   const mainIndex = clause.indexOf(mainName);
@@ -29,17 +34,19 @@ function listQualifiers(clause, mainName) {
     const between = clause.slice(Math.min(index, mainIndex), Math.max(index, mainIndex));
     const isRemark =
       token.unknownWords.length > 0 || token.words.every((word) => BODY_PARTS.has(word));
-    return !isRemark && !between.some((other) => other.type === 'then');
+    const isTrailingStyle =
+      between.some(isNumber) &&
+      index > mainIndex &&
+      isStyleOnly(token.words) &&
+      !namesEquipment(token);
+    return !isRemark && !isTrailingStyle && !between.some((other) => other.type === 'then');
   });
 }
 
 function applyQualifier(name, qualifier, matcher) {
   const words = [...name.words, ...qualifier.words];
   const candidates = matcher.findCandidates(words);
-  const isEquipment =
-    qualifier.type === 'fragment' &&
-    (qualifier.untrackedKind !== null ||
-      qualifier.words.some((word) => EQUIPMENT_TYPES.includes(word)));
+  const isEquipment = qualifier.type === 'fragment' && namesEquipment(qualifier);
   if (candidates.length > 0 || isEquipment) {
     return { ...name, words, candidates, text: `${name.text} ${qualifier.text}` };
   }

@@ -22,7 +22,7 @@ function hasOtherTalk(tokens) {
   return tokens.slice(0, endIndex).some((token, index) => {
     if (token.type === 'remark')
       return (
-        token.tokens[0].type === 'aside' &&
+        hasType(token.tokens[0], ['aside', 'negation']) &&
         index < lastNumberIndex + (lastNumberIndex < 0 ? endIndex + 1 : 0)
       );
     return (
@@ -112,6 +112,8 @@ export function isAddressedToApp(words, tokens, drafts) {
   return drafts.some((draft) => {
     const numbers = listGroupNumbers(draft);
     if (numbers.length === 0) return isPlain && draft.repeatsReps;
+    // "Two more sets" is also what a lifter tells someone who is waiting.
+    if (!draft.reps && !draft.weight && !draft.name) return false;
     if (isWholeSet(draft) && (hasRecognizedName(draft) || hasLabel(draft))) return true;
     if (!isPlain) return Boolean(draft.name?.exercise) && hasLabel(draft);
     const isBare =

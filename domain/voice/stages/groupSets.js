@@ -75,7 +75,8 @@ function removeTotalCount(groups) {
     listGroupNumbers(counted).some(({ link }) => link === 'of' || link === 'by') &&
     !others.some(isPartial) &&
     !isPartial(values);
-  if (multipliesOwnSet || countSets(others) + 1 !== setCount.value) return groups;
+  if (multipliesOwnSet || setCount.setMarker || countSets(others) + 1 !== setCount.value)
+    return groups;
   return groups.map((group) => ({ ...(group === counted ? values : group), isListed: true }));
 }
 
@@ -107,10 +108,20 @@ function applyExceptions(groups) {
 function findDoubtfulRole(groups, index) {
   const group = groups[index];
   const previous = groups[index - 1];
-  if (!previous || group.isListed || !isPartial(group)) return null;
+  if (!previous || group.isListed) return null;
   const [number] = listGroupNumbers(group);
-  const isUnexplained =
-    number.followsTalk && !number.setMarker && (number.isLoose || number.role === 'weight');
+  // In "2 sets of 10 at 135 and 1 at 155", the 1 may count sets.
+  const mayCountSets =
+    previous.setCount &&
+    !group.setCount &&
+    number.role === 'reps' &&
+    !number.isLabelled &&
+    number.value <= 3 &&
+    group.weight?.link === 'at';
+  if (mayCountSets) return 'reps';
+  if (!isPartial(group)) return null;
+
+  const isUnexplained = number.followsTalk && !number.setMarker;
   const mayBeException =
     previous.setCount?.value > 1 && !group.setCount && number.boundary !== 'then';
   const isLoneWeight = !group.reps && groups.length === 2 && previous.reps && !group.setCount;

@@ -2,6 +2,7 @@ import { BAR_WEIGHTS } from '../../../constants/training';
 import { hasType, isNumber, isWeightLike, LINK_TYPES, MAX_USUAL_REPS, skipTokens } from './tokens';
 
 const MAX_WEIGHT_CHANGE = 50;
+const MAX_REPS_CHANGE = 3;
 const ROLES_BY_LABEL = {
   reps: 'reps',
   sets: 'setCount',
@@ -60,8 +61,11 @@ function readImpliedRole(number, next, afterNext) {
 }
 
 /** Returns 1 or -1 if the number is a change ("up 10", "5 pounds lighter"), or else 0. */
-function readDirection(tokens, index, endIndex) {
-  if (tokens[index].value > MAX_WEIGHT_CHANGE) return 0;
+function readDirection(tokens, index, endIndex, label) {
+  const { value } = tokens[index];
+  if (value > (label?.type === 'reps' ? MAX_REPS_CHANGE : MAX_WEIGHT_CHANGE)) return 0;
+  // "8 more" and "add 10 at 135" count reps.
+  if (!label && (tokens[index + 1]?.text === 'more' || tokens[index + 1]?.type === 'at')) return 0;
   const before = tokens[skipTokens(tokens, index - 1, ['filler', 'weight', 'by', 'repeat'], -1)];
   const around = [tokens[index + 1], tokens[endIndex]];
   if (before?.type === 'decrease' || around.some((token) => token?.type === 'less')) return -1;
@@ -84,7 +88,8 @@ function labelNumber(tokens, index, leadingLabel) {
     role: label ? ROLES_BY_LABEL[label.type] : number.role,
     isLabelled: label !== undefined,
     unit: hasType(label, ['lb', 'kg']) ? label.type : undefined,
-    direction: readDirection(tokens, index, endIndex),
+    direction: readDirection(tokens, index, endIndex, label),
+    followsAdd: tokens[index - 1]?.type === 'add',
     isPerSide: tokens[skipTokens(tokens, endIndex, ['filler'])]?.type === 'perSide',
   };
   if (!token.role || number.isPlural)
@@ -111,7 +116,9 @@ function findLabelledNumber(tokens, index) {
     tokens[index].type === 'sets' ? ['filler', 'to'] : ['filler', 'to', 'of', 'restatement'];
   const hasColon = tokens[index + 1]?.text === ',';
   const numberIndex = skipTokens(tokens, index + (hasColon ? 2 : 1), gapTypes);
-  return isNumber(tokens[numberIndex]) ? numberIndex : -1;
+  const number = tokens[numberIndex];
+  const isCountLabel = hasType(tokens[index], ['sets', 'reps']);
+  return isNumber(number) && !(isCountLabel && isWeightLike(number)) ? numberIndex : -1;
 }
 
 /** In "set 2 225 for 5" the first number counts sets already done; "set 225 for 5" has no ordinal. */

@@ -41,7 +41,7 @@ export function linkNumbers(tokens) {
     }
     if (hasType(token, LINK_ENDING_TYPES)) link = null;
     link = LINKS_BY_TYPE[token.type] ?? link;
-    if (hasType(token, ['then', 'setMarker'])) boundary = 'then';
+    if (hasType(token, ['then', 'setMarker', 'lastSetWas'])) boundary = 'then';
     if (token.type === 'comma') boundary ??= 'comma';
     if (hasType(token, ['common', 'fragment'])) followsTalk = true;
     return token;

@@ -35,7 +35,9 @@ function isNumberDoubtful(number, { draft, exercise, lastSet }, entry) {
       (number.value > MAX_USUAL_REPS && !number.isLabelled)
     );
   }
-  if (number.role !== 'weight') return false;
+  // "Two more sets" can be the sets that remain.
+  if (number.role === 'setCount')
+    return number.direction > 0 && !draft.reps && !draft.weight && !number.followsAdd;
   // On a barbell, "45 a side" and "the 45s" describe plates, not the total.
   const mayBePlates = exercise?.equipment === 'barbell' && (number.isPerSide || number.isDumbbell);
   // "125" after a set of 120 kg is probably not in the lifter's usual pounds.
@@ -44,7 +46,10 @@ function isNumberDoubtful(number, { draft, exercise, lastSet }, entry) {
     !number.unit &&
     lastSet.unit !== entry.unit &&
     Math.abs(entry.weight - lastSet.weight) < lastSet.weight / 4;
-  return mayBePlates || mayBeOtherUnit || Boolean(number.direction && !draft.repeatsReps);
+  // "Add 25 for 10" can also mean "log 25 for 10", and "up 10" does not state the reps.
+  const isUnclearChange =
+    Boolean(number.direction) && (draft.reps ? number.followsAdd : !draft.repeatsReps);
+  return mayBePlates || mayBeOtherUnit || isUnclearChange;
 }
 
 /** Returns the warnings `{ code, field, ... }` for `entry`, which was resolved from `source.draft`. */

@@ -130,12 +130,11 @@ function isUnknownExercise(tokens, index, hasExercise) {
 /** After the numbers, "nice and clean" and "my biceps" are remarks. */
 function isTrailingRemark(tokens, index) {
   const { words } = tokens[index];
-  if (
-    words.length > 1 ||
-    !EVERYDAY_NAMES.has(words[0]) ||
-    (tokens[index].text === `${words[0]}s` && isNumber(tokens[index - 1]))
-  )
-    return false;
+  if (words.length > 1 || !EVERYDAY_NAMES.has(words[0])) return false;
+  // "5 cleans" and "5k run"
+  const isCounted =
+    isNumber(tokens[index - 1]) && (tokens[index].text.endsWith('s') || countNumbers(tokens) === 1);
+  if (isCounted) return false;
   const isIntroduced = hasType(tokens[index - 1], ['on', 'of', 'for']);
   const numberCount = countNumbers(tokens.slice(0, index));
   return (
@@ -151,7 +150,7 @@ function isTrailingRemark(tokens, index) {
  */
 export function markExercises(tokens, matcher) {
   const marked = joinNameRuns(tokens, matcher).map((token, index, all) =>
-    token.type === 'exercise' && isTrailingRemark(all, index) && token.untrackedKind === null
+    token.type === 'exercise' && isTrailingRemark(all, index)
       ? { type: 'common', text: token.text }
       : token,
   );

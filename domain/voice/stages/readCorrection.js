@@ -12,7 +12,7 @@ function isCorrection(tokens, draft, hasTarget) {
   const isWholeSet = Boolean(draft.reps && draft.weight);
   if (startsCorrection(tokens, startIndex)) return hasTarget || !isWholeSet;
   const hasNegation = findRemarks(tokens, 'not').length > 0;
-  return !isWholeSet && (tokens[startIndex]?.type === 'restatement' || hasNegation);
+  return !isWholeSet && (hasType(tokens[startIndex], ['restatement', 'lastSetWas']) || hasNegation);
 }
 
 /** Tests whether `draft` supplies a value that `pendingEntry` lacks, without starting another exercise. */

@@ -1,4 +1,5 @@
 import { getDisplayWeight } from '../../training/weight';
+import { WORKING_SET_WORDS } from '../vocabulary/grammarPhrases';
 import { assignRoles } from './assignRoles';
 import { chooseExercise } from './chooseExercise';
 import { groupSets, listGroupNumbers } from './groupSets';
@@ -43,25 +44,48 @@ function findDescribedNumber(clause, index) {
   return looksBack ? previousIndex : nextIndex;
 }
 
+/** "Warm-up sets" and a later "working set" extend a warm-up over the sets that follow it. */
+function listWarmupIndexes(clause, index) {
+  const firstIndex = findDescribedNumber(clause, index);
+  const rest = clause.slice(firstIndex + 1);
+  const isPlural = clause[index].text.endsWith('s') || clause[index + 1]?.type === 'sets';
+  const workingOffset = rest.findIndex((token) => WORKING_SET_WORDS.has(token.text));
+  if (firstIndex < index || (!isPlural && workingOffset < 0)) return [firstIndex];
+  const endOffset =
+    workingOffset >= 0 ? workingOffset : rest.findIndex((token) => token.type === 'then');
+  const warmups = endOffset < 0 ? rest : rest.slice(0, endOffset);
+  // "Then 225 for 5 working" names its set afterwards.
+  const thenOffset = rest.slice(warmups.length).some(isNumber)
+    ? -1
+    : warmups.findIndex((token) => token.type === 'then');
+  return [
+    firstIndex,
+    ...warmups
+      .slice(0, thenOffset < 0 ? undefined : thenOffset)
+      .map((_, offset) => firstIndex + 1 + offset),
+  ];
+}
+
 /** Returns the numbers of `clause`, each with its `position` and the markers that describe it. */
 function listNumbers(clause) {
-  const markers = new Map();
+  const warmupIndexes = new Set();
+  const setMarkers = new Map();
   clause.forEach((token, index) => {
-    if (
-      !hasType(token, ['warmup', 'setMarker']) &&
-      token.text !== 'last set was' &&
-      token.text !== 'last one was'
-    )
-      return;
-    const numberIndex = findDescribedNumber(clause, index);
-    const marker =
-      token.type === 'warmup'
-        ? { isWarmup: true }
-        : { setMarker: classifySetMarker(clause, index) };
-    markers.set(numberIndex, { ...markers.get(numberIndex), ...marker });
+    if (token.type === 'warmup') {
+      listWarmupIndexes(clause, index).forEach((numberIndex) => warmupIndexes.add(numberIndex));
+    } else if (hasType(token, ['setMarker', 'lastSetWas'])) {
+      setMarkers.set(findDescribedNumber(clause, index), classifySetMarker(clause, index));
+    }
   });
   return clause.flatMap((token, position) =>
-    isNumber(token) ? { ...token, ...markers.get(position), position } : [],
+    isNumber(token)
+      ? {
+          ...token,
+          position,
+          isWarmup: warmupIndexes.has(position),
+          setMarker: setMarkers.get(position),
+        }
+      : [],
   );
 }
 

@@ -49,7 +49,11 @@ function readMultiple(tokens, index) {
   const remainder =
     (base >= 1000 && remainderIndex < tokens.length && readMultiple(tokens, remainderIndex)) ||
     readBelowHundred(tokens, remainderIndex);
-  return remainder ? joinParts(base, remainder) : { value: base, endIndex: multiplierIndex + 1 };
+  if (remainder) return joinParts(base, remainder);
+  // "Five by five hundred" can be five by five at a hundred.
+  const parts =
+    hasFactor && hasType(tokens[index - 1], ['by', 'of']) ? [tokens[index].value, 100] : undefined;
+  return { value: base, endIndex: multiplierIndex + 1, parts };
 }
 
 /** "Three oh five", "one three five" and "two two five". */

@@ -1,6 +1,7 @@
-import { hasType, isNumber, skipTokens } from './tokens';
+import { COMMENT_VERBS, RECORD_WORDS } from '../vocabulary/grammarPhrases';
+import { hasType, isNumber, MAX_EFFORT_RATING, skipTokens } from './tokens';
 
-const MAX_EFFORT_RATING = 10;
+const MAX_TEMPO_SECONDS = 6;
 const LABEL_TYPES = ['reps', 'sets', 'set', 'lb', 'kg'];
 const RATING_GAP_TYPES = ['filler', 'common', 'of', 'at', 'repeat'];
 
@@ -61,12 +62,55 @@ function skipLeadingRating(tokens, index) {
   return skipTokens(tokens, numberIndex + (isRange ? 3 : 1), ['more', 'reps', 'otherUnit']);
 }
 
+/** "The last two were slow", "on rep 7", "2 more than last week" and "a 5 kg PR", after a set. */
+function skipComment(tokens, index) {
+  const token = tokens[index];
+  if (
+    token.text === 'rep' &&
+    isNumber(tokens[index + 1]) &&
+    hasType(tokens[index - 1], ['on', 'at'])
+  )
+    return index + 2;
+  if (!isNumber(token) || hasType(tokens[index - 1], ['for', 'by', 'of'])) return null;
+
+  const endIndex = skipTokens(tokens, index + 1, ['more', 'less', 'reps', 'lb', 'kg']);
+  const next = tokens[endIndex];
+  const isPartOfSet =
+    tokens[index - 1]?.type === 'setMarker' &&
+    COMMENT_VERBS.has(next?.text) &&
+    !isNumber(tokens[endIndex + 1]);
+  const isComparison =
+    next?.text === 'than' ||
+    next?.type === 'bodyweight' ||
+    (next?.text === 'from' && hasType(tokens[index - 1], ['increase', 'decrease']));
+  const isRecordMargin = RECORD_WORDS.has(next?.text) && tokens[index - 1]?.text === 'a';
+  if (!isPartOfSet && !isComparison && !isRecordMargin) return null;
+  return tokens.slice(0, index).filter(isNumber).length >= 2 ? endIndex : null;
+}
+
+/** "Tempo 3 1 1". */
+function skipTempo(tokens, index) {
+  if (tokens[index].text !== 'tempo') return null;
+  let endIndex = index + 1;
+  while (tokens[endIndex]?.value <= MAX_TEMPO_SECONDS || tokens[endIndex]?.type === 'to')
+    endIndex += 1;
+  return endIndex - index > 3 ? endIndex : null;
+}
+
 /** "Next time I'll try 235" and "are you using this bench", up to the end of the clause. */
 function skipAside(tokens, index) {
-  if (tokens[index].type !== 'aside') return null;
+  if (!hasType(tokens[index], ['aside', 'negation'])) return null;
+  // Without punctuation, "didn't sleep well bench 225 for 5" resumes at the name.
+  const resumesSet = (next) =>
+    tokens[index].type === 'negation' && next > index + 2 && tokens[next].type === 'name';
   let endIndex = index + 1;
-  while (endIndex < tokens.length && !hasType(tokens[endIndex], ['comma', 'then', 'correction']))
+  while (
+    endIndex < tokens.length &&
+    !hasType(tokens[endIndex], ['comma', 'then', 'correction']) &&
+    !resumesSet(endIndex)
+  ) {
     endIndex += 1;
+  }
   return endIndex;
 }
 
@@ -83,6 +127,8 @@ const REMARK_RULES = [
   skipMeasurement,
   skipTrailingRating,
   skipLeadingRating,
+  skipComment,
+  skipTempo,
   skipAside,
   skipNegatedValue,
 ];

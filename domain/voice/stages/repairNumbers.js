@@ -1,5 +1,5 @@
 import { WEIGHT_RANGES } from '../../../constants/limits';
-import { hasType, isNumber, isWeightLike, MAX_USUAL_REPS } from './tokens';
+import { hasType, isNumber, isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from './tokens';
 
 const FOR_TOKEN = { type: 'for', text: 'for' };
 const MAX_USUAL_WEIGHT = 700;
@@ -94,13 +94,18 @@ function splitCompound(tokens, index) {
       length: 1,
     };
   }
-  const isAfterSetsOf = tokens[index - 1]?.type === 'of' && first >= 5;
-  if (
-    first > 12 ||
-    (value < MIN_RARE_WEIGHT && !isAfterSetsOf) ||
-    hasOtherNumber(tokens, index, canBeReps)
-  )
-    return null;
+  const previous = tokens[index - 1];
+  // "Set two eighty" is the second set.
+  if (previous?.type === 'set' && first <= MAX_USUAL_SETS)
+    return { tokens: [createGuess(second, { role, unit })], length: 1 };
+
+  const followsSetCount = hasType(previous, ['of', 'by']) && first >= 5;
+  const hasReps = hasOtherNumber(
+    tokens,
+    index,
+    (number) => canBeReps(number) && !(followsSetCount && number === tokens[index - 2]),
+  );
+  if (first > 12 || hasReps || (value < MIN_RARE_WEIGHT && !followsSetCount)) return null;
   return {
     tokens: [createGuess(first, { role: 'reps' }), createGuess(second, { role: 'weight', unit })],
     length: 1,

@@ -34,7 +34,8 @@ function readAsLabel(token, previous, next, afterNext) {
   const isUnitsDigit = token.text === 'sex' && previous.value >= 20;
   const isNamePart =
     next?.type === 'name' && (token.type === 'name' || (type === 'kg' && previous.value <= 10));
-  return type && !isUnitsDigit && !isNamePart ? { type, text: token.text } : null;
+  const isDistance = token.type === 'distance' && previous.value > 50;
+  return type && !isDistance && !isUnitsDigit && !isNamePart ? { type, text: token.text } : null;
 }
 
 /** "10 ate 225" and "3 sets off 10". */

@@ -6,6 +6,7 @@ const CORRECTION_GAP_TYPES = [
   'filler',
   'comma',
   'restatement',
+  'lastSetWas',
   'to',
   'at',
   'for',

@@ -3,6 +3,8 @@ export const MAX_USUAL_REPS = 30;
 /** No lifter means more sets than this without saying "sets". */
 export const MAX_USUAL_SETS = 6;
 
+export const MAX_EFFORT_RATING = 10;
+
 export const LINK_TYPES = ['at', 'for', 'by', 'of'];
 export const BOUNDARY_TYPES = ['comma', 'then', 'setMarker'];
 

@@ -73,7 +73,7 @@ export const GRAMMAR_PHRASES = {
   // Follow-ups refer to the previous set.
   repeat: [
     ...splitList(`again, same, same again, same thing, repeat, repeated, ditto, another, another one, one more,
-      1 more, once more, duplicate, copy, same exercise again`),
+      1 more, once more, duplicate, copy, same exercise again, of that, of those, of the same`),
     ...combineLists('same, another, one more, 1 more', 'set, round, time'),
     ...combineLists(
       'repeat, repeat the, repeat my, copy, copy the, duplicate, duplicate the',
@@ -103,13 +103,14 @@ export const GRAMMAR_PHRASES = {
   correction: [
     ...splitList(`no, nope, sorry, wait, actually, oops, whoops, correction, i mean, i meant, meant, my bad, rather,
       i said, wrong, change, edit, update, fix, correct, should be, should have been, shouldve been, hold on, hang on`),
-    ...combineLists('make, change, correct, switch', 'that, it, this'),
+    ...combineLists('make, change, correct, switch', 'that, it, this, the last set, the last one'),
   ],
   restart: [
     ...combineLists('scratch, strike, forget, cancel, ignore, delete, undo', 'that, it'),
     ...splitList('never mind, nevermind, start over'),
   ],
-  restatement: splitList('it was, that was, those were, they were, last set was, last one was'),
+  restatement: splitList('it was, that was, those were, they were'),
+  lastSetWas: splitList('last set was, last one was'),
 
   warmup: splitList('warm up, warmup, warm ups, warmups, warmed up, warming up'),
   bar: splitList('bar, empty bar, empty barbell, just the barbell, bar only'),
@@ -121,15 +122,16 @@ export const GRAMMAR_PHRASES = {
   // The rest of the clause is a question, a plan, or about another day or person.
   aside: [
     ...splitList(`how, what, whats, why, who, when is, should i, can i, could i, would i, he, she, they, hes, shes,
-      want to, wanna, wish, hope, hoping, goal, plan to, planning, will, ill, need to, have to, supposed to,
-      used to, remind me, tomorrow, someday, dont, didnt, cant, cannot, couldnt, never, aiming for, target, if,
+      want to, wanna, wish, hope, hoping, goal, plan to, planning, will, ill, i weigh, need to, have to, supposed to,
+      used to, remind me, tomorrow, someday, aiming for, target,
       compared to, than, my friend, my buddy, this guy, that guy`),
     ...combineLists('are, do, did, can, could, have, will, would', 'you'),
     ...combineLists('last, next', 'time, week, session, month, year, workout'),
   ],
+  negation: splitList('dont, didnt, did not, do not, cant, cannot, couldnt, could not, never, if'),
   // The numbers may not describe a set that was completed in this workout.
   doubt:
-    splitList(`yesterday, last night, gonna, going to, about to, failed, fail, missed, miss, tried, try, trying,
+    splitList(`yesterday, last night, gonna, going to, about to, ill do, will do, failed, fail, missed, miss, tried, try, trying,
     attempt, attempted, total weight, combined, partial, partials`),
 
   // Words that lifters put around a set. Unlike common words, they do not suggest conversation.
@@ -143,7 +145,7 @@ export const GRAMMAR_PHRASES = {
       started, each, all, both, every, per, total, in, as, across, straight, working, work, top, back off, backoff,
       heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, pair of, each arm,
       per arm, each set, per set, every set, in a row, on the bar, that one, this one, like that, same exercise,
-      pm, p m, am, a m, oclock, o clock, repcall, siri, google, number, instead, set up`),
+      pm, p m, am, a m, oclock, o clock, repcall, siri, google, number, instead, set up, what i did`),
     ...combineLists(
       'can you, could you, will you, would you, want to, wanna, need to, like to, going to, gonna',
       'log, add, record, track, save, put, please',
@@ -155,3 +157,13 @@ export const GRAMMAR_PHRASES = {
     ...combineLists('good, tough, hard, easy, heavy, big', 'one, set'),
   ],
 };
+
+/** After "the last two", these start a comment on some reps, not another set. */
+export const COMMENT_VERBS = new Set(splitList('was, were, felt, got, moved'));
+
+export const RECORD_WORDS = new Set(splitList('pr, pb, record, increase'));
+
+/** These end a run of warm-up sets. */
+export const WORKING_SET_WORDS = new Set(
+  splitList('working, work, working set, work set, top set'),
+);

@@ -31,7 +31,7 @@ export const NUMBER_SOUND_ALIKES = new Map(
 /** Words that recognisers write for a label. They count only directly after a number. */
 export const LABEL_SOUND_ALIKES = {
   reps: splitList(
-    'wraps, wrap, raps, rap, rapes, wrecks, rex, rips, ribs, revs, refs, rats, preps, reds, ropes, r',
+    'wraps, wrap, raps, rap, rapes, wrecks, rex, rips, ribs, revs, refs, rats, preps, reds, ropes, steps, r',
   ),
   sets: splitList('sex, sits, seats, sats, sects, cents, says, sense'),
   lb: splitList('pounce, ponds, pond, pans, bounds'),
@@ -41,9 +41,9 @@ export const LABEL_SOUND_ALIKES = {
 /** Words that recognisers write for a link. They count only between two numbers. */
 export const LINK_SOUND_ALIKES = {
   for: splitList('fore, far, fur'),
-  at: splitList('ate, hat, act, app, had, it, as'),
+  at: splitList('ate, hat, act, app'),
   by: splitList('buy, bye, bi, ex, axe'),
-  of: splitList('off, have, up'),
+  of: splitList('off, up'),
 };
 
 /** Mishearings of exercise names that contain everyday words, so their sound is not compared. */
