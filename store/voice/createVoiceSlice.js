@@ -1,4 +1,81 @@
-// PLACEHOLDER
-export function createVoiceSlice() {
-  return {};
+import { selectExercise } from '../exercises/exerciseSelectors';
+import { createCommandHandlers } from './createCommandHandlers';
+import { createListeningActions } from './createListeningActions';
+import { createListeningRunner } from './createListeningRunner';
+import { createPreviewActions } from './createPreviewActions';
+import { createUtteranceHandler } from './createUtteranceHandler';
+import { createVoiceStateAccess, INITIAL_VOICE_STATE } from './voiceState';
+import { watchAutoConfirm } from './watchAutoConfirm';
+import { watchHandsFree } from './watchHandsFree';
+
+export function createVoiceSlice(dependencies) {
+  const { store, services } = dependencies;
+  const { getVoice, setVoice } = createVoiceStateAccess(store);
+
+  /**
+   * Responds to the lifter. Hands-free shows `text`, and speaks it if read-back is on or it
+   * `isEssential`; otherwise the screen is the response. `haptic` names a method of `haptics`.
+   */
+  function reply({ text, haptic = null, isEssential = false }) {
+    if (getVoice().mode !== 'handsFree') {
+      if (haptic) services.haptics[haptic]();
+      return;
+    }
+    const isSpoken = isEssential || store.getState().settings.readBack;
+    setVoice({ caption: text });
+    runner.dispatch({ type: 'announce', announcement: { text: isSpoken ? text : '', haptic } });
+  }
+
+  /** Reports the result of a command: aloud in hands-free mode, otherwise as a toast. */
+  function showMessage(text, onUndo) {
+    const { mode, preview } = getVoice();
+    if (mode === 'handsFree') reply({ text, haptic: 'playImpact' });
+    else setVoice({ outcome: { type: 'message', text, onUndo }, isSheetOpen: preview !== null });
+  }
+
+  const runner = createListeningRunner(
+    { store, services, setVoice },
+    {
+      onUtterance: (transcripts) => handleUtterance(transcripts),
+      onBlocked: (blockReason) => listening.handleBlocked(blockReason),
+    },
+  );
+  const session = {
+    ...dependencies,
+    getVoice,
+    setVoice,
+    reply,
+    showMessage,
+    dispatch: runner.dispatch,
+    getExerciseName: (exerciseId) => selectExercise(store.getState(), exerciseId).name,
+  };
+  const listening = createListeningActions(session);
+  const commandHandlers = createCommandHandlers(session);
+  const handleUtterance = createUtteranceHandler(session, commandHandlers);
+
+  function start() {
+    const cleanups = [
+      watchAutoConfirm(session),
+      watchHandsFree(session),
+      listening.start(),
+      runner.start(),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  return {
+    initialState: { voice: INITIAL_VOICE_STATE },
+    actions: {
+      ...listening.actions,
+      ...createPreviewActions(session),
+      confirmSpokenFinish: commandHandlers.finishWorkout,
+      closeVoiceNotice: () =>
+        setVoice({
+          notice: null,
+          isFinishPending: false,
+          isSheetOpen: getVoice().preview !== null,
+        }),
+    },
+    start,
+  };
 }

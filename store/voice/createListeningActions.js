@@ -1,0 +1,147 @@
+import { speakBlockReason } from '../../domain/dialogue/readBack';
+import { NO_DIALOGUE } from './voiceState';
+
+const PERMISSION_NOTICE_CODES = ['permission', 'restricted'];
+
+/** Starts and stops the two listening modes. */
+export function createListeningActions(session) {
+  const { store, services, actions, getVoice, setVoice, dispatch, reply } = session;
+  const { speech, appState, network } = services;
+
+  // A native check that fails must not prevent a start, which then reports the actual error.
+  async function requestSpeechPermission() {
+    try {
+      const permission = await speech.getPermission();
+      return permission === 'askable' ? await speech.requestPermission() : permission;
+    } catch {
+      return 'unknown';
+    }
+  }
+
+  async function refreshSpeechCapabilities() {
+    const capabilities = await speech.getCapabilities();
+    setVoice({ capabilities });
+    return capabilities;
+  }
+
+  function showNotice(code) {
+    setVoice({ mode: null, isSheetOpen: true, notice: { code } });
+  }
+
+  /** Enables the machine for `mode`, and resolves to whether it did. */
+  async function enableListening(mode) {
+    const permission = await requestSpeechPermission();
+    const { isOnDeviceAvailable } = await refreshSpeechCapabilities();
+    if (getVoice().mode !== mode) return false;
+
+    if (permission !== 'granted' && permission !== 'unknown') {
+      dispatch({ type: 'disable' });
+      showNotice(permission === 'restricted' ? 'restricted' : 'permission');
+      return false;
+    }
+    const canUseNetwork = mode === 'tap' || store.getState().settings.networkHandsFree;
+    dispatch({ type: 'enable', mode, canUseOnDevice: isOnDeviceAvailable, canUseNetwork });
+    return true;
+  }
+
+  /** Opens the sheet and listens for one utterance, which may correct the open preview. */
+  async function startTapToTalk() {
+    if (getVoice().mode !== null) return;
+    actions.refreshTime();
+    setVoice({ mode: 'tap', isSheetOpen: true, notice: null, liveTranscript: '' });
+    await enableListening('tap');
+  }
+
+  /** Stops listening without a result. The sheet returns to its preview, or closes. */
+  function cancelTapToTalk() {
+    if (getVoice().mode !== 'tap') return;
+    dispatch({ type: 'disable' });
+    setVoice({ mode: null, isSheetOpen: getVoice().preview !== null, isFinishPending: false });
+  }
+
+  /** Resolves to what hands-free needs before it starts: 'support', 'introduction' or null. */
+  async function findHandsFreeRequirement() {
+    const { supportsHandsFree, isOnDeviceAvailable } = await refreshSpeechCapabilities();
+    const { handsFreeIntroSeen, networkHandsFree } = store.getState().settings;
+    if (!supportsHandsFree) return 'support';
+    return handsFreeIntroSeen && (isOnDeviceAvailable || networkHandsFree) ? null : 'introduction';
+  }
+
+  /** Resolves to whether listening has started. */
+  async function startHandsFree() {
+    if (getVoice().mode !== null) return false;
+    actions.refreshTime();
+    setVoice({ ...NO_DIALOGUE, mode: 'handsFree' });
+    return enableListening('handsFree');
+  }
+
+  /** `farewell` tells a lifter who is not looking at the phone that listening has ended. */
+  function stopHandsFree(farewell) {
+    if (getVoice().mode !== 'handsFree') return;
+    dispatch({ type: 'disable' });
+    if (farewell) reply({ text: farewell, isEssential: true });
+    setVoice({ ...NO_DIALOGUE, mode: null, isSheetOpen: false });
+  }
+
+  async function retryHandsFree() {
+    const { mode, blockReason } = getVoice();
+    if (mode !== 'handsFree' || blockReason === null) return;
+    const isEnabled = await enableListening('handsFree');
+    if (isEnabled && getVoice().blockReason === null) setVoice({ caption: null });
+  }
+
+  async function downloadOfflineModel() {
+    await speech.downloadOfflineModel();
+    await refreshSpeechCapabilities();
+    await retryHandsFree();
+  }
+
+  function handleBlocked(blockReason) {
+    if (getVoice().mode === 'handsFree') {
+      reply({ text: speakBlockReason(blockReason), haptic: 'playWarning', isEssential: true });
+      return;
+    }
+    dispatch({ type: 'disable' });
+    showNotice(blockReason);
+  }
+
+  async function handleConnection() {
+    if (getVoice().blockReason !== 'offline') return;
+    await retryHandsFree();
+    if (getVoice().blockReason === null) reply({ text: 'Listening again.', isEssential: true });
+  }
+
+  // The lifter may be returning from the system's settings.
+  async function handleForeground() {
+    await refreshSpeechCapabilities();
+    await retryHandsFree();
+    const awaitsPermission = PERMISSION_NOTICE_CODES.includes(getVoice().notice?.code);
+    if (awaitsPermission && (await speech.getPermission()) === 'granted') await startTapToTalk();
+  }
+
+  function start() {
+    refreshSpeechCapabilities();
+    const cleanups = [
+      appState.subscribe((isActive) => isActive && handleForeground()),
+      network.subscribe((isOnline) => isOnline && handleConnection()),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  return {
+    actions: {
+      requestSpeechPermission,
+      startTapToTalk,
+      cancelTapToTalk,
+      finishUtterance: () => dispatch({ type: 'finishUtterance' }),
+      findHandsFreeRequirement,
+      startHandsFree,
+      stopHandsFree,
+      retryHandsFree,
+      setHandsFreePaused: (isPaused) => dispatch({ type: 'setPaused', isPaused }),
+      downloadOfflineModel,
+    },
+    handleBlocked,
+    start,
+  };
+}

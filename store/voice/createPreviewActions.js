@@ -1,0 +1,165 @@
+import {
+  canSave,
+  createPreview,
+  editEntry,
+  removeEntry,
+  swapNumbers,
+  toParsed,
+} from '../../domain/dialogue/preview';
+import { speakSaved } from '../../domain/dialogue/readBack';
+import { selectLastSets } from '../workouts/exerciseLogSelectors';
+import { selectWorkoutLog } from '../workouts/workoutSelectors';
+import { parseUtterance } from './parserSelectors';
+import { selectRecordAmongSets } from './voiceSelectors';
+import { NO_DIALOGUE } from './voiceState';
+
+/** What the lifter can do with a preview, by touch or by voice. */
+export function createPreviewActions({ store, actions, getVoice, setVoice, reply }) {
+  /** A lifter who touches the preview is checking it, so it no longer saves itself. */
+  function updatePreview(update) {
+    const { preview, isSaving } = getVoice();
+    if (preview && !isSaving)
+      setVoice({ preview: { ...update(preview), allowsAutoConfirm: false } });
+  }
+
+  function editPreviewEntry(entryIndex, changes) {
+    const lastSets = selectLastSets(store.getState());
+    updatePreview((preview) => editEntry(preview, entryIndex, changes, lastSets));
+  }
+
+  /** Sets the entry's exercise, and offers to remember a name that the parser did not know. */
+  function pickPreviewExercise(entryIndex, exerciseId) {
+    const { preview } = getVoice();
+    const entry = preview?.entries[entryIndex];
+    if (!entry) return;
+    const isGuessed = preview.guesses.some(
+      (guess) => guess.entryIndex === entryIndex && guess.code === 'fuzzyExercise',
+    );
+    const isNameUnknown = entry.exerciseId === null || isGuessed || Boolean(entry.offeredAlias);
+    const offeredAlias = isNameUnknown ? (entry.spokenName ?? null) : null;
+    editPreviewEntry(entryIndex, { exerciseId, offeredAlias });
+  }
+
+  async function acceptOfferedAlias(entryIndex) {
+    const { exerciseId, offeredAlias } = getVoice().preview.entries[entryIndex];
+    await actions.addExerciseAlias(exerciseId, offeredAlias);
+    editPreviewEntry(entryIndex, { offeredAlias: null });
+  }
+
+  async function saveReopenedLog({ entries, voiceLog }, parsed) {
+    const workoutId = selectWorkoutLog(store.getState(), voiceLog.workoutId)?.workout.id;
+    const sets = await actions.addSets({
+      entries,
+      source: 'voice',
+      workoutId,
+      voiceLogId: voiceLog.id,
+    });
+    // The sets are stored. Reporting a failure here would invite saving them twice.
+    await actions.updateVoiceLog(voiceLog, { status: 'confirmed', parsed }).catch(() => {});
+    return sets;
+  }
+
+  /** Stores `preview`, and resolves to the change that "undo" reverts. */
+  async function savePreview(preview) {
+    const { transcript, entries, targetSet } = preview;
+    const voiceLog = { transcript, parsed: toParsed(preview) };
+    if (targetSet) {
+      await actions.updateSet(targetSet, entries[0], { voiceLog });
+      return { type: 'corrected', sets: [targetSet] };
+    }
+    const sets = preview.voiceLog
+      ? await saveReopenedLog(preview, voiceLog.parsed)
+      : await actions.addSets({ entries, source: 'voice', voiceLog });
+    return { type: 'added', sets };
+  }
+
+  function closePreview(preview) {
+    // A newer preview can arrive in hands-free mode while the write is in progress.
+    if (getVoice().preview === preview) setVoice({ ...NO_DIALOGUE, isSheetOpen: false });
+  }
+
+  async function confirmPreview() {
+    const { preview, isSaving } = getVoice();
+    if (!preview || isSaving || !canSave(preview)) return;
+
+    setVoice({ isSaving: true, hasSaveFailed: false });
+    try {
+      const lastChange = await savePreview(preview);
+      closePreview(preview);
+      setVoice({ isSaving: false, lastChange });
+      const record = selectRecordAmongSets(store.getState(), lastChange.sets);
+      reply({ text: speakSaved(record), haptic: 'playSuccess' });
+    } catch {
+      const current = getVoice().preview;
+      setVoice({
+        isSaving: false,
+        hasSaveFailed: current === preview,
+        preview: current && { ...current, allowsAutoConfirm: false },
+      });
+      const text = 'Not saved. Your phone may be out of space.';
+      reply({ text, haptic: 'playWarning', isEssential: true });
+    }
+  }
+
+  async function discardPreview() {
+    const { preview, isSaving } = getVoice();
+    if (!preview || isSaving) return;
+
+    closePreview(preview);
+    if (preview.isExpired || preview.voiceLog) return;
+    const voiceLog = { transcript: preview.transcript, parsed: toParsed(preview) };
+    // The lifter asked to drop these words, so a failed write loses nothing.
+    await actions.saveVoiceLog({ ...voiceLog, status: 'discarded' }).catch(() => {});
+  }
+
+  /** Handles a swipe, the backdrop and the back button. Hands-free keeps its preview. */
+  function dismissVoiceSheet() {
+    actions.cancelTapToTalk();
+    setVoice({ isSheetOpen: false, notice: null });
+    if (getVoice().mode === 'handsFree') return;
+    setVoice({ isFinishPending: false });
+    discardPreview();
+  }
+
+  function readStoredEntries({ transcript, parsed }) {
+    const { result } = parseUtterance(store.getState(), [transcript]);
+    const hasEveryExercise = parsed?.entries?.every(({ exerciseId }) => exerciseId);
+    if (hasEveryExercise) return { entries: parsed.entries };
+    if (result.type === 'sets') return { entries: result.entries, warnings: result.warnings };
+
+    const { unit } = store.getState().settings;
+    const entry = {
+      exerciseId: null,
+      setCount: 1,
+      reps: null,
+      weight: null,
+      unit,
+      isWarmup: false,
+    };
+    return { entries: [{ ...entry, ...parsed?.changes }] };
+  }
+
+  /** Previews a discarded or failed `voiceLog`. Its sets join the workout in which it was said. */
+  function openVoiceLogPreview(voiceLog) {
+    const { transcript } = voiceLog;
+    const fields = { transcript, voiceLog, allowsAutoConfirm: false };
+    const preview = createPreview({ ...readStoredEntries(voiceLog), ...fields });
+    setVoice({ ...NO_DIALOGUE, preview, isSheetOpen: true });
+  }
+
+  return {
+    editPreviewEntry,
+    pickPreviewExercise,
+    acceptOfferedAlias,
+    swapPreviewNumbers: (entryIndex) =>
+      updatePreview((preview) => swapNumbers(preview, entryIndex)),
+    removePreviewEntry: (entryIndex) =>
+      updatePreview((preview) => removeEntry(preview, entryIndex)),
+    cancelAutoConfirm: () => updatePreview((preview) => preview),
+    confirmPreview,
+    discardPreview,
+    openPreviewSheet: () => setVoice({ isSheetOpen: true }),
+    dismissVoiceSheet,
+    openVoiceLogPreview,
+  };
+}

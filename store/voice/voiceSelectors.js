@@ -1,0 +1,118 @@
+import { createSelector } from 'reselect';
+
+import { canSave, listWarnings } from '../../domain/dialogue/preview';
+import {
+  describePreviousSets,
+  describeWarning,
+  listFlaggedFields,
+} from '../../domain/dialogue/previewText';
+import { formatSet } from '../../domain/training/formatTraining';
+import { selectExercise } from '../exercises/exerciseSelectors';
+import { selectPredictedRecord, selectPreviousExerciseLog } from '../workouts/exerciseLogSelectors';
+import { selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
+import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
+
+export const selectIsHandsFreeOn = (state) => state.voice.mode === 'handsFree';
+
+/** Selects one field of the voice state, so that a level update renders only what shows it. */
+export const selectVoiceField = (state, fieldName) => state.voice[fieldName];
+
+/** The active workout's record, if one of `sets` holds it. */
+export function selectRecordAmongSets(state, sets) {
+  const records = selectActiveWorkoutLog(state)?.exerciseLogs.map(({ record }) => record) ?? [];
+  return records.find((record) => sets.some(({ id }) => id === record?.set.id)) ?? null;
+}
+
+function describeComparison(state, { targetSet }, entry) {
+  const { unit } = state.settings;
+  if (targetSet) {
+    const isSameExercise = targetSet.exerciseId === entry.exerciseId;
+    const name = isSameExercise ? '' : `${selectExercise(state, targetSet.exerciseId).name} `;
+    return `Changes your last set from ${name}${formatSet(targetSet, unit)}`;
+  }
+  const previousLog = selectPreviousExerciseLog(state, entry.exerciseId);
+  return previousLog ? describePreviousSets(previousLog, unit) : null;
+}
+
+function buildPreviewView(state, preview) {
+  const allWarnings = listWarnings(preview);
+  const isNewSet = !preview.targetSet && !preview.voiceLog;
+  const items = preview.entries.map((entry, entryIndex) => {
+    const warnings = allWarnings.filter((warning) => warning.entryIndex === entryIndex);
+    return {
+      entry,
+      entryIndex,
+      exercise: entry.exerciseId ? selectExercise(state, entry.exerciseId) : null,
+      warningTexts: [...new Set(warnings.map((warning) => describeWarning(warning, entry)))],
+      flaggedFields: listFlaggedFields(warnings),
+      canSwap: warnings.some((warning) => warning.canSwap),
+      isRecord: isNewSet && selectPredictedRecord(state, entry) !== null,
+      comparisonText: preview.voiceLog ? null : describeComparison(state, preview, entry),
+    };
+  });
+  return {
+    transcript: preview.transcript,
+    items,
+    isCorrection: preview.targetSet !== null,
+    isExpired: preview.isExpired,
+    canSave: canSave(preview),
+  };
+}
+
+// The parts of the state that a view reads, so that it survives level and transcript updates.
+const selectTrainingState = createSelector(
+  [
+    'timeline',
+    'storedExercises',
+    'storedRoutines',
+    'settings',
+    'evaluatedAt',
+    'isHistoryLoaded',
+  ].map((key) => (state) => state[key]),
+  (timeline, storedExercises, storedRoutines, settings, evaluatedAt, isHistoryLoaded) => ({
+    timeline,
+    storedExercises,
+    storedRoutines,
+    settings,
+    evaluatedAt,
+    isHistoryLoaded,
+  }),
+);
+
+/** The preview with everything that is shown beside it, or null. */
+export const selectPreviewView = createSelector(
+  [selectTrainingState, (state) => state.voice.preview],
+  (state, preview) => preview && buildPreviewView(state, preview),
+);
+
+/** What the voice sheet shows, or null once it should close. */
+export const selectVoiceSheetView = createSelector(
+  [
+    (state) => state.voice.isSheetOpen,
+    (state) => state.voice.mode === 'tap',
+    (state) => state.voice.notice,
+    selectPreviewView,
+  ],
+  (isSheetOpen, isListening, notice, preview) => {
+    if (!isSheetOpen) return null;
+    if (notice) return { notice };
+    return isListening || !preview ? { isListening: true } : { preview };
+  },
+);
+
+/** The active workout's newest set with its position and record, or null. */
+export const selectLatestSetView = createSelector([selectTrainingState], (state) => {
+  const set = selectLatestSet(state);
+  if (!set) return null;
+  const { workingSetCount, target } = selectWorkoutPlan(state).find(
+    ({ exerciseId }) => exerciseId === set.exerciseId,
+  );
+  const hasTarget = target !== null && workingSetCount <= target.sets;
+  const position = hasTarget ? `${workingSetCount} of ${target.sets}` : workingSetCount;
+  return {
+    set,
+    exerciseName: selectExercise(state, set.exerciseId).name,
+    title: set.isWarmup ? 'Warm-up saved' : `Set ${position} saved`,
+    record: selectRecordAmongSets(state, [set]),
+  };
+});

@@ -1,0 +1,103 @@
+import { selectRestEndsAt } from '../rest/restSelectors';
+import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
+import { selectIsHandsFreeOn } from './voiceSelectors';
+import { startTimer, watchState } from './watchState';
+
+const ANSWER_TIMEOUT_MS = 20_000;
+const IDLE_TIMEOUT_MS = 20 * 60 * 1000;
+
+// A timer that the background has delayed by more than this reports old news.
+const MAX_REST_ANNOUNCEMENT_DELAY_MS = 15_000;
+
+// In these statuses an answer may be on its way.
+const HEARING_STATUSES = ['capturing', 'stopping', 'processing'];
+
+/** Runs the timers of hands-free mode while it is on. */
+export function watchHandsFree({ store, services, actions, getVoice, setVoice, reply }) {
+  const { clock } = services;
+
+  /** Calls `onTimeout` 20 s after the question was read out, but never in mid-utterance. */
+  function waitForAnswer(onTimeout) {
+    let isOverdue = false;
+    let cancelTimer;
+
+    function checkTimeout() {
+      if (isOverdue && !HEARING_STATUSES.includes(getVoice().status)) onTimeout();
+    }
+
+    function restartTimer() {
+      cancelTimer?.();
+      cancelTimer = startTimer(() => {
+        isOverdue = true;
+        checkTimeout();
+      }, ANSWER_TIMEOUT_MS);
+    }
+
+    restartTimer();
+    let hasListened = false;
+    const unsubscribe = store.subscribe(() => {
+      if (!hasListened && getVoice().status === 'listening') {
+        hasListened = true;
+        restartTimer();
+      }
+      checkTimeout();
+    });
+    return () => {
+      unsubscribe();
+      cancelTimer();
+    };
+  }
+
+  function expirePreview() {
+    setVoice({ preview: { ...getVoice().preview, isExpired: true } });
+    reply({ text: 'Not saved.', haptic: 'playWarning', isEssential: true });
+  }
+
+  function scheduleRestAnnouncement(endsAt) {
+    if (endsAt === null || endsAt <= clock.now()) return undefined;
+    return startTimer(() => {
+      const isTimely = clock.now() - endsAt <= MAX_REST_ANNOUNCEMENT_DELAY_MS;
+      if (isTimely) reply({ text: 'Rest is over.', haptic: 'playImpact' });
+    }, endsAt - clock.now());
+  }
+
+  function stopWhenWorkoutEnds() {
+    let hadWorkout = false;
+    return watchState(store, selectHasActiveWorkout, (hasWorkout) => {
+      if (hadWorkout && !hasWorkout) actions.stopHandsFree('Workout ended. Hands-free is off.');
+      hadWorkout = hasWorkout;
+    });
+  }
+
+  function startWatchers() {
+    const stopAfterIdleTimeout = () =>
+      actions.stopHandsFree('No sets for 20 minutes. Hands-free is off.');
+    const cleanups = [
+      watchState(store, selectAwaitedPreview, (preview) =>
+        preview ? waitForAnswer(expirePreview) : undefined,
+      ),
+      watchState(store, selectIsFinishPending, (isPending) =>
+        isPending ? waitForAnswer(() => setVoice({ isFinishPending: false })) : undefined,
+      ),
+      watchState(store, selectRestEndsAt, scheduleRestAnnouncement),
+      watchState(store, selectLatestSet, () => startTimer(stopAfterIdleTimeout, IDLE_TIMEOUT_MS)),
+      stopWhenWorkoutEnds(),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  return watchState(store, selectIsHandsFreeOn, (isOn) => (isOn ? startWatchers() : undefined));
+}
+
+function selectHasActiveWorkout(state) {
+  return selectActiveWorkoutLog(state) !== null;
+}
+
+function selectIsFinishPending({ voice }) {
+  return voice.isFinishPending;
+}
+
+// A preview that is being edited in the sheet, or saved, needs no answer.
+function selectAwaitedPreview({ voice: { preview, isSheetOpen, isSaving } }) {
+  return preview && !preview.isExpired && !isSheetOpen && !isSaving ? preview : null;
+}
