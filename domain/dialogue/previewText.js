@@ -1,7 +1,7 @@
 // What the screen says about a preview.
-import { REPS_RANGE, SET_COUNT_RANGE, WEIGHT_RANGES } from '../../constants/limits';
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 import { formatSet, formatWeight, getRecordGain } from '../training/formatTraining';
+import { getDraftErrors } from '../training/setDraft';
 import { groupEqualSets } from './answers';
 
 export function formatValue(value) {
@@ -11,13 +11,6 @@ export function formatValue(value) {
 /** "3 × 10 @ 225 lb" */
 export function formatEntryNumbers({ setCount, reps, weight, unit }) {
   return `${formatValue(setCount)} × ${formatValue(reps)} @ ${formatValue(weight)} ${unit}`;
-}
-
-function describeRange(field, unit) {
-  const formatRange = ({ min, max }) => `from ${min} to ${formatNumber(max)}`;
-  if (field === 'weight') return `Weight goes ${formatRange(WEIGHT_RANGES[unit])} ${unit}`;
-  if (field === 'reps') return `Reps are whole numbers ${formatRange(REPS_RANGE)}`;
-  return `Sets are whole numbers ${formatRange(SET_COUNT_RANGE)}`;
 }
 
 const WARNING_TEXTS = {
@@ -31,7 +24,7 @@ const WARNING_TEXTS = {
     spokenName ? `Closest match to “${spokenName}”` : 'Check the exercise',
   ambiguousNumbers: ({ canSwap }) =>
     canSwap ? 'Reps and weight could be the other way round' : 'Check the numbers',
-  outOfRange: ({ field }, { unit }) => describeRange(field, unit),
+  outOfRange: ({ field }, entry) => getDraftErrors(entry)[field],
   weightOutlier: () => 'That’s far from your last weight',
   unknownWords: ({ words = [] }) =>
     words.length > 0 ? `Didn’t understand “${words.join(' ')}”` : 'Didn’t understand some words',

@@ -6,7 +6,7 @@ import { listErrors } from './preview';
 
 const UNIT_NAMES = { lb: 'pound', kg: 'kilo' };
 
-const QUESTIONS = {
+export const QUESTIONS = {
   exerciseId: 'Which exercise?',
   setCount: 'How many sets?',
   reps: 'How many reps?',

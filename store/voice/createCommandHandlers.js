@@ -19,7 +19,7 @@ export function createCommandHandlers(session) {
   const { store, actions, getVoice, setVoice, reply, showMessage, getExerciseName } = session;
 
   function answer(text) {
-    if (getVoice().mode === 'handsFree') reply({ text, isEssential: true });
+    if (getVoice().mode === 'handsFree') reply({ text, isEssential: true, isCaptioned: true });
     else setVoice({ notice: { code: 'answer', text } });
   }
 

@@ -1,4 +1,5 @@
 import { speakBlockReason } from '../../domain/dialogue/readBack';
+import { selectHasHandsFreeEngine } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
 
 const PERMISSION_NOTICE_CODES = ['permission', 'restricted'];
@@ -61,10 +62,11 @@ export function createListeningActions(session) {
 
   /** Resolves to what hands-free needs before it starts: 'support', 'introduction' or null. */
   async function findHandsFreeRequirement() {
-    const { supportsHandsFree, isOnDeviceAvailable } = await refreshSpeechCapabilities();
-    const { handsFreeIntroSeen, networkHandsFree } = store.getState().settings;
+    const { supportsHandsFree } = await refreshSpeechCapabilities();
     if (!supportsHandsFree) return 'support';
-    return handsFreeIntroSeen && (isOnDeviceAvailable || networkHandsFree) ? null : 'introduction';
+    const state = store.getState();
+    const isReady = state.settings.handsFreeIntroSeen && selectHasHandsFreeEngine(state);
+    return isReady ? null : 'introduction';
   }
 
   /** Resolves to whether listening has started. */
@@ -86,14 +88,15 @@ export function createListeningActions(session) {
   async function retryHandsFree() {
     const { mode, blockReason } = getVoice();
     if (mode !== 'handsFree' || blockReason === null) return;
-    const isEnabled = await enableListening('handsFree');
-    if (isEnabled && getVoice().blockReason === null) setVoice({ caption: null });
+    await enableListening('handsFree');
   }
 
+  /** Resolves to whether the model is installed; Android may also defer the download. */
   async function downloadOfflineModel() {
     await speech.downloadOfflineModel();
-    await refreshSpeechCapabilities();
+    const { isOnDeviceAvailable } = await refreshSpeechCapabilities();
     await retryHandsFree();
+    return isOnDeviceAvailable;
   }
 
   function handleBlocked(blockReason) {

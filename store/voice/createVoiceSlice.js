@@ -13,23 +13,23 @@ export function createVoiceSlice(dependencies) {
   const { getVoice, setVoice } = createVoiceStateAccess(store);
 
   /**
-   * Responds to the lifter. Hands-free shows `text`, and speaks it if read-back is on or it
-   * `isEssential`; otherwise the screen is the response. `haptic` names a method of `haptics`.
+   * Responds to the lifter. `haptic` names a method of `haptics`. In hands-free mode, `text` is
+   * spoken if read-back is on or it `isEssential`, and shown if it `isCaptioned`.
    */
-  function reply({ text, haptic = null, isEssential = false }) {
+  function reply({ text, haptic = null, isEssential = false, isCaptioned = false }) {
     if (getVoice().mode !== 'handsFree') {
       if (haptic) services.haptics[haptic]();
       return;
     }
     const isSpoken = isEssential || store.getState().settings.readBack;
-    setVoice({ caption: text });
+    setVoice({ caption: isCaptioned ? text : null });
     runner.dispatch({ type: 'announce', announcement: { text: isSpoken ? text : '', haptic } });
   }
 
   /** Reports the result of a command: aloud in hands-free mode, otherwise as a toast. */
   function showMessage(text, onUndo) {
     const { mode, preview } = getVoice();
-    if (mode === 'handsFree') reply({ text, haptic: 'playImpact' });
+    if (mode === 'handsFree') reply({ text, haptic: 'playImpact', isCaptioned: true });
     else setVoice({ outcome: { type: 'message', text, onUndo }, isSheetOpen: preview !== null });
   }
 
@@ -69,6 +69,7 @@ export function createVoiceSlice(dependencies) {
       ...listening.actions,
       ...createPreviewActions(session),
       confirmSpokenFinish: commandHandlers.finishWorkout,
+      clearVoiceOutcome: () => setVoice({ outcome: null }),
       closeVoiceNotice: () =>
         setVoice({
           notice: null,

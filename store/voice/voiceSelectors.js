@@ -1,11 +1,13 @@
-import { createSelector } from 'reselect';
+import { createSelector, createStructuredSelector } from 'reselect';
 
-import { canSave, listWarnings } from '../../domain/dialogue/preview';
+import { canSave, getFocusedEntryIndex, listWarnings } from '../../domain/dialogue/preview';
 import {
   describePreviousSets,
   describeWarning,
+  formatEntryNumbers,
   listFlaggedFields,
 } from '../../domain/dialogue/previewText';
+import { QUESTIONS } from '../../domain/dialogue/readBack';
 import { formatSet } from '../../domain/training/formatTraining';
 import { selectExercise } from '../exercises/exerciseSelectors';
 import { selectPredictedRecord, selectPreviousExerciseLog } from '../workouts/exerciseLogSelectors';
@@ -39,10 +41,14 @@ function buildPreviewView(state, preview) {
   const isNewSet = !preview.targetSet && !preview.voiceLog;
   const items = preview.entries.map((entry, entryIndex) => {
     const warnings = allWarnings.filter((warning) => warning.entryIndex === entryIndex);
+    const exercise = entry.exerciseId ? selectExercise(state, entry.exerciseId) : null;
+    const name = exercise?.name ?? 'No exercise';
     return {
       entry,
       entryIndex,
-      exercise: entry.exerciseId ? selectExercise(state, entry.exerciseId) : null,
+      exercise,
+      name,
+      title: `${name} · ${formatEntryNumbers(entry)}`,
       warningTexts: [...new Set(warnings.map((warning) => describeWarning(warning, entry)))],
       flaggedFields: listFlaggedFields(warnings),
       canSwap: warnings.some((warning) => warning.canSwap),
@@ -56,28 +62,20 @@ function buildPreviewView(state, preview) {
     isCorrection: preview.targetSet !== null,
     isExpired: preview.isExpired,
     canSave: canSave(preview),
+    question: canSave(preview) ? null : QUESTIONS[allWarnings[0].field],
+    focusedIndex: getFocusedEntryIndex(preview),
   };
 }
 
 // The parts of the state that a view reads, so that it survives level and transcript updates.
-const selectTrainingState = createSelector(
-  [
-    'timeline',
-    'storedExercises',
-    'storedRoutines',
-    'settings',
-    'evaluatedAt',
-    'isHistoryLoaded',
-  ].map((key) => (state) => state[key]),
-  (timeline, storedExercises, storedRoutines, settings, evaluatedAt, isHistoryLoaded) => ({
-    timeline,
-    storedExercises,
-    storedRoutines,
-    settings,
-    evaluatedAt,
-    isHistoryLoaded,
-  }),
-);
+const selectTrainingState = createStructuredSelector({
+  timeline: (state) => state.timeline,
+  storedExercises: (state) => state.storedExercises,
+  storedRoutines: (state) => state.storedRoutines,
+  settings: (state) => state.settings,
+  evaluatedAt: (state) => state.evaluatedAt,
+  isHistoryLoaded: (state) => state.isHistoryLoaded,
+});
 
 /** The preview with everything that is shown beside it, or null. */
 export const selectPreviewView = createSelector(
@@ -116,3 +114,39 @@ export const selectLatestSetView = createSelector([selectTrainingState], (state)
     record: selectRecordAmongSets(state, [set]),
   };
 });
+
+/** What hands-free is doing, in the terms that the lifter needs. */
+export function selectListeningPhase({ voice: { status, blockReason } }) {
+  if (blockReason) return 'blocked';
+  if (status === 'suspended' || status === 'paused') return 'paused';
+  // The restart between two requests is too short to show.
+  return status === 'speaking' ? 'speaking' : 'listening';
+}
+
+/** An example of what to say next, shown until the first word arrives. */
+export function selectSpeechPrompt(state) {
+  if (state.voice.preview) return 'Say what to change, such as “make that seven”';
+  const isKilograms = state.settings.unit === 'kg';
+  if (selectLatestSet(state)) return `Try “same again” or “${isKilograms ? 100 : 230} for 5”`;
+  return `Try “bench press, three sets of ten at ${isKilograms ? 'eighty' : 'two twenty-five'}”`;
+}
+
+/** Whether hands-free has a recogniser that the lifter allows it to use. */
+export function selectHasHandsFreeEngine({ voice, settings }) {
+  return Boolean(voice.capabilities.isOnDeviceAvailable) || settings.networkHandsFree;
+}
+
+const HINTS = {
+  pending: ['yes', 'make that 7', 'cancel'],
+  question: ['cancel'],
+  first: ['what’s next', 'stop listening'],
+  lb: ['same again', '230 for 5', 'undo'],
+  kg: ['same again', '100 for 5', 'undo'],
+};
+
+/** Phrases that fit the moment, for the hands-free screen. */
+export function selectHandsFreeHints(state) {
+  const { preview } = state.voice;
+  if (preview && !preview.isExpired) return canSave(preview) ? HINTS.pending : HINTS.question;
+  return selectLatestSet(state) ? HINTS[state.settings.unit] : HINTS.first;
+}

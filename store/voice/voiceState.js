@@ -7,7 +7,8 @@ export const INITIAL_VOICE_STATE = {
   /** Only tap-to-talk shows words as they arrive; hands-free would show bystanders'. */
   liveTranscript: '',
   level: 0,
-  capabilities: null,
+  /** The result of `speech.getCapabilities()`, once it is known. */
+  capabilities: {},
   isSheetOpen: false,
   /** What the sheet shows in place of a preview: `{ code, transcript?, text? }`. */
   notice: null,
@@ -20,7 +21,7 @@ export const INITIAL_VOICE_STATE = {
   isFinishPending: false,
   /** What "undo" reverts: `{ type: 'added' | 'deleted' | 'corrected', sets }`. */
   lastChange: null,
-  /** The latest reply in hands-free mode, also if it was not spoken. */
+  /** An answer or a command's result, shown for a while in hands-free mode. */
   caption: null,
   /** A new object for each event that the app root reacts to: a message or a finished workout. */
   outcome: null,

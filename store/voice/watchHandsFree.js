@@ -4,6 +4,7 @@ import { selectIsHandsFreeOn } from './voiceSelectors';
 import { startTimer, watchState } from './watchState';
 
 const ANSWER_TIMEOUT_MS = 20_000;
+const CAPTION_TIMEOUT_MS = 12_000;
 const IDLE_TIMEOUT_MS = 20 * 60 * 1000;
 
 // A timer that the background has delayed by more than this reports old news.
@@ -81,6 +82,9 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
       ),
       watchState(store, selectRestEndsAt, scheduleRestAnnouncement),
       watchState(store, selectLatestSet, () => startTimer(stopAfterIdleTimeout, IDLE_TIMEOUT_MS)),
+      watchState(store, selectCaption, (caption) =>
+        caption ? startTimer(() => setVoice({ caption: null }), CAPTION_TIMEOUT_MS) : undefined,
+      ),
       stopWhenWorkoutEnds(),
     ];
     return () => cleanups.forEach((cleanup) => cleanup());
@@ -91,6 +95,10 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
 
 function selectHasActiveWorkout(state) {
   return selectActiveWorkoutLog(state) !== null;
+}
+
+function selectCaption({ voice }) {
+  return voice.caption;
 }
 
 function selectIsFinishPending({ voice }) {

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../constants/tokens';
+import { useServices } from '../../../context/ServicesContext';
+import { useActions, useAppState } from '../../../context/StoreContext';
+import { selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListGroup } from '../../ui/ListGroup';
+import { BLOCK_MESSAGES } from '../blockMessages';
+import { OfflineModelRow, VoiceSwitchRow } from '../VoiceSettingRows';
+
+/** Says why hands-free has stopped listening, and offers the remedy. */
+export function BlockedCard({ blockReason }) {
+  const { links } = useServices();
+  const { retryHandsFree } = useActions();
+  const { canDownloadModel } = useAppState(selectVoiceField, 'capabilities');
+  const { icon, title, message, opensSettings } = BLOCK_MESSAGES[blockReason];
+
+  return (
+    <Card style={styles.card}>
+      <EmptyState
+        icon={icon}
+        tone="danger"
+        title={title}
+        message={message}
+        actionLabel={opensSettings ? 'Open Settings' : 'Try again'}
+        onAction={opensSettings ? () => links.openSettings() : retryHandsFree}
+        style={styles.message}
+      />
+      {blockReason === 'networkNotAllowed' && (
+        <ListGroup variant="inset">
+          {canDownloadModel && <OfflineModelRow />}
+          <VoiceSwitchRow name="networkHandsFree" />
+        </ListGroup>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  message: { paddingVertical: SPACING.sm },
+});

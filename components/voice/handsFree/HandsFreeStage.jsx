@@ -1,0 +1,60 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../../../constants/tokens';
+import { useAppState } from '../../../context/StoreContext';
+import { selectPreviewView, selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { BlockedCard } from './BlockedCard';
+import { LatestSet } from './LatestSet';
+import { LatestSetRow } from './LatestSetRow';
+import { PendingSet } from './PendingSet';
+import { RestRing } from './RestRing';
+
+const RING_SIZE_RANGE = { min: 120, max: 240 };
+// What the header, the last set and the footer need beside the ring.
+const RESERVED_HEIGHT = 560;
+
+function FinishQuestion() {
+  return (
+    <Card style={styles.question}>
+      <Text role="heading" variant="largeTitle" align="center">
+        Finish workout?
+      </Text>
+      <Text variant="heading" weight="medium" color="muted" align="center">
+        Say “yes” to finish, or “cancel” to keep going
+      </Text>
+    </Card>
+  );
+}
+
+/** The middle of the hands-free screen: whatever needs the lifter, or else the last set. */
+export function HandsFreeStage() {
+  const { height } = useWindowDimensions();
+  const preview = useAppState(selectPreviewView);
+  const blockReason = useAppState(selectVoiceField, 'blockReason');
+  const isFinishPending = useAppState(selectVoiceField, 'isFinishPending');
+  const { min, max } = RING_SIZE_RANGE;
+
+  if (!preview && !blockReason && !isFinishPending) {
+    return (
+      <View style={styles.stage}>
+        <LatestSet />
+        <RestRing size={Math.min(max, Math.max(min, height - RESERVED_HEIGHT))} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.stage}>
+      {isFinishPending && <FinishQuestion />}
+      {preview && <PendingSet preview={preview} />}
+      {blockReason && <BlockedCard blockReason={blockReason} />}
+      <LatestSetRow />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.lg },
+  question: { gap: SPACING.sm, paddingVertical: SPACING.xxl },
+});

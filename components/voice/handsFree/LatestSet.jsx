@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/tokens';
+import { useAppState } from '../../../context/StoreContext';
+import { describeRecord } from '../../../domain/dialogue/previewText';
+import { getDisplayWeight } from '../../../domain/training/weight';
+import { selectUnit } from '../../../store/settings/settingsSelectors';
+import { selectLatestSetView, selectSpeechPrompt } from '../../../store/voice/voiceSelectors';
+import { Pill } from '../../ui/Pill';
+import { Text } from '../../ui/Text';
+import { LargeSet } from './LargeSet';
+
+function FirstSetPrompt() {
+  return (
+    <View style={styles.block}>
+      <Text variant="overline">Ready when you are</Text>
+      <Text role="heading" variant="largeTitle" align="center">
+        Say your first set
+      </Text>
+      <Text variant="heading" weight="medium" color="muted" align="center">
+        {useAppState(selectSpeechPrompt)}
+      </Text>
+    </View>
+  );
+}
+
+export function LatestSet() {
+  const unit = useAppState(selectUnit);
+  const view = useAppState(selectLatestSetView);
+  if (!view) return <FirstSetPrompt />;
+
+  const { set, exerciseName, title, record } = view;
+  return (
+    <View style={styles.block}>
+      <Text role="heading" variant="overline">
+        {title}
+      </Text>
+      <LargeSet
+        name={exerciseName}
+        reps={set.reps}
+        weight={getDisplayWeight(set, unit)}
+        unit={unit}
+      />
+      {record && <Pill icon="trophy" label={describeRecord(record, unit)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ block: { alignItems: 'center', gap: SPACING.sm } });
