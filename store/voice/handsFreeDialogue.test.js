@@ -1,0 +1,243 @@
+import { startHandsFreeStore } from '../../test/support/startHandsFreeStore';
+import {
+  advanceTime,
+  createEntry,
+  getExerciseId,
+  logPastWorkout,
+} from '../../test/support/startVoiceStore';
+import { selectActiveWorkoutLog } from '../workouts/workoutSelectors';
+
+const seedSquats = (appStore) =>
+  logPastWorkout(appStore, 3, [createEntry('Squat', 5, 265, { setCount: 3 })]);
+
+describe('a spoken set', () => {
+  test('is read back with the full unit name', async () => {
+    const { say, getSpokenTexts } = await startHandsFreeStore();
+    await say('squat two seventy-five for five');
+    expect(getSpokenTexts()).toEqual(['Squat, 5 reps at 275 pounds.']);
+  });
+
+  test('is saved silently with read-back off', async () => {
+    const { logSet, listSets, getSpokenTexts } = await startHandsFreeStore({
+      settings: { readBack: false },
+    });
+    await logSet('squat 275 for 5');
+    expect([listSets(), getSpokenTexts()]).toEqual([['Squat 5 × 275'], []]);
+  });
+
+  test('is announced as a record', async () => {
+    const { logSet, getLastSpokenText } = await startHandsFreeStore({ seed: seedSquats });
+    await logSet('squat 275 for 5');
+    expect(getLastSpokenText()).toBe('Saved. New record: your heaviest yet.');
+  });
+
+  test('is dropped by "cancel"', async () => {
+    const { say, listSets } = await startHandsFreeStore();
+    await say('squat 275 for 5');
+    await say('cancel');
+    await say('yes');
+    expect(listSets()).toEqual([]);
+  });
+
+  test('can be restated without its exercise', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await say('front squat 185 for 5');
+    await logSet('195 for 5');
+    expect(listSets()).toEqual(['Front Squat 5 × 195']);
+  });
+
+  test('is not replaced by the echo of an answer', async () => {
+    const { say, getVoice } = await startHandsFreeStore({ seed: seedSquats });
+    await say('what’s my squat record');
+    await say('5 reps at 265 pounds');
+    expect(getVoice().preview).toBeNull();
+  });
+
+  test('stays pending when the disk is full, and the app says so', async () => {
+    const { logSet, services, getVoice, getLastSpokenText } = await startHandsFreeStore();
+    services.storage.controls.isDiskFull = true;
+    await logSet('squat 275 for 5');
+    expect(getLastSpokenText()).toBe('Not saved. Your phone may be out of space.');
+    expect(getVoice().preview).not.toBeNull();
+  });
+});
+
+test.each([
+  ['squat 275 pounds', 'Squat. How many reps?', 'five', 'Squat 5 × 275'],
+  ['squat 5 reps', 'Squat. What weight?', 'two seventy-five', 'Squat 5 × 275'],
+  ['275 for 5', 'Which exercise?', 'deadlift', 'Deadlift 5 × 275'],
+  ['squat 150 reps at 275 pounds', 'I heard 150. How many reps?', 'fifteen', 'Squat 15 × 275'],
+])('"%s" prompts "%s"', async (transcript, expectedQuestion, answer, expectedSet) => {
+  const { say, logSet, listSets, getLastSpokenText } = await startHandsFreeStore();
+  await say(transcript);
+  expect(getLastSpokenText()).toBe(expectedQuestion);
+  await logSet(answer);
+  expect(listSets()).toEqual([expectedSet]);
+});
+
+describe('corrections', () => {
+  test('a correction changes the pending set', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await say('squat 275 for 5');
+    await logSet('make that seven');
+    expect(listSets()).toEqual(['Squat 7 × 275']);
+  });
+
+  test('a correction of a saved set waits for "yes"', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await logSet('squat 275 for 5');
+    await say('make that seven');
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+    await say('yes');
+    expect(listSets()).toEqual(['Squat 7 × 275']);
+  });
+
+  test.each([
+    ['several sets', ['bench three sets of ten at 225', 'yes']],
+    ['a correction', ['make that seven', 'yes']],
+    ['a deletion', ['delete the last set']],
+  ])('"undo" reverts %s', async (description, transcripts) => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await logSet('squat 275 for 5');
+    for (const transcript of transcripts) await say(transcript);
+    expect(listSets()).not.toEqual(['Squat 5 × 275']);
+    await say('undo');
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+  });
+
+  test('a second "undo" removes nothing more', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await logSet('squat 275 for 5');
+    await logSet('same again');
+    await say('undo');
+    await say('undo');
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+  });
+});
+
+describe('questions', () => {
+  test.each([
+    ['what did I do last time', 'Squat last time: 3 sets of 5 at 265 pounds.'],
+    ['what’s my record', 'Your Squat record is 5 reps at 265 pounds.'],
+    ['what’s next', 'This workout has no routine.'],
+  ])('"%s" is answered', async (question, expectedAnswer) => {
+    const { say, logSet, getLastSpokenText } = await startHandsFreeStore({ seed: seedSquats });
+    await logSet('squat 225 for 5');
+    await say(question);
+    expect(getLastSpokenText()).toBe(expectedAnswer);
+  });
+
+  test('"what’s next" follows the routine', async () => {
+    const { say, actions, getLastSpokenText } = await startHandsFreeStore();
+    const items = [{ exerciseId: getExerciseId('Deadlift'), targetSets: 3, targetReps: 5 }];
+    await actions.startWorkout({ routineId: await actions.saveRoutine({ name: 'Pull', items }) });
+    await say('what’s next');
+    expect(getLastSpokenText()).toBe('Next is Deadlift, set 1 of 3, 5 reps.');
+  });
+});
+
+describe('"finish workout"', () => {
+  test.each([
+    ['yes', false],
+    ['cancel', true],
+  ])('followed by "%s"', async (answer, isStillActive) => {
+    const { say, logSet, select } = await startHandsFreeStore();
+    await logSet('squat 275 for 5');
+    await say('finish workout');
+    await say(answer);
+    expect(select(selectActiveWorkoutLog) !== null).toBe(isStillActive);
+  });
+
+  test('is forgotten after 20 s', async () => {
+    const { say, logSet, select } = await startHandsFreeStore();
+    await logSet('squat 275 for 5');
+    await say('finish workout');
+    await advanceTime(21_000);
+    await say('yes');
+    expect(select(selectActiveWorkoutLog)).not.toBeNull();
+  });
+});
+
+describe('an unanswered preview', () => {
+  async function leaveUnanswered() {
+    const voiceStore = await startHandsFreeStore();
+    await voiceStore.say('squat 275 for 5');
+    await advanceTime(21_000);
+    return voiceStore;
+  }
+
+  test('is reported after 20 s, and its transcript is not stored', async () => {
+    const { getLastSpokenText, listVoiceLogs } = await leaveUnanswered();
+    expect([getLastSpokenText(), listVoiceLogs()]).toEqual(['Not saved.', []]);
+  });
+
+  test('is not saved by a later "yes"', async () => {
+    const { say, listSets } = await leaveUnanswered();
+    await say('yes');
+    expect(listSets()).toEqual([]);
+  });
+
+  test('can still be saved by a tap', async () => {
+    const { actions, listSets } = await leaveUnanswered();
+    await actions.confirmPreview();
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+  });
+
+  test('does not expire while the answer is being spoken', async () => {
+    const { say, listSets } = await startHandsFreeStore();
+    await say('squat 275 for 5');
+    await advanceTime(19_500);
+    await say('save it', { wordIntervalMs: 900 });
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+  });
+});
+
+describe('auto-confirm', () => {
+  const settings = { autoConfirm: true };
+
+  test('saves 3 s after listening resumes', async () => {
+    const { say, listSets } = await startHandsFreeStore({ settings });
+    await say('squat 275 for 5');
+    await advanceTime(2800);
+    expect(listSets()).toEqual([]);
+    await advanceTime(300);
+    expect(listSets()).toEqual(['Squat 5 × 275']);
+  });
+
+  test('waits for a "cancel" that has begun', async () => {
+    const { say, listSets } = await startHandsFreeStore({ settings });
+    await say('squat 275 for 5');
+    await advanceTime(2700);
+    await say('cancel that', { wordIntervalMs: 900 });
+    await advanceTime(5000);
+    expect(listSets()).toEqual([]);
+  });
+
+  test('is cancelled by a call', async () => {
+    const { say, speech, listSets } = await startHandsFreeStore({ settings });
+    await say('squat 275 for 5');
+    speech.setInCall(true);
+    await advanceTime(1000);
+    speech.setInCall(false);
+    await advanceTime(15_000);
+    expect(listSets()).toEqual([]);
+  });
+});
+
+test.each([
+  'are you done with that rack',
+  'one two three four five',
+  'I got 99 problems',
+  'I ran on the treadmill for twenty minutes',
+  'yes',
+])('"%s" causes no sound, no message and no write', async (transcript) => {
+  const { say, services, getVoice, getSpokenTexts } = await startHandsFreeStore({
+    seed: seedSquats,
+  });
+  services.storage.controls.writes.length = 0;
+  await say(transcript);
+
+  expect(getVoice()).toMatchObject({ preview: null, caption: null, liveTranscript: '' });
+  expect([...getSpokenTexts(), ...services.haptics.controls.played]).toEqual([]);
+  expect(services.storage.controls.writes).toEqual([]);
+});
