@@ -25,16 +25,12 @@ export function selectSpokenExerciseId(state) {
 /** Parses the recogniser's alternatives in the context of `state`; returns `{ transcript, result }`. */
 export function parseUtterance(state, transcripts) {
   const { preview } = state.voice;
-  return parseAlternatives(
-    selectTranscriptParser(state),
-    transcripts.length > 0 ? transcripts : [''],
-    {
-      unit: state.settings.unit,
-      currentExerciseId: selectSpokenExerciseId(state),
-      lastSets: selectLastSets(state),
-      pendingEntry: preview && !preview.isExpired ? getPendingEntry(preview) : undefined,
-    },
-  );
+  return parseAlternatives(selectTranscriptParser(state), transcripts, {
+    unit: state.settings.unit,
+    currentExerciseId: selectSpokenExerciseId(state),
+    lastSets: selectLastSets(state),
+    pendingEntry: preview && !preview.isExpired ? getPendingEntry(preview) : undefined,
+  });
 }
 
 /** The phrases that the recogniser should favour, most likely first. */

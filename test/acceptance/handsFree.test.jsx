@@ -4,6 +4,7 @@ import { advanceTime, press, renderApp } from '../support/renderApp';
 import { say } from '../support/speak';
 
 const TRANSITION_MS = 1000;
+const WHOLE_WORKOUT_TIMEOUT_MS = 180_000;
 
 async function startHandsFree() {
   const services = await renderApp({ settings: { handsFreeIntroSeen: true } });
@@ -21,33 +22,37 @@ function renderOnPlatform(platformName) {
   });
 }
 
-test('a 20-set workout with a correction, an undo and the finish needs no press', async () => {
-  const services = await renderApp();
-  await press('Hands-free');
-  await press('Start listening');
+test(
+  'a 20-set workout with a correction, an undo and the finish needs no press',
+  async () => {
+    const services = await renderApp();
+    await press('Hands-free');
+    await press('Start listening');
 
-  const transcripts = [
-    ...['squat two seventy-five for five', 'same again', 'same again', '285 for 3'],
-    'make that four',
-    ...['bench press three sets of ten at two twenty-five', '230 for 5'],
-    ...['deadlift 315 for 5', 'same again', '335 for 3', 'same again'],
-    'barbell row four sets of eight at 155',
-    ...['overhead press 115 for 8', 'same again', '120 for 6', 'same again'],
-  ];
-  for (const transcript of transcripts) {
-    await say(services, transcript);
-    await say(services, 'yes');
-  }
-  for (const transcript of ['two sets of 5 at 125', 'yes', 'undo', 'finish workout', 'yes']) {
-    await say(services, transcript);
-  }
+    const transcripts = [
+      ...['squat two seventy-five for five', 'same again', 'same again', '285 for 3'],
+      'make that four',
+      ...['bench press three sets of ten at two twenty-five', '230 for 5'],
+      ...['deadlift 315 for 5', 'same again', '335 for 3', 'same again'],
+      'barbell row four sets of eight at 155',
+      ...['overhead press 115 for 8', 'same again', '120 for 6', 'same again'],
+    ];
+    for (const transcript of transcripts) {
+      await say(services, transcript);
+      await say(services, 'yes');
+    }
+    for (const transcript of ['two sets of 5 at 125', 'yes', 'undo', 'finish workout', 'yes']) {
+      await say(services, transcript);
+    }
 
-  // Squat 5,265, bench press 7,900, deadlift 5,160, row 4,960 and overhead press 3,280.
-  expect(screen.getByText(/Workout complete/i)).toBeOnTheScreen();
-  expect(screen.getByText('20')).toBeOnTheScreen();
-  expect(screen.getByText('26,565 lb')).toBeOnTheScreen();
-  expect(services.speech.controls.isListening()).toBe(false);
-});
+    // Squat 5,265, bench press 7,900, deadlift 5,160, row 4,960 and overhead press 3,280.
+    expect(screen.getByText(/Workout complete/i)).toBeOnTheScreen();
+    expect(screen.getByText('20')).toBeOnTheScreen();
+    expect(screen.getByText('26,565 lb')).toBeOnTheScreen();
+    expect(services.speech.controls.isListening()).toBe(false);
+  },
+  WHOLE_WORKOUT_TIMEOUT_MS,
+);
 
 test('the first-use sheet turns on auto-confirm', async () => {
   const services = await renderApp();

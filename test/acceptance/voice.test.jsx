@@ -57,7 +57,7 @@ test('acceptance check 4: cardio is refused and nothing is saved', async () => {
   services.storage.controls.writes.length = 0;
   await tapAndSay(services, 'treadmill twenty minutes');
 
-  expect(screen.getByText('Cardio isn’t tracked')).toBeOnTheScreen();
+  expect(screen.getByText("Cardio isn't tracked")).toBeOnTheScreen();
   expect(services.storage.controls.writes).toEqual([]);
 });
 
@@ -252,8 +252,8 @@ describe('commands', () => {
 
 describe('when no set results', () => {
   test.each([
-    ['what a lovely day', 'Didn’t catch that'],
-    ['bodyweight squats for twenty', 'Bodyweight isn’t tracked'],
+    ['what a lovely day', "Didn't catch that"],
+    ['bodyweight squats for twenty', "Bodyweight isn't tracked"],
     ['bench two plates for five', 'Say the weight, not the plates'],
   ])('"%s" shows "%s"', async (transcript, expectedMessage) => {
     await tapAndSay(await renderApp(), transcript);
@@ -264,7 +264,7 @@ describe('when no set results', () => {
     const services = await renderApp();
     await press('Log by voice');
     await advanceTime(21_000);
-    expect(screen.getByText('Didn’t catch that')).toBeOnTheScreen();
+    expect(screen.getByText("Didn't catch that")).toBeOnTheScreen();
     await press('Try again');
     expect(services.speech.controls.isListening()).toBe(true);
   });

@@ -20,18 +20,18 @@ const MESSAGES = {
   ...BLOCK_MESSAGES,
   unrecognized: {
     icon: 'ear',
-    title: 'Didn’t catch that',
+    title: "Didn't catch that",
     message: 'Say the exercise, the reps and the weight.',
     offersExamples: true,
   },
   cardio: {
     icon: 'walk',
-    title: 'Cardio isn’t tracked',
+    title: "Cardio isn't tracked",
     message: 'Repcall logs barbell and dumbbell lifts. Nothing was saved.',
   },
   bodyweight: {
     icon: 'body',
-    title: 'Bodyweight isn’t tracked',
+    title: "Bodyweight isn't tracked",
     message: 'Repcall logs barbell and dumbbell lifts. Nothing was saved.',
   },
   plates: {
