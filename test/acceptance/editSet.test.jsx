@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { screen } from '@testing-library/react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, createEntry, logPastWorkout, press, renderApp } from '../support/renderApp';
 import {
@@ -24,6 +25,16 @@ function renderRecordWorkout() {
 async function deleteFirstSet() {
   await press(/^Set 1/);
   await press('Delete set');
+}
+
+async function swipeSetRow(translationX, state = State.END) {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  fireGestureHandler(gesture, [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationX },
+    { state, translationX },
+  ]);
+  await advanceTime(50);
 }
 
 async function switchUnit(unit) {
@@ -64,9 +75,18 @@ test('a failed undo can be tried again', async () => {
 
 test('a swipe deletes the set and offers Undo', async () => {
   await renderRecordWorkout();
-  await act(() => screen.UNSAFE_getByType(Swipeable).props.onSwipeableWillOpen('left'));
+  await swipeSetRow(-120);
   expect(listSetRowNames()).toEqual([]);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['short', -60, State.END],
+  ['cancelled', -120, State.CANCELLED],
+])('a %s swipe deletes nothing', async (description, translationX, state) => {
+  await renderRecordWorkout();
+  await swipeSetRow(translationX, state);
+  expect(listSetRowNames()).toEqual([RECORD_ROW_NAME]);
 });
 
 test('a failed deletion keeps the sheet open and offers no Undo', async () => {
