@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { addCalendarDays } from './calendar';
+import { addCalendarDays, listWeekDays } from './calendar';
 
 export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -25,6 +25,14 @@ export function formatRelativeDay(day, today) {
   if (day === today) return 'Today';
   if (day === addCalendarDays(today, -1)) return 'Yesterday';
   return formatShortDay(day, today);
+}
+
+/** "Jan 11 – 17" or "Dec 28 – Jan 3", for the week that contains `day`. */
+export function formatWeekRange(day) {
+  const weekDays = listWeekDays(day);
+  const [monday, sunday] = [weekDays[0], weekDays.at(-1)];
+  const isOneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  return `${formatDay(monday, 'MMM d')} – ${formatDay(sunday, isOneMonth ? 'd' : 'MMM d')}`;
 }
 
 /** "6:05 PM" */

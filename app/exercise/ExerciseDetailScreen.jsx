@@ -1,4 +1,74 @@
-// PLACEHOLDER
-export function ExerciseDetailScreen() {
-  return null;
+import { ExerciseOverview } from '../../components/exercise/ExerciseOverview';
+import { PastSetsCard } from '../../components/exercise/PastSetsCard';
+import { OlderItemsRow } from '../../components/history/OlderItemsRow';
+import { PagedList } from '../../components/history/PagedList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { LoadingState } from '../../components/ui/LoadingState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ManualSetSheet } from '../../components/workout/ManualSetSheet';
+import { useOverlay } from '../../context/OverlayContext';
+import { useAppState } from '../../context/StoreContext';
+import { selectExercise } from '../../store/exercises/exerciseSelectors';
+import {
+  selectLockedExerciseLogCount,
+  selectExerciseHistoryPage,
+} from '../../store/progress/progressSelectors';
+import { selectLatestExerciseLog } from '../../store/workouts/exerciseLogSelectors';
+import { selectIsHistoryLoaded } from '../../store/workouts/workoutSelectors';
+
+const PAGE_SIZE = 20;
+
+const renderRow = ({ item }) => <PastSetsCard exerciseLog={item.exerciseLog} />;
+
+function ListFooter({ exerciseId }) {
+  const { openSheet } = useOverlay();
+  const exerciseLog = useAppState(selectLatestExerciseLog, exerciseId);
+  const lockedCount = useAppState(selectLockedExerciseLogCount, exerciseId);
+  if (exerciseLog) return <OlderItemsRow count={lockedCount} itemName="workout" />;
+
+  return (
+    <EmptyState
+      icon="barbell-outline"
+      title="No sets yet"
+      message="Your bests and past sets will show up here."
+      actionLabel="Log a set"
+      onAction={() => openSheet(ManualSetSheet, { exerciseId })}
+    />
+  );
+}
+
+export function ExerciseDetailScreen({ navigation, route }) {
+  const { exerciseId } = route.params;
+  const exercise = useAppState(selectExercise, exerciseId);
+  const isHistoryLoaded = useAppState(selectIsHistoryLoaded);
+
+  const editButton = exercise.id && (
+    <IconButton
+      icon="create-outline"
+      label="Edit exercise"
+      onPress={() => navigation.navigate('ExerciseForm', { exerciseId })}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader onBack={navigation.goBack} actions={editButton} />}
+      isScrollable={false}
+    >
+      {isHistoryLoaded ? (
+        <PagedList
+          selectPage={(state, rowLimit) => selectExerciseHistoryPage(state, exerciseId, rowLimit)}
+          pageSize={PAGE_SIZE}
+          renderRow={renderRow}
+          header={<ExerciseOverview exercise={exercise} />}
+          footer={<ListFooter exerciseId={exerciseId} />}
+          loadingMessage="Loading older sets…"
+        />
+      ) : (
+        <LoadingState message="Loading your sets…" />
+      )}
+    </Screen>
+  );
 }

@@ -3,6 +3,11 @@ import { groupBy, sumBy } from '../../utils/collections';
 import { outranksSet } from './personalRecords';
 import { getWeightInPounds } from './weight';
 
+/** A workout belongs to the local date on which it started, in any later time zone. */
+export function getWorkoutDay(workout) {
+  return workout.localStartTime.slice(0, 10);
+}
+
 export function getVolumeInPounds(sets) {
   return sumBy(sets, (set) => set.reps * getWeightInPounds(set));
 }
@@ -51,7 +56,7 @@ export function summarizeWorkout(workout, storedSets, storedVoiceLogs) {
   );
   return {
     workout,
-    day: workout.localStartTime.slice(0, 10),
+    day: getWorkoutDay(workout),
     sets,
     voiceLogs: storedVoiceLogs.filter((voiceLog) => !voiceLog.deleted),
     exerciseLogs,

@@ -1,16 +1,62 @@
-import { MAX_ALIAS_COUNT, MAX_NAME_LENGTH } from '../../constants/limits';
-import { selectExercise } from './exerciseSelectors';
+import { v4 as createUuid } from 'uuid';
+
+import { MAX_ALIAS_COUNT } from '../../constants/limits';
+import {
+  appendAlias,
+  cleanName,
+  findDraftErrors,
+  findExerciseByName,
+} from '../../domain/exercise/exerciseDraft';
+import { CodedError } from '../../utils/CodedError';
+import { selectExercises, selectExercisesById } from './exerciseSelectors';
+
+/** A new exercise with the name of a deleted one takes its place, and so gets its history back. */
+function findBaseExercise(state, draft) {
+  const exercisesById = selectExercisesById(state);
+  if (draft.id) return exercisesById.get(draft.id);
+  const deletedExercises = [...exercisesById.values()].filter((exercise) => exercise.deleted);
+  return findExerciseByName(deletedExercises, draft.name) ?? { id: createUuid(), isCustom: true };
+}
 
 export function createExerciseSlice({ store, database }) {
-  /** Remembers `spokenName` for the exercise. Past the alias limit, the oldest alias gives way. */
-  function addExerciseAlias(exerciseId, spokenName) {
-    const alias = spokenName.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
+  function updateExercise(exerciseId, getChanges) {
     return database.saveRecords(() => {
-      const exercise = selectExercise(store.getState(), exerciseId);
-      const aliases = [...new Set([...exercise.aliases, alias])].slice(-MAX_ALIAS_COUNT);
-      return { exercises: [{ ...exercise, aliases }] };
+      const exercise = selectExercisesById(store.getState()).get(exerciseId);
+      if (!exercise) throw new CodedError('notFound', `Exercise ${exerciseId} does not exist.`);
+      return { exercises: [{ ...exercise, ...getChanges(exercise) }] };
     });
   }
 
-  return { actions: { addExerciseAlias } };
+  /** Creates or edits an exercise from a form's draft, and resolves to it. */
+  async function saveExercise(draft) {
+    let exercise;
+    await database.saveRecords(() => {
+      const state = store.getState();
+      const invalidFields = Object.keys(findDraftErrors(draft, selectExercises(state)));
+      if (invalidFields.length > 0) {
+        throw new CodedError('invalidExercise', `Invalid fields: ${invalidFields.join(', ')}.`);
+      }
+      const { muscleGroup, equipment, aliases } = draft;
+      const fields = { name: cleanName(draft.name), muscleGroup, equipment, aliases };
+      exercise = { ...findBaseExercise(state, draft), ...fields, deleted: false };
+      return { exercises: [exercise] };
+    });
+    return exercise;
+  }
+
+  /** Remembers `spokenName` for the exercise. Past the alias limit, it replaces the oldest alias. */
+  function addExerciseAlias(exerciseId, spokenName) {
+    return updateExercise(exerciseId, ({ aliases }) => ({
+      aliases: appendAlias(aliases, spokenName.toLowerCase()).slice(-MAX_ALIAS_COUNT),
+    }));
+  }
+
+  return {
+    actions: {
+      saveExercise,
+      addExerciseAlias,
+      deleteExercise: (exerciseId) => updateExercise(exerciseId, () => ({ deleted: true })),
+      restoreExercise: (exerciseId) => updateExercise(exerciseId, () => ({ deleted: false })),
+    },
+  };
 }

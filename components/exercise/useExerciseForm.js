@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useActions, useAppState } from '../../context/StoreContext';
+import { appendAlias, findDraftErrors } from '../../domain/exercise/exerciseDraft';
+import { selectExercises } from '../../store/exercises/exerciseSelectors';
+import { useAsyncAction } from '../ui/useAsyncAction';
+
+const NO_ERRORS = {};
+
+/** The state of the form that edits `exercise`, or without one creates an exercise called `name`. */
+export function useExerciseForm({ exercise, name = '', onSave }) {
+  const { saveExercise } = useActions();
+  const { haptics } = useServices();
+  const exercises = useAppState(selectExercises);
+  const [initialDraft] = useState(
+    exercise ?? { name, muscleGroup: null, equipment: 'barbell', aliases: [] },
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const [aliasText, setAliasText] = useState('');
+  const [isErrorShown, setIsErrorShown] = useState(false);
+
+  // A spoken name that was typed but not added yet is saved too.
+  const completeDraft = { ...draft, aliases: appendAlias(draft.aliases, aliasText) };
+  const [save, isSaving] = useAsyncAction(async () => onSave(await saveExercise(completeDraft)));
+
+  function submit() {
+    const hasErrors = Object.keys(findDraftErrors(completeDraft, exercises)).length > 0;
+    setIsErrorShown(hasErrors);
+    if (hasErrors) haptics.playWarning();
+    else save();
+  }
+
+  function addAlias() {
+    setDraft(completeDraft);
+    setAliasText('');
+  }
+
+  return {
+    draft,
+    aliasText,
+    errors: isErrorShown ? findDraftErrors(completeDraft, exercises) : NO_ERRORS,
+    hasChanges: JSON.stringify(completeDraft) !== JSON.stringify(initialDraft),
+    isSaving,
+    updateDraft: (changes) => setDraft({ ...draft, ...changes }),
+    setAliasText,
+    addAlias,
+    submit,
+  };
+}

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Body from 'react-native-body-highlighter';
+
+import { SPACING } from '../../constants/tokens';
+import { useTheme } from '../../context/ThemeContext';
+
+const FIGURE_SCALE = 0.5;
+
+// The library's names for the parts of each muscle group.
+const BODY_PARTS = {
+  chest: ['chest'],
+  back: ['upper-back', 'lower-back', 'trapezius'],
+  shoulders: ['deltoids'],
+  biceps: ['biceps'],
+  triceps: ['triceps'],
+  quads: ['quadriceps'],
+  hamstrings: ['hamstring'],
+  glutes: ['gluteal'],
+  core: ['abs', 'obliques'],
+  calves: ['calves'],
+};
+// The library draws a part that is not listed in a fixed dark grey, whatever the theme.
+const UNTRACKED_PARTS = 'adductors ankles feet forearm hair hands head knees neck tibialis'.split(
+  ' ',
+);
+
+// Hexadecimal opacities of the accent, for a third, two thirds and all of the largest share.
+const LEVEL_OPACITIES = ['66', 'AA', 'FF'];
+
+const Figures = memo(function Figures(levels) {
+  const { colors } = useTheme();
+  const shades = [colors.divider, ...LEVEL_OPACITIES.map((opacity) => colors.accent + opacity)];
+  const parts = [
+    ...UNTRACKED_PARTS.map((slug) => ({ slug, color: shades[0] })),
+    ...Object.entries(BODY_PARTS).flatMap(([muscleGroup, slugs]) =>
+      slugs.map((slug) => ({ slug, color: shades[levels[muscleGroup] ?? 0] })),
+    ),
+  ];
+
+  return (
+    <View aria-hidden style={styles.figures}>
+      <Body data={parts} side="front" scale={FIGURE_SCALE} border="none" />
+      <Body data={parts} side="back" scale={FIGURE_SCALE} border="none" />
+    </View>
+  );
+});
+
+/** Shades the front and back of a body by `split`, largest share first. It redraws only when a shade changes. */
+export function BodyFigure({ split }) {
+  const levels = split.map(({ muscleGroup, share }) => [
+    muscleGroup,
+    Math.ceil((share / split[0].share) * LEVEL_OPACITIES.length),
+  ]);
+  return <Figures {...Object.fromEntries(levels)} />;
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    pointerEvents: 'none',
+  },
+});
