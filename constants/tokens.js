@@ -18,7 +18,7 @@ const DARK_COLORS = {
   warningTint: '#352B1A',
   danger: '#FF6961',
   dangerTint: '#382024',
-  backdrop: '#000000',
+  backdrop: 'rgba(0, 0, 0, 0.64)',
 };
 
 const LIGHT_COLORS = {
@@ -41,7 +41,7 @@ const LIGHT_COLORS = {
   warningTint: '#FDF1DC',
   danger: '#C62828',
   dangerTint: '#FCE8E8',
-  backdrop: '#000000',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
 };
 
 export const THEMES = {
@@ -49,7 +49,6 @@ export const THEMES = {
     isDark: true,
     colors: DARK_COLORS,
     shadows: { card: [], floating: '0 6px 16px rgba(0, 0, 0, 0.4)' },
-    backdropOpacity: 0.64,
   },
   light: {
     isDark: false,
@@ -58,7 +57,6 @@ export const THEMES = {
       card: '0 4px 12px rgba(0, 0, 0, 0.06)',
       floating: '0 6px 20px rgba(0, 0, 0, 0.14)',
     },
-    backdropOpacity: 0.4,
   },
 };
 

@@ -1,7 +1,8 @@
 // Renders the PNG files in assets/ from assets/logo.svg: node scripts/renderIcons.mjs
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
+
+import { launchBrowser } from './preview/browser.mjs';
 
 const ASSET_DIRECTORY = new URL('../assets/', import.meta.url);
 const COLORS = 'color: #5AA9FF; --wave-color: #F2F5F8';
@@ -23,7 +24,7 @@ const ICONS = [
 ];
 
 const logo = await readFile(new URL('logo.svg', ASSET_DIRECTORY), 'utf8');
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+const browser = await launchBrowser();
 const page = await browser.newPage();
 
 for (const { fileName, size, logoScale, css } of ICONS) {

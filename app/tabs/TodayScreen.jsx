@@ -12,7 +12,7 @@ import { selectActiveWorkoutLog } from '../../store/workouts/workoutSelectors';
 
 export function TodayScreen() {
   const workoutLog = useAppState(selectActiveWorkoutLog);
-  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const { scrollProps, scrollIntoView } = useScrollIntoView(workoutLog?.workout.id);
 
   const header = (
     <>
@@ -24,7 +24,11 @@ export function TodayScreen() {
   return (
     <Screen header={header} footer={<LoggingDock />} scrollProps={scrollProps}>
       <TodayNotices />
-      {workoutLog ? <ActiveContent onSetAdded={scrollIntoView} /> : <IdleContent />}
+      {workoutLog ? (
+        <ActiveContent key={workoutLog.workout.id} onSetAdded={scrollIntoView} />
+      ) : (
+        <IdleContent />
+      )}
     </Screen>
   );
 }

@@ -90,4 +90,6 @@ export function ExercisePickerSheet({
   );
 }
 
-const styles = StyleSheet.create({ option: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  option: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+});

@@ -1,12 +1,12 @@
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
-import { SPACING } from '../../constants/tokens';
+import appIcon from '../../assets/icon.png';
+import { RADII, SPACING } from '../../constants/tokens';
 import { UNITS } from '../../constants/training';
 import { useServices } from '../../context/ServicesContext';
 import { useStyles } from '../../context/ThemeContext';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { IconBadge } from '../ui/IconBadge';
 import { Text } from '../ui/Text';
 
 const UNIT_NAMES = { lb: 'Pounds', kg: 'Kilograms' };
@@ -48,7 +48,7 @@ export function UnitStep({ unit: selectedUnit, onChange }) {
 
   return (
     <View style={styles.step}>
-      <IconBadge icon="barbell" size={72} />
+      <Image aria-hidden source={appIcon} style={styles.appIcon} />
       <View style={styles.texts}>
         <Text variant="overline" color="accent">
           Welcome to Repcall
@@ -77,6 +77,7 @@ export function UnitStep({ unit: selectedUnit, onChange }) {
 function createStyles({ colors }) {
   return {
     step: { gap: SPACING.xl },
+    appIcon: { width: 72, height: 72, borderRadius: RADII.card },
     texts: { gap: SPACING.sm },
     options: { flexDirection: 'row', gap: SPACING.md },
     option: { flex: 1, gap: SPACING.xs, borderWidth: 2, borderColor: colors.surface },

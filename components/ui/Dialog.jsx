@@ -70,7 +70,7 @@ export function Dialog({
   );
 }
 
-function createStyles({ colors, backdropOpacity }) {
+function createStyles({ colors }) {
   return {
     container: {
       ...StyleSheet.absoluteFill,
@@ -81,7 +81,6 @@ function createStyles({ colors, backdropOpacity }) {
     backdrop: {
       ...StyleSheet.absoluteFill,
       backgroundColor: colors.backdrop,
-      opacity: backdropOpacity,
     },
     card: {
       width: '100%',

@@ -5,14 +5,14 @@ import { Dialog } from './Dialog';
 import { SheetFrame } from './SheetFrame';
 import { ToastStack } from './ToastStack';
 
-/** Draws sheets, the dialog and toasts over `children`, and hides what is covered from screen readers. */
+/** Draws sheets, the dialog and toasts over `children`. Screen readers reach only the top layer. */
 export function OverlayHost({ children }) {
   const { sheets, dialog, hostActions } = useOverlayState();
   const topSheet = sheets.filter((sheet) => !sheet.isClosing).at(-1);
 
   return (
-    <View style={styles.host}>
-      <View aria-hidden={Boolean(topSheet || dialog)} style={styles.content}>
+    <View style={styles.fill}>
+      <View aria-hidden={Boolean(topSheet || dialog)} style={styles.fill}>
         {children}
       </View>
       {sheets.map((sheet) => (
@@ -30,6 +30,5 @@ export function OverlayHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-  host: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayProvider, useOverlay } from '../../context/OverlayContext';
@@ -83,6 +83,14 @@ test('the backdrop closes the sheet and calls onDismiss once', async () => {
   await pressButton('Close sheet');
   expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('the backdrop closes only the keyboard while that is open', async () => {
+  const onDismiss = renderHome();
+  await pressButton('Open first');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  await pressButton('Close sheet');
+  expect(onDismiss).not.toHaveBeenCalled();
 });
 
 test('onClose does not call onDismiss', async () => {

@@ -13,7 +13,7 @@ export const SheetDismissContext = createContext(null);
 export function SheetFrame({ sheet, isTopmost, hostActions }) {
   const { id, Component, props, isClosing } = sheet;
   const styles = useStyles(createStyles);
-  const { colors, backdropOpacity } = useTheme();
+  const { colors } = useTheme();
   const actionSheetRef = useRef(null);
   const onDismissRef = useRef(null);
   // A ref, because the library's swipe gesture keeps the callbacks of the first render.
@@ -26,6 +26,12 @@ export function SheetFrame({ sheet, isTopmost, hostActions }) {
     isClosingRef.current = true;
     closeSheet();
     onDismissRef.current?.();
+  }
+
+  // A tap outside an open keyboard means "done typing", and must not discard what was typed.
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else dismissSheet();
   }
 
   useEffect(() => {
@@ -55,8 +61,10 @@ export function SheetFrame({ sheet, isTopmost, hostActions }) {
         gestureEnabled
         disableElevation
         closeOnPressBack={false}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={handleBackdropPress}
         overlayColor={colors.backdrop}
-        defaultOverlayOpacity={backdropOpacity}
+        defaultOverlayOpacity={1}
         backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
         containerStyle={styles.container}
         indicatorStyle={styles.handle}

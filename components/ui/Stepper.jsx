@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo, TextInput, View } from 'react-native';
 
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/tokens';
+import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { parseDecimal } from '../../utils/parseDecimal';
@@ -10,7 +10,11 @@ import { FieldError } from './FieldError';
 import { StepperButton } from './StepperButton';
 import { Text } from './Text';
 
-const MAX_LARGE_TEXT_LENGTH = 3;
+// Longer numbers shrink to fit between the buttons on a narrow phone.
+function getFontSize(text) {
+  if (text.length <= 3) return TYPOGRAPHY.largeTitle.fontSize;
+  return text.length <= 5 ? TYPOGRAPHY.title.fontSize : TYPOGRAPHY.heading.fontSize;
+}
 
 function addStep(value, delta, { min, max }) {
   if (value === null) return Math.max(min, delta);
@@ -38,6 +42,7 @@ export function Stepper({
   const { haptics } = useServices();
   // Keeps partial input such as "62," on screen while the number is already reported.
   const [typedText, setTypedText] = useState(null);
+  const [isFocused, setIsFocused] = useState(false);
   const text = typedText ?? String(value ?? '');
   const name = label.toLowerCase();
 
@@ -55,9 +60,18 @@ export function Stepper({
     onChange(parseDecimal(nextText));
   }
 
+  function endTyping() {
+    setTypedText(null);
+    setIsFocused(false);
+  }
+
   return (
     <View style={styles.field}>
-      <Card variant="inset" isPadded={false} style={[styles.row, error && styles.invalid]}>
+      <Card
+        variant="inset"
+        isPadded={false}
+        style={[styles.row, isFocused && styles.focused, error && styles.invalid]}
+      >
         <View style={styles.labels}>
           <Text variant="label" maxFontSizeMultiplier={1.3}>
             {label}
@@ -74,7 +88,8 @@ export function Stepper({
             aria-label={label}
             value={text}
             onChangeText={changeText}
-            onBlur={() => setTypedText(null)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={endTyping}
             inputMode={isDecimal ? 'decimal' : 'numeric'}
             returnKeyType="done"
             keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -83,7 +98,7 @@ export function Stepper({
             placeholder="–"
             placeholderTextColor={colors.muted}
             selectTextOnFocus
-            style={[styles.input, text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+            style={[styles.input, { fontSize: getFontSize(text) }]}
           />
           {Boolean(unit) && (
             <Text variant="micro" color="muted" maxFontSizeMultiplier={1} style={styles.unit}>
@@ -109,6 +124,7 @@ function createStyles({ colors }) {
       borderWidth: 1,
       borderColor: colors.inset,
     },
+    focused: { borderColor: colors.accent },
     invalid: { borderColor: colors.danger },
     labels: { flex: 1, paddingRight: SPACING.xs },
     value: { width: '32%', alignItems: 'center' },
@@ -116,15 +132,14 @@ function createStyles({ colors }) {
     unit: { position: 'absolute', bottom: -9, pointerEvents: 'none' },
     input: {
       width: '100%',
-      minHeight: SIZES.touchTarget,
+      height: SIZES.touchTarget,
       padding: 0,
-      borderRadius: RADII.small,
       color: colors.text,
       fontFamily: TYPOGRAPHY.largeTitle.fontFamily,
-      fontSize: TYPOGRAPHY.largeTitle.fontSize,
       fontVariant: ['tabular-nums'],
       textAlign: 'center',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
     },
-    longInput: { fontSize: TYPOGRAPHY.title.fontSize, letterSpacing: -0.6 },
   };
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../constants/tokens';
@@ -7,18 +7,22 @@ const MIN_VISIBLE_HEIGHT = 120;
 
 /**
  * Returns `scrollProps` for a Screen, and `scrollIntoView(layout)`, which reveals the bottom edge
- * of one of its children unless that is already visible.
+ * of one of its children unless that is already visible. A new `contentKey` scrolls to the top.
  */
-export function useScrollIntoView() {
+export function useScrollIntoView(contentKey) {
   const scrollRef = useRef(null);
   const viewportRef = useRef({ top: 0, height: 0 });
   const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
 
   function scrollIntoView({ y, height }) {
     // Waits one frame, because the scroll view clamps the offset to its previous content size.
     requestAnimationFrame(() => {
       const viewport = viewportRef.current;
-      const bottom = y + height + SPACING.md;
+      const bottom = y + height + SPACING.lg;
       const isAbove = bottom < viewport.top + MIN_VISIBLE_HEIGHT;
       const isBelow = bottom > viewport.top + viewport.height;
       if (viewport.height === 0 || !(isAbove || isBelow)) return;

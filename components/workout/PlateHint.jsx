@@ -30,14 +30,22 @@ export function PlateHint({ set, displayUnit }) {
       <Text variant="overline" style={styles.label}>
         {set.unit === displayUnit ? 'Per side' : `${set.unit} per side`}
       </Text>
-      {listPlateLabels(plates).map((label, index) => (
-        <Pill key={index} label={label} />
-      ))}
+      <View style={styles.row}>
+        {listPlateLabels(plates).map((label, index) => (
+          <Pill key={index} label={label} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   label: { marginRight: SPACING.xs },
 });
