@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { WorkoutNoteRow } from '../../components/history/WorkoutNoteRow';
 import { usePremiumGate } from '../../components/premium/usePremiumGate';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ExerciseSummaryRow } from '../../components/workout/ExerciseSummaryRow';
 import { NewRecordsCard } from '../../components/workout/NewRecordsCard';
@@ -52,9 +55,12 @@ export function WorkoutSummaryScreen({ navigation, route }) {
           <ExerciseSummaryRow key={exerciseLog.exerciseId} exerciseLog={exerciseLog} />
         ))}
       </Card>
-      {!workoutLog.workout.routineId && (
-        <Button label="Save as routine" icon="list" variant="text" onPress={saveAsRoutine} />
-      )}
+      <ListGroup>
+        <WorkoutNoteRow workout={workoutLog.workout} />
+        {!workoutLog.workout.routineId && (
+          <ListRow icon="list" title="Save as routine" onPress={saveAsRoutine} />
+        )}
+      </ListGroup>
     </Screen>
   );
 }

@@ -4,20 +4,22 @@ import { FlatList } from 'react-native-actions-sheet';
 
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
+import { useOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/StoreContext';
 import { formatSet } from '../../domain/training/formatTraining';
 import { selectExerciseRows } from '../../store/exercises/exerciseListSelectors';
 import { selectUnit } from '../../store/settings/settingsSelectors';
 import { selectLastSet } from '../../store/workouts/exerciseLogSelectors';
-import { capitalize } from '../../utils/formatText';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Sheet } from '../ui/Sheet';
+import { describeExercise } from './describeExercise';
 import { MuscleGroupFilter } from './MuscleGroupFilter';
+import { NewExerciseSheet } from './NewExerciseSheet';
 
 function ExerciseOption({ exercise, onSelect }) {
   const lastSet = useAppState(selectLastSet, exercise.id);
@@ -27,7 +29,7 @@ function ExerciseOption({ exercise, onSelect }) {
     <ListRow
       aria-label={exercise.name}
       title={exercise.name}
-      subtitle={`${capitalize(exercise.muscleGroup)} · ${capitalize(exercise.equipment)}`}
+      subtitle={describeExercise(exercise)}
       value={lastSet && formatSet(lastSet, unit)}
       hasChevron={false}
       onPress={() => onSelect(exercise)}
@@ -44,6 +46,7 @@ export function ExercisePickerSheet({
   onClose,
 }) {
   const { haptics } = useServices();
+  const { openSheet } = useOverlay();
   const [query, setQuery] = useState(initialQuery);
   const [muscleGroup, setMuscleGroup] = useState(null);
   const rows = useAppState(selectExerciseRows, query, muscleGroup);
@@ -54,6 +57,10 @@ export function ExercisePickerSheet({
     onSelect(exercise);
   }
 
+  function createExercise() {
+    openSheet(NewExerciseSheet, { name: query.trim(), onCreate: selectExercise });
+  }
+
   function renderRow({ item }) {
     if (!item.exercise) return <SectionLabel label={item.label} />;
     return <ExerciseOption exercise={item.exercise} onSelect={selectExercise} />;
@@ -62,7 +69,12 @@ export function ExercisePickerSheet({
   return (
     <Sheet
       title={title}
-      action={<IconButton icon="close" label="Close" onPress={onClose} />}
+      action={
+        <>
+          <IconButton icon="add" label="New exercise" onPress={createExercise} />
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </>
+      }
       isFullHeight
     >
       <SearchField
@@ -83,7 +95,13 @@ export function ExercisePickerSheet({
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         ListEmptyComponent={
-          <EmptyState icon="search" title="No match" message="Try another name or muscle group." />
+          <EmptyState
+            icon="search"
+            title="No match"
+            message="Try another name or muscle group, or add your own."
+            actionLabel="Create exercise"
+            onAction={createExercise}
+          />
         }
       />
     </Sheet>

@@ -12,7 +12,8 @@ export function OverlayHost({ children }) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={Boolean(topSheet || dialog)} style={styles.fill}>
+      {/* If this view could be flattened, toggling aria-hidden would re-parent the navigator. */}
+      <View aria-hidden={Boolean(topSheet || dialog)} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {sheets.map((sheet) => (

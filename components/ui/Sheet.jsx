@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native-actions-sheet';
 import { SPACING } from '../../constants/tokens';
 import { SheetDismissContext } from './SheetFrame';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * The layout of a component that is passed to `openSheet`: a title row, scrolling `children` and
@@ -14,6 +15,7 @@ import { Text } from './Text';
 export function Sheet({ title, subtitle, action, footer, isFullHeight, onDismiss, children }) {
   const { height } = useWindowDimensions();
   useImperativeHandle(use(SheetDismissContext), () => onDismiss, [onDismiss]);
+  useAnnouncement(title);
 
   return (
     <View role="dialog" aria-label={title} style={[styles.sheet, isFullHeight && { height }]}>
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
   },
   titles: { flex: 1 },

@@ -6,6 +6,8 @@ import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { useBackButton } from './useBackButton';
 
+const SHEET_Z_INDEX = 1;
+
 /** Holds a ref through which the content of a sheet registers its `onDismiss`. */
 export const SheetDismissContext = createContext(null);
 
@@ -52,12 +54,14 @@ export function SheetFrame({ sheet, isTopmost, hostActions }) {
   return (
     <View
       aria-hidden={!isTopmost}
+      collapsable={false}
       onAccessibilityEscape={dismissSheet}
       style={StyleSheet.absoluteFill}
     >
       <ActionSheet
         ref={actionSheetRef}
         isModal={false}
+        zIndex={SHEET_Z_INDEX}
         gestureEnabled
         disableElevation
         closeOnPressBack={false}
@@ -76,7 +80,7 @@ export function SheetFrame({ sheet, isTopmost, hostActions }) {
         </SheetDismissContext>
       </ActionSheet>
       {/* Absorbs the second tap of a double tap while the sheet slides out. */}
-      {isClosing && <View style={StyleSheet.absoluteFill} collapsable={false} />}
+      {isClosing && <View style={styles.touchBlocker} collapsable={false} />}
     </View>
   );
 }
@@ -89,6 +93,7 @@ function createStyles({ colors }) {
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.surface,
     },
+    touchBlocker: { ...StyleSheet.absoluteFill, zIndex: SHEET_Z_INDEX + 1 },
     handle: {
       width: 36,
       height: 5,

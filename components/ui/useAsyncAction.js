@@ -2,13 +2,17 @@ import { useRef, useState } from 'react';
 
 import { showErrorToast } from './toast';
 
-const SAVE_ERROR_MESSAGE = 'Couldn’t save. Free up some space on your phone and try again.';
+function describeError(error) {
+  return error.code === 'writeFailed'
+    ? 'Couldn’t save. Free up some space on your phone and try again.'
+    : 'That didn’t work. Please try again.';
+}
 
 /**
  * Returns `[runAction, isPending]`. `runAction` ignores calls while `action` is pending, shows
- * `errorMessage` if it rejects, and resolves to whether it succeeded.
+ * an error (`errorMessage`, if given) when it rejects, and resolves to whether it succeeded.
  */
-export function useAsyncAction(action, errorMessage = SAVE_ERROR_MESSAGE) {
+export function useAsyncAction(action, errorMessage) {
   const [isPending, setIsPending] = useState(false);
   // State alone would miss a second tap that arrives before the next render.
   const isPendingRef = useRef(false);
@@ -20,8 +24,8 @@ export function useAsyncAction(action, errorMessage = SAVE_ERROR_MESSAGE) {
     try {
       await action(...args);
       return true;
-    } catch {
-      showErrorToast(errorMessage);
+    } catch (error) {
+      showErrorToast(errorMessage ?? describeError(error));
       return false;
     } finally {
       isPendingRef.current = false;

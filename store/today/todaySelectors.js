@@ -1,5 +1,6 @@
 import { createSelector } from 'reselect';
 
+import { getChangePercent } from '../../domain/progress/weeklyVolume';
 import { listWeekDays } from '../../utils/calendar';
 import { sumBy } from '../../utils/collections';
 import { selectWorkoutTitle } from '../workouts/workoutPlanSelectors';
@@ -44,6 +45,5 @@ export function selectVolumeChangePercent(state, workoutLog) {
   const previousLog = workoutLogs
     .slice(Math.max(0, index - MAX_COMPARED_WORKOUT_COUNT), index)
     .findLast((earlierLog) => selectWorkoutTitle(state, earlierLog) === title);
-  if (!previousLog?.volumeLb) return null;
-  return Math.round((workoutLog.volumeLb / previousLog.volumeLb - 1) * 100);
+  return previousLog ? getChangePercent(workoutLog.volumeLb, previousLog.volumeLb) : null;
 }

@@ -133,6 +133,17 @@ test('an exercise found by search takes the set, and typed numbers stay', async 
   expect(screen.getByText('10 × 185 lb')).toBeOnTheScreen();
 });
 
+test('an exercise created in the picker takes the set', async () => {
+  await openManualSheet();
+  await press('Change exercise');
+  typeInto('Search exercises', 'Viking Yoke');
+  await press('Create exercise');
+  await selectOption('Shoulders');
+  await press('Save exercise');
+  await press('Save set');
+  expect(screen.getByRole('link', { name: 'Viking Yoke' })).toBeOnTheScreen();
+});
+
 test('the muscle filter hides exercises of other groups', async () => {
   await openManualSheet();
   await press('Change exercise');

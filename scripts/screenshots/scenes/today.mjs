@@ -98,6 +98,7 @@ export const SCENES = [
       await page.getByLabel('Search exercises').fill('Viking yoke');
     },
   },
+  { name: 'set-new-exercise', run: pressInOrder('Add set', 'Change exercise', 'New exercise') },
   { name: 'summary', ...routineWorkout, run: pressInOrder('Finish') },
   { name: 'summary-long', seed: seedLongWorkout, run: pressInOrder('Finish') },
   { name: 'settings', run: pressInOrder('Settings') },
