@@ -61,8 +61,14 @@ service cloud.firestore {
         && record.id == id
         && record.deleted is bool
         && record.syncedAt == request.time
-        && record.updatedAt is int
-        && record.updatedAt >= (resource == null ? 0 : resource.data.updatedAt);
+        && record.updatedAt is int && record.updatedAt >= 0
+        && (resource == null || canReplace(record, resource.data));
+    }
+
+    // A tie is allowed, so that a push can be retried, but it cannot restore a deleted record.
+    function canReplace(record, stored) {
+      return record.updatedAt > stored.updatedAt
+        || (record.updatedAt == stored.updatedAt && (record.deleted || !stored.deleted));
     }
 
     // Records. Reading an absent field denies the request, so every checked field is required.

@@ -66,6 +66,13 @@ describe.each(Object.keys(RECORDS))('%s', (collection) => {
     expect(await isAllowed(writeRecord(collection, { updatedAt: 100 }))).toBe(false);
   });
 
+  test('a deletion wins a tie, and only a higher updatedAt restores the record', async () => {
+    await writeRecord(collection, { updatedAt: 100 });
+    expect(await isAllowed(writeRecord(collection, { updatedAt: 100, deleted: true }))).toBe(true);
+    expect(await isAllowed(writeRecord(collection, { updatedAt: 100 }))).toBe(false);
+    expect(await isAllowed(writeRecord(collection, { updatedAt: 101 }))).toBe(true);
+  });
+
   test('the owner can mark a record as deleted, but not remove it', async () => {
     expect(await isAllowed(writeRecord(collection, { deleted: true }))).toBe(true);
     expect(await isAllowed(deleteDoc(getReference(path)))).toBe(false);

@@ -20,7 +20,7 @@ const createItems = (overrides, count = 1) =>
 const ID = { allowed: [createText(128)], refused: ['', createText(129), 1, null] };
 const OPTIONAL_ID = { allowed: [null, 'id'], refused: ['', 1] };
 const TIME = { allowed: [0, Date.parse('2001-01-01')], refused: [1.5, '1', new Date(), null] };
-const BOOLEAN = { allowed: [true, false], refused: [0, null] };
+const BOOLEAN = { allowed: [false, true], refused: [0, null] };
 const NAME = {
   allowed: [createText(MAX_NAME_LENGTH)],
   refused: ['', createText(MAX_NAME_LENGTH + 1), null],
