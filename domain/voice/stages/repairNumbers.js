@@ -18,12 +18,15 @@ function isSmallNumber(token) {
 
 function hasOtherNumber(tokens, index, predicate) {
   return tokens.some(
-    (token, otherIndex) => otherIndex !== index && isNumber(token) && predicate(token),
+    (token, otherIndex) =>
+      otherIndex !== index && isNumber(token) && predicate(token, tokens[otherIndex - 1]),
   );
 }
 
-function canBeReps(number) {
-  return number.role ? number.role === 'reps' || number.role === 'times' : !isWeightLike(number);
+function canBeReps(number, previous) {
+  return number.role
+    ? number.role === 'reps' || number.role === 'times'
+    : !isWeightLike(number) || previous?.type === 'of';
 }
 
 function listDigitSplits(digits, separator) {
@@ -103,7 +106,8 @@ function splitCompound(tokens, index) {
   const hasReps = hasOtherNumber(
     tokens,
     index,
-    (number) => canBeReps(number) && !(followsSetCount && number === tokens[index - 2]),
+    (number, before) =>
+      canBeReps(number, before) && !(followsSetCount && number === tokens[index - 2]),
   );
   if (first > 12 || hasReps || (value < MIN_RARE_WEIGHT && !followsSetCount)) return null;
   return {
