@@ -1,6 +1,7 @@
 import { listGroupNumbers } from './groupSets';
 import { readDrafts } from './readDrafts';
 import { splitAtCorrections } from './splitClauses';
+import { findLoneUnit } from './tokens';
 
 /** Returns the role in `valuesByRole` whose value is nearest to `value`, by ratio. */
 export function findNearestRole(value, valuesByRole) {
@@ -27,19 +28,18 @@ function moveBareNumber(amendment, draft) {
   return isReplacement ? { ...rest, [role]: { ...reps, role } } : amendment;
 }
 
-function amendDraft(draft, spokenAmendment, isRestart) {
+function amendDraft(draft, spokenAmendment, tokens) {
   const amendment = moveBareNumber(spokenAmendment, draft);
-  const isRestated = isRestart && amendment.reps && amendment.weight;
-  const weight = amendment.weight
-    ? { ...amendment.weight, unit: amendment.weight.unit ?? draft.weight?.unit }
-    : draft.weight;
+  const isRestated = tokens.some((token) => token.type === 'restart') && amendment.reps && amendment.weight;
+  const weight = amendment.weight ?? draft.weight;
+  const unit = amendment.weight?.unit ?? findLoneUnit(tokens) ?? draft.weight?.unit;
   return {
     ...draft,
     name: amendment.name ?? draft.name,
     setCount: amendment.setCount ?? (isRestated ? undefined : draft.setCount),
     reps: amendment.reps ?? draft.reps,
-    weight,
-    isWarmup: draft.isWarmup || amendment.isWarmup,
+    weight: weight && { ...weight, unit },
+ isWarmup: draft.isWarmup || amendment.isWarmup,
     unknownWords: [...draft.unknownWords, ...amendment.unknownWords],
   };
 }
@@ -58,8 +58,7 @@ export function readCorrectedDrafts(tokens, impliedExercise, matcher, context) {
     const amended = amendDraft(
       draft,
       first,
-      part.some((token) => token.type === 'restart'),
-    );
+      part);
     // A corrected name applies to every set that was spoken under the old name.
     drafts = [...drafts.slice(0, -1), amended, ...others].map((other) =>
       other.name === draft.name || other.name === null ? { ...other, name: amended.name } : other,

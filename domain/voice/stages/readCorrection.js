@@ -4,7 +4,7 @@ import { listGroupNumbers } from './groupSets';
 import { isWeightOutlier } from './listEntryWarnings';
 import { findRemarks } from './removeRemarks';
 import { startsCorrection } from './splitClauses';
-import { hasType, isNumber, skipTokens } from './tokens';
+import { findLoneUnit, hasType, isNumber, skipTokens } from './tokens';
 
 /** Tests whether the transcript changes the previous set: "make that seven", "8, not 10". */
 function isCorrection(tokens, draft, hasTarget) {
@@ -49,8 +49,8 @@ function listChanges(draft, target, tokens) {
       number.direction && target?.[role] ? target[role] + number.direction * value : value;
     if (number.unit && !number.direction) changes.unit = number.unit;
   }
-  const unitToken = tokens.find((token) => hasType(token, ['lb', 'kg']));
-  if (unitToken) changes.unit = unitToken.type;
+  const loneUnit = findLoneUnit(tokens);
+  if (loneUnit) changes.unit = loneUnit;
   if (draft.name) changes.exerciseId = draft.name.exercise.id;
   if (draft.isWarmup) changes.isWarmup = true;
   else if (findRemarks(tokens, 'warmup').length > 0) changes.isWarmup = false;

@@ -6,7 +6,7 @@ import { groupSets, listGroupNumbers } from './groupSets';
 import { linkNumbers } from './linkNumbers';
 import { markExercises } from './markExercises';
 import { splitByExercise } from './splitClauses';
-import { BOUNDARY_TYPES, hasType, isNumber, skipTokens, splitBefore } from './tokens';
+import { BOUNDARY_TYPES, findLoneUnit, hasType, isNumber, skipTokens, splitBefore } from './tokens';
 
 /**
  * A draft is one entry as it was spoken, before the context fills its gaps:
@@ -132,7 +132,8 @@ function readClause(clause, name, exercise, context) {
   const unknownWords = listUnknownWords(clause);
   return groupSets(numbers).map((group, index) => ({
     ...group,
-    name,
+ weight: group.weight && { ...group.weight, unit: group.weight.unit ?? findLoneUnit(clause) },
+ name,
     repeatsReps,
     isWarmup:
       numbers.length === 0

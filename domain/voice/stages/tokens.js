@@ -22,6 +22,11 @@ export function isWeightLike({ value }) {
   return value > MAX_USUAL_REPS || !Number.isInteger(value);
 }
 
+/** Returns a unit that labels no number, as in "I mean kilos" and "225 for 5, in pounds". */
+export function findLoneUnit(tokens) {
+  return tokens.find((token) => hasType(token, ['lb', 'kg']))?.type;
+}
+
 /** Returns the index of the first token from `startIndex` whose type is not in `skippedTypes`. */
 export function skipTokens(tokens, startIndex, skippedTypes, step = 1) {
   let index = startIndex;

@@ -12,7 +12,7 @@ export const COMMON_WORDS = splitList(`
   check, coach, coffee, come, comes, coming, control, cool, could, couple, course, crazy, damn, dang, date,
   decent, definitely, depth, died, different, difficult, dinner, does, doesnt, dude, due, during, dying,
   earlier, early, easier, eat, effortless, either, else, end, energy, enough, entry, even, evening, ever,
-  everyone, everything, exactly, far, fast, faster, feel, feeling, feels, felt, few, find, fine, finish,
+  everyone, everything, far, fast, faster, feel, feeling, feels, felt, few, find, fine, finish,
   finishing, food, form, fresh, friday, friend, fuck, fucking, full, fun, gas, gassed, gave, give, god, goes,
   going, gone, good, gosh, gotta, gotten, great, grind, grinder, grindy, guess, guy, guys, gym, half, happy,
   harder, has, havent, having, heaviest, heck, hell, hello, help, her, here, heres, him, his, hitting, holy,

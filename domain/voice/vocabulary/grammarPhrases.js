@@ -11,7 +11,7 @@ export const GRAMMAR_PHRASES = {
   set: splitList('set, round, set number'),
   lb: splitList('lb, lbs, pound, pounds, pounder, pounders, l b, l b s'),
   kg: splitList(
-    `kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes, k g, kilo grams`,
+    `kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes, k g, kilo grams, key los, key lows`,
   ),
   weight: splitList('weight, weights, load, weighing'),
   times: splitList('times, time'),
@@ -143,7 +143,7 @@ export const GRAMMAR_PHRASES = {
       pulled, pushed, repped, finished, completed, complete, performed, knocked out, banged out, worked, log, logged,
       logging, record, track, save, put, put down, mark, mark down, write down, note, enter, lets, start, starting,
       started, each, all, both, every, per, total, in, as, across, straight, working, work, top, back off, backoff,
-      heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, pair of, each arm,
+      heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, exact, exactly, pair of, each arm,
       per arm, each set, per set, every set, in a row, on the bar, that one, this one, like that, same exercise,
       pm, p m, am, a m, oclock, o clock, repcall, siri, google, number, instead, set up, what i did`),
     ...combineLists(
