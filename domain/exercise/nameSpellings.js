@@ -21,7 +21,7 @@ export const NAME_SPELLINGS = {
   chinup: ['chin up'],
   clean: ['cleaned'],
   curl: ['curled', 'curling'],
-  deadlift: ['dead lift', 'deadlifted', 'dead lifted', 'deadlifting', 'dead lifting'],
+  deadlift: ['dl', 'dead', 'dead lift', 'deadlifted', 'dead lifted', 'deadlifting', 'dead lifting'],
   decline: ['declined'],
   delt: ['deltoid'],
   extension: ['ext'],

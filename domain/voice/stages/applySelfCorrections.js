@@ -30,7 +30,8 @@ function moveBareNumber(amendment, draft) {
 
 function amendDraft(draft, spokenAmendment, tokens) {
   const amendment = moveBareNumber(spokenAmendment, draft);
-  const isRestated = tokens.some((token) => token.type === 'restart') && amendment.reps && amendment.weight;
+  const isRestated =
+    tokens.some((token) => token.type === 'restart') && amendment.reps && amendment.weight;
   const weight = amendment.weight ?? draft.weight;
   const unit = amendment.weight?.unit ?? findLoneUnit(tokens) ?? draft.weight?.unit;
   return {
@@ -39,7 +40,7 @@ function amendDraft(draft, spokenAmendment, tokens) {
     setCount: amendment.setCount ?? (isRestated ? undefined : draft.setCount),
     reps: amendment.reps ?? draft.reps,
     weight: weight && { ...weight, unit },
- isWarmup: draft.isWarmup || amendment.isWarmup,
+    isWarmup: draft.isWarmup || amendment.isWarmup,
     unknownWords: [...draft.unknownWords, ...amendment.unknownWords],
   };
 }
@@ -55,10 +56,7 @@ export function readCorrectedDrafts(tokens, impliedExercise, matcher, context) {
       drafts = [first, ...others];
       continue;
     }
-    const amended = amendDraft(
-      draft,
-      first,
-      part);
+    const amended = amendDraft(draft, first, part);
     // A corrected name applies to every set that was spoken under the old name.
     drafts = [...drafts.slice(0, -1), amended, ...others].map((other) =>
       other.name === draft.name || other.name === null ? { ...other, name: amended.name } : other,

@@ -18,6 +18,11 @@ function findMainName(clause) {
   const leadingNames = names.filter(
     (name) => firstNumberIndex < 0 || clause.indexOf(name) < firstNumberIndex,
   );
+  // In "treadmill at incline 10", the incline is not a bench press.
+  const cardioName = leadingNames.find((name) => name.untrackedKind === 'cardio');
+  const numbers = clause.filter(isNumber);
+  if (cardioName && numbers.length <= 1 && !numbers[0]?.isLabelled) return cardioName;
+
   const knownNames = leadingNames.filter((name) => !name.isUnrecognized);
   return knownNames.pop() ?? leadingNames.pop() ?? names[0];
 }

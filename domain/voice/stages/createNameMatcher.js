@@ -6,7 +6,7 @@ import { normalizeName } from '../../exercise/normalizeName';
 import { BARBELL_PHRASES, STYLE_PHRASES } from '../vocabulary/nameWords';
 import { getSoundKey } from './getSoundKey';
 
-const FUSE_OPTIONS = { threshold: 0.25, ignoreLocation: true };
+const FUSE_OPTIONS = { threshold: 0.34, ignoreLocation: true };
 const MIN_SOUND_KEY_LENGTH = 3;
 const MIN_MISSPELT_WORD_LENGTH = 4;
 const MAX_MISSPELT_WORD_LENGTH = 16;
@@ -71,8 +71,9 @@ export function createNameMatcher(exercises) {
   function findSimilarSpelling(word) {
     if (word.length < MIN_MISSPELT_WORD_LENGTH || word.length > MAX_MISSPELT_WORD_LENGTH)
       return undefined;
-    // Fuse also matches substrings, so the lengths are compared as well.
-    return fuse.search(word).find(({ item }) => Math.abs(item.length - word.length) <= 1)?.item;
+    // Fuse also matches substrings, so the first letters and the lengths are compared as well.
+    const isSimilar = ({ item }) => item[0] === word[0] && Math.abs(item.length - word.length) <= 1;
+    return fuse.search(word).find(isSimilar)?.item;
   }
 
   /** Returns the name that `words` sound or look like, given its `unknownWords`, or null. */
@@ -87,7 +88,10 @@ export function createNameMatcher(exercises) {
         ? (findSoundAlike(word, wordsByWordSound) ?? findSimilarSpelling(word) ?? word)
         : word,
     );
-    return findCandidates(guessedWords).length > 0 ? guessedWords : null;
+    if (findCandidates(guessedWords).length > 0) return guessedWords;
+    // "Skull crushes" is one word in the catalog.
+    const joinedWord = words.length === 2 ? findSimilarSpelling(words.join('')) : undefined;
+    return joinedWord && findCandidates([joinedWord]).length > 0 ? [joinedWord] : null;
   }
 
   return { findCandidates, guessName };

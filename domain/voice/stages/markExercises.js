@@ -5,7 +5,7 @@ import { isStyleOnly } from './createNameMatcher';
 import { hasType, isNumber, skipTokens, splitBefore } from './tokens';
 
 /** Bounds the time spent in Fuse on a transcript with many unknown words. */
-const MAX_GUESS_COUNT = 3;
+const MAX_GUESS_COUNT = 2;
 const NAME_TYPES = ['name', 'unknown'];
 const EQUIPMENT_WORDS = new Set(Object.values(UNTRACKED_EQUIPMENT).flat());
 
@@ -129,12 +129,9 @@ function isUnknownExercise(tokens, index, hasExercise) {
 
 /** After the numbers, "nice and clean" and "my biceps" are remarks. */
 function isTrailingRemark(tokens, index) {
-  const { words } = tokens[index];
-  if (words.length > 1 || !EVERYDAY_NAMES.has(words[0])) return false;
-  // "5 cleans" and "5k run"
-  const isCounted =
-    isNumber(tokens[index - 1]) && (tokens[index].text.endsWith('s') || countNumbers(tokens) === 1);
-  if (isCounted) return false;
+  if (!EVERYDAY_NAMES.has(tokens[index].text)) return false;
+  // "5k run"
+  if (isNumber(tokens[index - 1]) && countNumbers(tokens) === 1) return false;
   const isIntroduced = hasType(tokens[index - 1], ['on', 'of', 'for']);
   const numberCount = countNumbers(tokens.slice(0, index));
   return (

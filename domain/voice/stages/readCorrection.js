@@ -8,9 +8,10 @@ import { findLoneUnit, hasType, isNumber, skipTokens } from './tokens';
 
 /** Tests whether the transcript changes the previous set: "make that seven", "8, not 10". */
 function isCorrection(tokens, draft, hasTarget) {
-  const startIndex = skipTokens(tokens, 0, ['filler', 'comma']);
+  const startIndex = skipTokens(tokens, 0, ['filler', 'comma', 'weight', 'reps', 'setMarker']);
   const isWholeSet = Boolean(draft.reps && draft.weight);
   if (startsCorrection(tokens, startIndex)) return hasTarget || !isWholeSet;
+
   const hasNegation = findRemarks(tokens, 'not').length > 0;
   return !isWholeSet && (hasType(tokens[startIndex], ['restatement', 'lastSetWas']) || hasNegation);
 }

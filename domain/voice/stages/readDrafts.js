@@ -132,8 +132,8 @@ function readClause(clause, name, exercise, context) {
   const unknownWords = listUnknownWords(clause);
   return groupSets(numbers).map((group, index) => ({
     ...group,
- weight: group.weight && { ...group.weight, unit: group.weight.unit ?? findLoneUnit(clause) },
- name,
+    weight: group.weight && { ...group.weight, unit: group.weight.unit ?? findLoneUnit(clause) },
+    name,
     repeatsReps,
     isWarmup:
       numbers.length === 0

@@ -10,7 +10,7 @@ const NOTATION_RULES = [
   // "7 1/2" and "27½"
   { pattern: /(\d)( 1\/2\b| ?½)/g, replacement: '$1 and a half ' },
   // "£55", "55£" and "55#"
-  { pattern: /£ ?([\d.]*\d)/g, replacement: '$1 lb ' },
+  { pattern: /£([\d.]*\d)/g, replacement: '$1 lb ' },
   { pattern: /(\d)( ?£|#)/g, replacement: '$1 lb ' },
   // "80kgx5"
   { pattern: /(kgs?|lbs?)x/g, replacement: '$1 x ' },

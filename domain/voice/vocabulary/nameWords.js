@@ -1,6 +1,6 @@
 import { splitList } from './splitList';
 
-// All words here are canonical: see domain/exercise/normalizeName.js.
+// Except in EVERYDAY_NAMES, words are canonical: see domain/exercise/normalizeName.js.
 
 /** A name that contains one of these is an exercise, whether or not the catalog has it. */
 export const MOVEMENT_WORDS = new Set(
@@ -26,7 +26,7 @@ export const BODY_PARTS = new Set(
 
 /** Exercise names that are also everyday words, as in "that was clean" and "I'm dead". */
 export const EVERYDAY_NAMES = new Set(
-  splitList(`clean, dead, bicep, calf, getup, fly, overhead, conventional, jerk, ran, run, running, walk, walked,
+  splitList(`clean, dead, bicep, biceps, calf, calves, get up, fly, overhead, conventional, jerk, ran, run, running, walk, walked,
     spin, cycle`),
 );
 

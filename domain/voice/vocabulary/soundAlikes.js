@@ -52,6 +52,7 @@ export const NAME_SOUND_ALIKES = {
   'bench press': splitList('bench breast, bench pass, beach press, best press'),
   row: splitList('rose, roe, roes, roll, rolls, role, road, roads'),
   rdl: splitList('are dl, our dl, are deals, our deals, ardell'),
+  ohp: splitList('oh hp, oh h p, o hp, oh p'),
   squat: splitList('scott, scotts, swat, swats, squash'),
   lunge: splitList('lunches, launches, lungs'),
   raise: splitList('rays, race, races, razors'),
