@@ -28,7 +28,7 @@ export const NAME_SPELLINGS = {
   fly: ['flye', 'flie'],
   getup: ['get up'],
   'hip thrust': ['hipthrust', 'hip thrusted', 'hip thrusting'],
-  incline: ['inclined'],
+  incline: ['inclined', 'incl', 'inc'],
   kickback: ['kick back'],
   landmine: ['land mine'],
   leg: ['legged'],
@@ -48,7 +48,7 @@ export const NAME_SPELLINGS = {
   situp: ['sit up'],
   skullcrusher: ['skull crusher', 'scull crusher'],
   snatch: ['snatched'],
-  squat: ['squatted', 'squatting'],
+  squat: ['sq', 'squatted', 'squatting'],
   stepup: ['step up'],
   woodchop: ['wood chop', 'wood chopper', 'woodchopper'],
 };

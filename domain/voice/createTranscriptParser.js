@@ -51,7 +51,7 @@ export function createTranscriptParser(exercises) {
   const matcher = createNameMatcher(visibleExercises);
 
   function parseQuestion(command, words, context) {
-    const name = chooseExercise(markExercises(tagWords(words), matcher), matcher, context);
+    const name = chooseExercise(markExercises(tagWords(words), matcher), null, matcher, context);
     if (!name) return createCommand(command);
     return name.exercise
       ? createCommand(command, { exerciseId: name.exercise.id })

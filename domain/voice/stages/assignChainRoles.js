@@ -94,7 +94,9 @@ function assignSetsAndReps(first, second, followsWeight) {
   } else {
     const isUnusual = first.value > MAX_USUAL_SETS;
     isRepsFirst = isUnusual && followsWeight;
-    (isRepsFirst ? second : first).isGuess ||= isUnusual;
+    // "135 for 10 x 3" is plain, whereas "10x3" alone is read both ways.
+    const setCount = isRepsFirst ? second : first;
+    setCount.isGuess ||= isUnusual && first.link !== 'for';
   }
   first.role = isRepsFirst ? 'reps' : 'setCount';
   second.role = isRepsFirst ? 'setCount' : 'reps';

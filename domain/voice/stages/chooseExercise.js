@@ -1,10 +1,14 @@
 import { EQUIPMENT_TYPES } from '../../../constants/training';
+import { getWeightInPounds } from '../../training/weight';
 import { BODY_PARTS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
 import { hasType, isNumber } from './tokens';
 
+const MIN_BARBELL_TIE_LB = 95;
+const PULLING_MUSCLE_GROUPS = ['back', 'hamstrings', 'glutes'];
+
 /** Breaks a tie by the most recent use, then by the order of `candidates`. */
-export function chooseCandidate(candidates, { currentExerciseId, lastSets }) {
+function chooseCandidate(candidates, { currentExerciseId, lastSets }) {
   if (candidates.length <= 1) return candidates[0] ?? null;
   const recentIds = [currentExerciseId, ...lastSets.map((set) => set.exerciseId)];
   const recentId = recentIds.find((id) => candidates.some((exercise) => exercise.id === id));
@@ -71,18 +75,47 @@ function preferDumbbells(name, clause, matcher) {
   return candidates.length > 0 && name.candidates.length > 0 ? { ...name, candidates } : name;
 }
 
+/** With no history to break a tie, "shoulder press 135" is too heavy to mean dumbbells. */
+function preferBarbell(name, clause, { unit, lastSets }) {
+  const barbellExercise = name.candidates.find((exercise) => exercise.equipment === 'barbell');
+  if (!barbellExercise || barbellExercise === name.candidates[0]) return name;
+  const hasHistory = lastSets.some((set) =>
+    name.candidates.some(({ id }) => id === set.exerciseId),
+  );
+  const isHeavy = clause.some(
+    (token) =>
+      isNumber(token) &&
+      getWeightInPounds({ weight: token.value, unit: token.unit ?? unit }) >= MIN_BARBELL_TIE_LB,
+  );
+  return isHeavy && !hasHistory ? { ...name, candidates: [barbellExercise], isGuess: true } : name;
+}
+
+/** "Pulled 405" means a deadlift, unless the lifter is doing another pulling exercise. */
+function findImpliedName(clause, matcher, impliedExercise) {
+  const verb = clause.find((token) => token.text === 'pulled');
+  if (!verb || PULLING_MUSCLE_GROUPS.includes(impliedExercise?.muscleGroup)) return undefined;
+  const words = ['deadlift'];
+  return {
+    text: verb.text,
+    words,
+    candidates: matcher.findCandidates(words),
+    untrackedKind: null,
+    isGuess: true,
+  };
+}
+
 /**
  * Returns the exercise that `clause` names as `{ exercise, spokenName, isGuess, untrackedKind,
  * isUnrecognized }`, where `exercise` is null for an unknown name. Returns null if it names none.
  */
-export function chooseExercise(clause, matcher, context) {
-  const mainName = findMainName(clause);
+export function chooseExercise(clause, impliedExercise, matcher, context) {
+  const mainName = findMainName(clause) ?? findImpliedName(clause, matcher, impliedExercise);
   if (!mainName) return null;
   const qualifiedName = listQualifiers(clause, mainName).reduce(
     (name, qualifier) => applyQualifier(name, qualifier, matcher),
     mainName,
   );
-  const name = preferDumbbells(qualifiedName, clause, matcher);
+  const name = preferBarbell(preferDumbbells(qualifiedName, clause, matcher), clause, context);
   return {
     exercise: chooseCandidate(name.candidates, context),
     spokenName: name.text,

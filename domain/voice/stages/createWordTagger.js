@@ -21,7 +21,7 @@ import {
   REPETITION_WORDS,
 } from '../vocabulary/numberWords';
 import { NAME_SOUND_ALIKES } from '../vocabulary/soundAlikes';
-import { splitTranscript } from './splitTranscript';
+import { isNumeral, splitTranscript } from './splitTranscript';
 
 function listValueEntries(valuesByPhrase, fields) {
   return Object.entries(valuesByPhrase).map(([phrase, value]) => [phrase, { ...fields, value }]);
@@ -90,7 +90,7 @@ export function createWordTagger(exercises) {
   const nameWords = new Set(nameEntries.flatMap(([, { words }]) => words));
 
   function tagSingleWord(word, singularWord) {
-    if (word[0] >= '0' && word[0] <= '9') return tagNumeral(word);
+    if (isNumeral(word)) return tagNumeral(word);
     if (COMMON_WORD_SET.has(word)) return { type: 'common' };
     if (nameWords.has(singularWord)) return { type: 'name', words: [singularWord] };
     if (COMMON_SUFFIXES.some((suffix) => word.endsWith(suffix))) return { type: 'common' };

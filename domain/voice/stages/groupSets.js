@@ -108,8 +108,15 @@ function applyExceptions(groups) {
 function findDoubtfulRole(groups, index) {
   const group = groups[index];
   const previous = groups[index - 1];
-  if (!previous || group.isListed) return null;
+  if (group.isListed || groups.length === 1) return null;
   const [number] = listGroupNumbers(group);
+  if (!previous) {
+    // "1, bench 135 for 10" and "135 135 for 10" start with a stray number.
+    const [next] = listGroupNumbers(groups[1]);
+    const isStray =
+      listGroupNumbers(group).length === 1 && !isPartial(groups[1]) && next.role === 'weight';
+    return isStray && (number.role !== 'weight' || next.boundary === null) ? number.role : null;
+  }
   // In "2 sets of 10 at 135 and 1 at 155", the 1 may count sets.
   const mayCountSets =
     previous.setCount &&

@@ -49,9 +49,16 @@ function findTrailingLabel(tokens, index) {
 }
 
 /** Returns the fields that the word after a number implies, as in "four times" and "7 per leg". */
-function readImpliedRole(number, next, afterNext) {
-  if (number.isPlural) return { role: 'weight', isDumbbell: true };
-  if (next?.type === 'perHand' && isWeightLike(number)) return { role: 'weight' };
+function readImpliedRole(tokens, index) {
+  const [number, next, afterNext] = [tokens[index], tokens[index + 1], tokens[index + 2]];
+  if (number.isPlural) {
+    // "Fives at 225" are sets of five; "the fives" are dumbbells.
+    const isRepCount =
+      number.value <= 10 && tokens.some((token) => isNumber(token) && isWeightLike(token));
+    return isRepCount ? { role: 'reps' } : { role: 'weight', isDumbbell: true };
+  }
+  if (next?.type === 'perHand' && (isWeightLike(number) || afterNext?.type === 'for'))
+    return { role: 'weight' };
   if (next?.type === 'perLeg' && !isWeightLike(number)) return { role: 'reps' };
   if (next?.type === 'times' && !isNumber(afterNext)) return { role: 'times' };
   if (next?.text === 'x' && !isNumber(afterNext) && !isWeightLike(number)) return { role: 'times' };
@@ -92,8 +99,7 @@ function labelNumber(tokens, index, leadingLabel) {
     followsAdd: tokens[index - 1]?.type === 'add',
     isPerSide: tokens[skipTokens(tokens, endIndex, ['filler'])]?.type === 'perSide',
   };
-  if (!token.role || number.isPlural)
-    Object.assign(token, readImpliedRole(number, tokens[index + 1], tokens[index + 2]));
+  if (!token.role || number.isPlural) Object.assign(token, readImpliedRole(tokens, index));
   return { token, labelIndex: usesTrailingLabel ? labelIndex : -1 };
 }
 

@@ -2,7 +2,7 @@ import { findUntrackedKindOfWords } from '../../exercise/findUntrackedKind';
 import { UNTRACKED_EQUIPMENT } from '../../exercise/untrackedNames';
 import { EVERYDAY_NAMES, MOVEMENT_WORDS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
-import { hasType, isNumber, skipTokens, splitBefore } from './tokens';
+import { countNumbers, hasType, isNumber, skipTokens, splitBefore } from './tokens';
 
 /** Bounds the time spent in Fuse on a transcript with many unknown words. */
 const MAX_GUESS_COUNT = 2;
@@ -65,10 +65,6 @@ function joinNameRuns(tokens, matcher) {
       isGuess: true,
     };
   });
-}
-
-function countNumbers(tokens) {
-  return tokens.filter(isNumber).length;
 }
 
 /** Returns the tokens from `index` up to the nearest exercise, in the direction of `step`. */

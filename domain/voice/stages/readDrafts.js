@@ -146,7 +146,7 @@ function readClause(clause, name, exercise, context) {
 /** Reads the drafts in `tokens`. `impliedExercise` applies where no exercise is named. */
 export function readDrafts(tokens, impliedExercise, matcher, context) {
   return splitByExercise(linkNumbers(markExercises(tokens, matcher))).flatMap((clause) => {
-    const name = chooseExercise(clause, matcher, context);
+    const name = chooseExercise(clause, impliedExercise, matcher, context);
     const exercise = name ? name.exercise : impliedExercise;
     return splitAtRepeats(clause).flatMap((part) => readClause(part, name, exercise, context));
   });

@@ -1,5 +1,10 @@
-import { COMMENT_VERBS, RECORD_WORDS } from '../vocabulary/grammarPhrases';
-import { hasType, isNumber, MAX_EFFORT_RATING, skipTokens } from './tokens';
+import {
+  COMMENT_VERBS,
+  RECORD_WORDS,
+  SCHEDULE_PREFIXES,
+  SCHEDULE_SUFFIXES,
+} from '../vocabulary/grammarPhrases';
+import { countNumbers, hasType, isNumber, MAX_EFFORT_RATING, skipTokens } from './tokens';
 
 const MAX_TEMPO_SECONDS = 6;
 const LABEL_TYPES = ['reps', 'sets', 'set', 'lb', 'kg'];
@@ -85,7 +90,24 @@ function skipComment(tokens, index) {
     (next?.text === 'from' && hasType(tokens[index - 1], ['increase', 'decrease']));
   const isRecordMargin = RECORD_WORDS.has(next?.text) && tokens[index - 1]?.text === 'a';
   if (!isPartOfSet && !isComparison && !isRecordMargin) return null;
-  return tokens.slice(0, index).filter(isNumber).length >= 2 ? endIndex : null;
+  return countNumbers(tokens.slice(0, index)) >= 2 ? endIndex : null;
+}
+
+/** "Week 3 day 2" and "6 pm". */
+function skipSchedule(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (SCHEDULE_PREFIXES.has(token.text)) {
+    const hasRole = hasType(tokens[index + 2], [...LABEL_TYPES, 'for', 'by', 'at']);
+    return next?.value <= 12 && !hasRole ? index + 2 : null;
+  }
+  return token.value <= 12 && SCHEDULE_SUFFIXES.has(next?.text) && countNumbers(tokens) > 2
+    ? index + 2
+    : null;
+}
+
+/** The word after "hey" names whoever is addressed. */
+function skipGreeting(tokens, index) {
+  return tokens[index].text === 'hey' && tokens[index + 1]?.type === 'unknown' ? index + 2 : null;
 }
 
 /** "Tempo 3 1 1". */
@@ -119,7 +141,7 @@ function skipNegatedValue(tokens, index) {
   if (tokens[index].type !== 'not') return null;
   const valueIndex = skipTokens(tokens, index + 1, ['filler']);
   if (isNumber(tokens[valueIndex])) return skipTokens(tokens, valueIndex + 1, LABEL_TYPES);
-  const endIndex = skipTokens(tokens, valueIndex, ['name', 'warmup']);
+  const endIndex = skipTokens(tokens, valueIndex, ['name', 'warmup', 'lb', 'kg']);
   return endIndex > valueIndex ? endIndex : null;
 }
 
@@ -128,6 +150,8 @@ const REMARK_RULES = [
   skipTrailingRating,
   skipLeadingRating,
   skipComment,
+  skipSchedule,
+  skipGreeting,
   skipTempo,
   skipAside,
   skipNegatedValue,

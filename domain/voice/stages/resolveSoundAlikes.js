@@ -48,7 +48,10 @@ function readAsLink(token, previous, next) {
 }
 
 function isNumberExpected(token, previous, next) {
-  const isBeforeLabel = hasType(next, COUNT_LABELS) || COUNT_LABELS.includes(findLabelType(next));
+  // In "205 for sex", the second word is the number.
+  const endsWithNumber = NUMBER_SOUND_ALIKES.has(next?.text) && hasType(previous, VALUE_ENDINGS);
+  const isBeforeLabel =
+    hasType(next, COUNT_LABELS) || (!endsWithNumber && COUNT_LABELS.includes(findLabelType(next)));
   const isGrammarWord = token.type !== 'unknown' && token.type !== 'name';
   if (!isGrammarWord) {
     return (

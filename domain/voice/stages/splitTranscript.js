@@ -1,4 +1,5 @@
 import { foldText } from '../../exercise/normalizeName';
+import { HESITATIONS } from '../vocabulary/grammarPhrases';
 
 /** Notation around digits, rewritten in order so that the later stages see only plain words. */
 const NOTATION_RULES = [
@@ -50,21 +51,30 @@ function rewriteNotation(text) {
 }
 
 function isLetter(word) {
-  return word.length === 1 && word >= 'a' && word <= 'z';
+  return word?.length === 1 && LETTERS.test(word);
+}
+
+/** Returns the word that `match` stands for, or null if it carries no meaning. */
+function readWord(match, previousMatch, nextMatch) {
+  if (SYMBOL_WORDS.has(match)) return SYMBOL_WORDS.get(match);
+  if (PUNCTUATION.has(match)) {
+    const isAbbreviation = match === '.' && isLetter(previousMatch);
+    const isHesitation =
+      match === ',' && (HESITATIONS.has(previousMatch) || HESITATIONS.has(nextMatch));
+    return isAbbreviation || isHesitation ? null : ',';
+  }
+  const isOtherSymbol = match.length === 1 && !isLetter(match) && !isNumeral(match);
+  return isOtherSymbol || HESITATIONS.has(match) ? null : match;
+}
+
+export function isNumeral(word) {
+  return word[0] >= '0' && word[0] <= '9';
 }
 
 /** Splits `transcript` into lowercase words and numerals. Every pause mark becomes the word ",". */
 export function splitTranscript(transcript) {
-  const words = [];
-  for (const word of rewriteNotation(foldText(transcript)).match(WORD_PATTERN) ?? []) {
-    if (SYMBOL_WORDS.has(word)) {
-      words.push(SYMBOL_WORDS.get(word));
-    } else if (PUNCTUATION.has(word)) {
-      const isAbbreviation = word === '.' && isLetter(words[words.length - 1] ?? '');
-      if (!isAbbreviation) words.push(',');
-    } else if (word.length > 1 || (word >= '0' && word <= '9') || LETTERS.test(word)) {
-      words.push(word);
-    }
-  }
-  return words;
+  const matches = rewriteNotation(foldText(transcript)).match(WORD_PATTERN) ?? [];
+  return matches
+    .map((match, index) => readWord(match, matches[index - 1], matches[index + 1]))
+    .filter(Boolean);
 }

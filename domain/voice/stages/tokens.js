@@ -17,6 +17,10 @@ export function isNumber(token) {
   return token !== undefined && token.type === 'number';
 }
 
+export function countNumbers(tokens) {
+  return tokens.filter(isNumber).length;
+}
+
 /** Tests whether a number without a label can only be a weight. */
 export function isWeightLike({ value }) {
   return value > MAX_USUAL_REPS || !Number.isInteger(value);

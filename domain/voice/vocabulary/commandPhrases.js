@@ -3,7 +3,7 @@ import { combineLists, splitList } from './splitList';
 /** Removed from a transcript before it is compared with the phrases below. */
 export const COMMAND_FILLERS = new Set([
   ',',
-  ...splitList(`the, my, this, that, it, please, thanks, ok, okay, alright, um, uh, oh, hey, so, now, just, and, can,
+  ...splitList(`the, my, this, that, it, please, thanks, ok, okay, alright, oh, hey, so, now, just, and, can,
     could, you, lets, repcall, actually, oops, wait, sorry`),
 ]);
 

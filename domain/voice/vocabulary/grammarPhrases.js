@@ -80,7 +80,9 @@ export const GRAMMAR_PHRASES = {
       'last, last set, previous set, last one',
     ),
   ],
-  sameWeight: splitList('same weight, same weights, same load, same dumbbells, that weight'),
+  sameWeight: splitList(
+    'same weight, same weights, same load, same dumbbells, that weight, weight the same, weight same, previous weight, last weight',
+  ),
   sameReps: [
     ...splitList('same reps, same rep count, same number of reps, same weight and reps'),
     ...combineLists(
@@ -132,18 +134,18 @@ export const GRAMMAR_PHRASES = {
   // The numbers may not describe a set that was completed in this workout.
   doubt:
     splitList(`yesterday, last night, gonna, going to, about to, ill do, will do, failed, fail, missed, miss, tried, try, trying,
-    attempt, attempted, total weight, combined, partial, partials`),
+    attempt, attempted, total weight, combined, partial, partials, few sets, several sets, couple sets, couple of sets`),
 
   // Words that lifters put around a set. Unlike common words, they do not suggest conversation.
   filler: [
     ...splitList(`a, an, the, i, im, ive, me, my, we, it, its, that, thats, this, those, them, is, was, were, be,
-      um, umm, uh, uhh, er, erm, ah, oh, hmm, mm, ok, okay, alright, all right, right, so, well, yeah, yes, yep,
+      ah, oh, ok, okay, alright, all right, right, so, well, yeah, yes, yep,
       like, just, only, about, around, roughly, maybe, probably, i think, hey, hi, yo, please, thanks, thank you,
       do, did, doing, done, got, get, getting, hit, had, have, made, managed, went, go, lift, lifted, lifting,
       pulled, pushed, repped, finished, completed, complete, performed, knocked out, banged out, worked, log, logged,
       logging, record, track, save, put, put down, mark, mark down, write down, note, enter, lets, start, starting,
       started, each, all, both, every, per, total, in, as, across, straight, working, work, top, back off, backoff,
-      heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, exact, exactly, pair of, each arm,
+      heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, kept, keep, keeping, stayed, stay, staying, going, moved, moving, exact, exactly, pair of, each arm,
       per arm, each set, per set, every set, in a row, on the bar, that one, this one, like that, same exercise,
       pm, p m, am, a m, oclock, o clock, repcall, siri, google, number, instead, set up, what i did`),
     ...combineLists(
@@ -162,6 +164,13 @@ export const GRAMMAR_PHRASES = {
 export const COMMENT_VERBS = new Set(splitList('was, were, felt, got, moved'));
 
 export const RECORD_WORDS = new Set(splitList('pr, pb, record, increase'));
+
+/** These can interrupt a number, as in "one thirty, uh, five", so they are removed first. */
+export const HESITATIONS = new Set(splitList('um, umm, uh, uhh, uhm, er, erm, hmm, mm'));
+
+/** "Week 3" and "6 pm" say when a set was done. */
+export const SCHEDULE_PREFIXES = new Set(splitList('week, day'));
+export const SCHEDULE_SUFFIXES = new Set(splitList('am, a m, pm, p m'));
 
 /** These end a run of warm-up sets. */
 export const WORKING_SET_WORDS = new Set(
