@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BenefitList } from '../../components/premium/BenefitList';
@@ -28,7 +28,6 @@ export function PaywallScreen({ navigation, route }) {
   const { operation, outcome, buyPlan, restorePurchases } = usePurchaseFlow();
   const openLegalDocument = useLegalDocuments();
   const [chosenPlan, setChosenPlan] = useState(null);
-  const scrollRef = useRef(null);
   const { height, fontScale } = useWindowDimensions();
   usePaywallExit();
 
@@ -36,11 +35,6 @@ export function PaywallScreen({ navigation, route }) {
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const offer = plans?.find(({ plan }) => plan === chosenPlan) ?? plans?.[0];
   const isBlocked = BLOCKING_OUTCOMES.includes(outcome);
-
-  // A notice makes the footer taller, which would otherwise cover the plans.
-  function keepPlansInView() {
-    if (outcome && !isCompact) scrollRef.current.scrollToEnd();
-  }
 
   function getMainButtonProps() {
     if (isBlocked) {
@@ -62,7 +56,7 @@ export function PaywallScreen({ navigation, route }) {
       <Button {...getMainButtonProps()} />
       <View>
         <Text variant="footnote" color="muted" align="center" maxFontSizeMultiplier={1.3}>
-          {`Renews automatically. Cancel any time in ${billing.storeName}.\nLogging is free without a subscription.`}
+          {`Auto-renews until you cancel in ${billing.storeName}.\nLogging is free without a subscription.`}
         </Text>
         <View style={styles.links}>
           <Button
@@ -85,7 +79,6 @@ export function PaywallScreen({ navigation, route }) {
         <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
       }
       footer={footer}
-      scrollProps={{ ref: scrollRef, onLayout: keepPlansInView }}
     >
       <PaywallHeadline feature={feature} />
       {!isCompact && <BenefitList feature={feature} />}

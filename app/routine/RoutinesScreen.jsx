@@ -32,7 +32,7 @@ export function RoutinesScreen({ navigation }) {
               ? 'Yours are still saved. Subscribe to train from them again.'
               : 'Plan your exercises once and start them with a tap.'
           }
-          actionLabel="See plans"
+          actionLabel="See Premium"
           onAction={() => requirePremium('routines')}
         />
       );

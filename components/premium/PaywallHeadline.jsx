@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
-import { selectHiddenWorkoutCount } from '../../store/premium/premiumSelectors';
+import { selectLockedWorkoutCount } from '../../store/history/historySelectors';
 import { formatNumber } from '../../utils/formatNumber';
 import { Text } from '../ui/Text';
 
@@ -15,17 +15,17 @@ const HEADLINES = {
 };
 const DEFAULT_HEADLINE = 'Get more from every workout';
 
-function getHeadline(feature, hiddenWorkoutCount) {
-  if (feature !== 'history' || hiddenWorkoutCount === 0) {
+function getHeadline(feature, lockedWorkoutCount) {
+  if (feature !== 'history' || lockedWorkoutCount === 0) {
     return HEADLINES[feature] ?? DEFAULT_HEADLINE;
   }
-  if (hiddenWorkoutCount === 1) return 'Get your older workout back';
-  return `Get your ${formatNumber(hiddenWorkoutCount)} older workouts back`;
+  if (lockedWorkoutCount === 1) return 'Get your older workout back';
+  return `Get your ${formatNumber(lockedWorkoutCount)} older workouts back`;
 }
 
 /** Speaks to the `feature` that was tapped. */
 export function PaywallHeadline({ feature }) {
-  const hiddenWorkoutCount = useAppState(selectHiddenWorkoutCount);
+  const lockedWorkoutCount = useAppState(selectLockedWorkoutCount);
 
   return (
     <View style={styles.titles}>
@@ -33,7 +33,7 @@ export function PaywallHeadline({ feature }) {
         Repcall Premium
       </Text>
       <Text role="heading" variant="largeTitle">
-        {getHeadline(feature, hiddenWorkoutCount)}
+        {getHeadline(feature, lockedWorkoutCount)}
       </Text>
     </View>
   );

@@ -48,7 +48,7 @@ function SubscriberSection({ subscription: { source, planName, status } }) {
       label="Subscription"
       footer={!isManagedHere && 'Change or cancel it in the store where you subscribed.'}
     >
-      <ListRow icon="sparkles" title="Premium" subtitle={status} value={planName} />
+      <ListRow icon="sparkles" title={`Premium · ${planName}`} subtitle={status} />
       {isManagedHere && (
         <ListRow icon="card-outline" title="Manage subscription" onPress={openManagement} />
       )}

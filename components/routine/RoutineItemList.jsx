@@ -9,8 +9,8 @@ import { RoutineItemRow } from './RoutineItemRow';
 import { RoutineItemSheet } from './RoutineItemSheet';
 
 const MOVES = [
-  { label: 'Move up', icon: 'arrow-up', offset: -1 },
-  { label: 'Move down', icon: 'arrow-down', offset: 1 },
+  { label: 'Move up', offset: -1 },
+  { label: 'Move down', offset: 1 },
 ];
 
 /** `onUpdate` receives a function from the current items to the new ones. */
@@ -25,9 +25,8 @@ export function RoutineItemList({ ref, items, onUpdate, header, footer }) {
   }
 
   function listMoves(index) {
-    return MOVES.filter(({ offset }) => items[index + offset]).map(({ label, icon, offset }) => ({
+    return MOVES.filter(({ offset }) => items[index + offset]).map(({ label, offset }) => ({
       label,
-      icon,
       onPress: () => moveItem({ from: index, to: index + offset }),
     }));
   }

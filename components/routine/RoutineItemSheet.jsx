@@ -59,11 +59,10 @@ export function RoutineItemSheet({ item, moves, onChange, onRemove, onClose }) {
       ))}
       {moves.length > 0 && (
         <ButtonRow>
-          {moves.map(({ label, icon, onPress }) => (
+          {moves.map(({ label, onPress }) => (
             <Button
               key={label}
               label={label}
-              icon={icon}
               variant="secondary"
               isCompact
               onPress={() => closeAndCall(onPress)}

@@ -21,7 +21,7 @@ export function describeSubscription({ storeEntitlement, accountEntitlement }, n
   if (!isEntitlementActive(entitlement, now)) return null;
   return {
     source,
-    planName: PLAN_LABELS[entitlement.plan]?.name ?? null,
+    planName: PLAN_LABELS[entitlement.plan].name,
     status: describeStatus(entitlement, source, now),
   };
 }

@@ -3,7 +3,7 @@ import { createSelector } from 'reselect';
 import { describeSubscription } from '../../domain/premium/describeSubscription';
 import { isEntitlementActive } from '../../domain/premium/entitlement';
 import { getFirstFreeDay } from '../../domain/premium/freeTier';
-import { selectLoggedWorkouts, selectToday } from '../workouts/workoutSelectors';
+import { selectToday } from '../workouts/workoutSelectors';
 
 /** True if the device's store or the signed-in account grants Premium. */
 export function selectIsPremium({ premium, evaluatedAt }) {
@@ -17,12 +17,6 @@ export function selectIsPremium({ premium, evaluatedAt }) {
 export const selectFirstVisibleDay = createSelector(
   [selectIsPremium, selectToday],
   (isPremium, today) => (isPremium ? null : getFirstFreeDay(today)),
-);
-
-export const selectHiddenWorkoutCount = createSelector(
-  [selectLoggedWorkouts, selectFirstVisibleDay],
-  (workoutLogs, firstVisibleDay) =>
-    firstVisibleDay === null ? 0 : workoutLogs.filter(({ day }) => day < firstVisibleDay).length,
 );
 
 /** What the server needs to verify this device's subscription: `{ store, token }`, or null. */

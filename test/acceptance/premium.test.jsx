@@ -202,7 +202,7 @@ describe('Settings', () => {
   test('shows the plan and its renewal date', async () => {
     await renderWithSubscription({ plan: 'monthly' });
     await press('Settings');
-    expect(screen.getByText('Monthly')).toBeOnTheScreen();
+    expect(screen.getByText('Premium · Monthly')).toBeOnTheScreen();
     expect(screen.getByText('Renews Feb 15')).toBeOnTheScreen();
   });
 

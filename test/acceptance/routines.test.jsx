@@ -224,7 +224,7 @@ describe('after a lapse', () => {
 
   test('a new subscription brings the routines back', async () => {
     await expireSubscription(await openRoutines());
-    await press('See plans');
+    await press('See Premium');
     await press(/^Buy for/);
     expect(screen.getByRole('button', { name: 'Start Push A' })).toBeOnTheScreen();
   });
