@@ -1,4 +1,43 @@
-// PLACEHOLDER
-export function VoiceLogScreen() {
-  return null;
+import { VoiceLogList } from '../../components/history/VoiceLogList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { FREE_HISTORY_DAY_COUNT } from '../../constants/premium';
+import { useAppState } from '../../context/StoreContext';
+import { selectVoiceLogCounts } from '../../store/history/voiceLogSelectors';
+import { selectIsPremium } from '../../store/premium/premiumSelectors';
+import { selectIsHistoryLoaded } from '../../store/workouts/workoutSelectors';
+import { formatCount } from '../../utils/formatNumber';
+
+function getOverline({ isHistoryLoaded, isPremium, visibleCount }) {
+  if (!isPremium) return `Last ${FREE_HISTORY_DAY_COUNT} days`;
+  return isHistoryLoaded ? formatCount(visibleCount, 'entry', 'entries') : 'Latest entries';
+}
+
+export function VoiceLogScreen({ navigation }) {
+  const isHistoryLoaded = useAppState(selectIsHistoryLoaded);
+  const isPremium = useAppState(selectIsPremium);
+  const { visibleCount, lockedCount } = useAppState(selectVoiceLogCounts);
+  const isEmpty = isHistoryLoaded && visibleCount + lockedCount === 0;
+  const overline = getOverline({ isHistoryLoaded, isPremium, visibleCount });
+  const title = <ScreenHeader overline={overline} title="Voice log" />;
+
+  return (
+    <Screen header={<ScreenHeader onBack={navigation.goBack} />} isScrollable={isEmpty}>
+      {isEmpty ? (
+        <>
+          {title}
+          <EmptyState
+            icon="chatbubble-ellipses-outline"
+            title="Nothing said yet"
+            message="Log a set by voice, and what Repcall heard shows up here. It keeps the words, never the audio."
+            actionLabel="Go to Today"
+            onAction={() => navigation.popTo('Tabs', { screen: 'Today' })}
+          />
+        </>
+      ) : (
+        <VoiceLogList header={title} lockedCount={lockedCount} />
+      )}
+    </Screen>
+  );
 }

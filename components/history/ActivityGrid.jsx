@@ -4,36 +4,35 @@ import { Pressable, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeContext';
 import { findNearestTrainedCell } from '../../domain/history/activityGrid';
+import { DAYS_PER_WEEK } from '../../utils/calendar';
 import { formatDay } from '../../utils/formatDate';
 import { Text } from '../ui/Text';
 
 // The accent's opacity at each activity level from 1 up.
 const LEVEL_OPACITIES = [0.35, 0.55, 0.8, 1];
 const CELL_MARGIN = 1.5;
-const MONTH_LABEL_WIDTH = 40;
 
+/** Names each month above the column of its first Monday. */
 function MonthLabels({ weeks }) {
   const styles = useStyles(createStyles);
 
   return (
     <View aria-hidden style={styles.monthLabels}>
-      {/* A label in the last column would reach past the edge of the card. */}
-      {weeks.slice(0, -1).map(([{ day: monday }], weekIndex) => {
-        const isFirstMondayOfMonth = monday.slice(8) <= '07';
-        const left = `${(100 * weekIndex) / weeks.length}%`;
+      {weeks.map(([{ day: monday }], weekIndex) => {
+        if (Number(monday.slice(8)) > DAYS_PER_WEEK) return null;
+        const isLastColumn = weekIndex === weeks.length - 1;
+        const position = isLastColumn ? { right: 0 } : { left: `${(100 * weekIndex) / weeks.length}%` };
         return (
-          isFirstMondayOfMonth && (
-            <Text
-              key={monday}
-              variant="micro"
-              weight="medium"
-              color="muted"
-              maxFontSizeMultiplier={1.1}
-              style={[styles.monthLabel, { left }]}
-            >
-              {formatDay(monday, 'MMM')}
-            </Text>
-          )
+          <Text
+            key={monday}
+            variant="micro"
+            weight="medium"
+            color="muted"
+            maxFontSizeMultiplier={1.1}
+            style={[styles.monthLabel, position]}
+          >
+            {formatDay(monday, 'MMM')}
+          </Text>
         );
       })}
     </View>
@@ -98,7 +97,7 @@ function createStyles({ colors }) {
   return {
     container: { gap: SPACING.xxs, marginHorizontal: -CELL_MARGIN },
     monthLabels: { height: SPACING.lg },
-    monthLabel: { position: 'absolute', width: MONTH_LABEL_WIDTH, marginLeft: CELL_MARGIN },
+    monthLabel: { position: 'absolute', marginHorizontal: CELL_MARGIN },
     // Without pointer events on the cells, a touch's location is relative to the whole grid.
     weeks: { flexDirection: 'row', pointerEvents: 'none' },
     week: { flex: 1, gap: 2 * CELL_MARGIN, padding: CELL_MARGIN },

@@ -19,7 +19,7 @@ export function EmptyHistory({ onAddPastWorkout }) {
     <EmptyState
       icon="calendar-outline"
       title="No workouts yet"
-      message="Say your first set and it will show up here."
+      message="Say your first set and it will show&nbsp;up&nbsp;here."
       actionLabel="Start workout"
       onAction={startAndOpenWorkout}
     >

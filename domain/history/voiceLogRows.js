@@ -52,8 +52,8 @@ export function buildVoiceLogPage(groups, firstDay, limit) {
 /** Counts the voice logs from `firstDay` on (all days if null), and those before it. */
 export function countVoiceLogs(groups, firstDay) {
   const totalCount = sumBy(groups, (group) => group.length);
-  if (firstDay === null) return { visibleCount: totalCount, hiddenCount: 0 };
+  if (firstDay === null) return { visibleCount: totalCount, lockedCount: 0 };
 
   const visibleCount = listNewestVoiceLogs(groups, getDayStart(firstDay), Infinity).length;
-  return { visibleCount, hiddenCount: totalCount - visibleCount };
+  return { visibleCount, lockedCount: totalCount - visibleCount };
 }

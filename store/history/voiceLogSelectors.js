@@ -1,6 +1,8 @@
 import { createSelector } from 'reselect';
 
+import { describeParsed } from '../../domain/history/describeVoiceLog';
 import { buildVoiceLogPage, countVoiceLogs } from '../../domain/history/voiceLogRows';
+import { selectExercisesById } from '../exercises/exerciseSelectors';
 import { selectFirstVisibleDay } from '../premium/premiumSelectors';
 import { selectTimeline } from '../workouts/workoutSelectors';
 
@@ -23,4 +25,10 @@ export const selectVoiceLogPage = createSelector(
 export const selectVoiceLogCounts = createSelector(
   [selectVoiceLogGroups, selectFirstVisibleDay],
   countVoiceLogs,
+);
+
+/** Takes `(state, voiceLog)`; see `describeParsed`. */
+export const selectParsedLines = createSelector(
+  [(state, voiceLog) => voiceLog.parsed, selectExercisesById],
+  describeParsed,
 );

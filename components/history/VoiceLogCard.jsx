@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { useOverlay } from '../../context/OverlayContext';
+import { useActions, useAppState } from '../../context/StoreContext';
+import { canLogVoiceLog } from '../../domain/history/describeVoiceLog';
+import { selectParsedLines } from '../../store/history/voiceLogSelectors';
+import { toLocalTime } from '../../utils/calendar';
+import { formatTimeOfDay } from '../../utils/formatDate';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { MenuSheet } from '../ui/MenuSheet';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { showUndoToast } from '../ui/toast';
+import { useAsyncAction } from '../ui/useAsyncAction';
+
+const STATUS_PILLS = {
+  confirmed: { label: 'Logged', icon: 'checkmark', tone: 'success' },
+  parsed: { label: 'Not confirmed', icon: 'time-outline', tone: 'neutral' },
+  discarded: { label: 'Discarded', icon: 'close', tone: 'neutral' },
+  failed: { label: 'Not understood', icon: 'help', tone: 'warning' },
+};
+
+function useVoiceLogMenu(voiceLog) {
+  const navigation = useNavigation();
+  const { openSheet } = useOverlay();
+  const { deleteVoiceLog, updateVoiceLog } = useActions();
+  const { workoutId, status, transcript, parsed } = voiceLog;
+
+  const [deleteWithUndo] = useAsyncAction(async () => {
+    await deleteVoiceLog(voiceLog);
+    showUndoToast('Entry deleted', () =>
+      updateVoiceLog(voiceLog, { deleted: false, transcript, parsed }),
+    );
+  });
+
+  const items = [
+    workoutId && {
+      icon: 'barbell-outline',
+      label: 'Open workout',
+      onPress: () => navigation.navigate('WorkoutDetail', { workoutId }),
+    },
+    {
+      icon: 'trash-outline',
+      label: 'Delete entry',
+      subtitle: status === 'confirmed' ? 'Its sets stay in your workout.' : undefined,
+      tone: 'danger',
+      onPress: deleteWithUndo,
+    },
+  ].filter(Boolean);
+
+  return (title) => openSheet(MenuSheet, { title, items });
+}
+
+/** What was heard, what it became, and whether it was logged. */
+export const VoiceLogCard = memo(function VoiceLogCard({ voiceLog }) {
+  const { openVoiceLogPreview } = useActions();
+  const parsedLines = useAppState(selectParsedLines, voiceLog);
+  const openMenu = useVoiceLogMenu(voiceLog);
+  const time = formatTimeOfDay(toLocalTime(voiceLog.createdAt));
+  const heardText = voiceLog.transcript.trim() ? `“${voiceLog.transcript}”` : 'Nothing was heard';
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.header}>
+        <Pill {...STATUS_PILLS[voiceLog.status]} style={styles.status} />
+        <Text variant="caption" color="muted" align="right" style={styles.time}>
+          {time}
+        </Text>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for the entry at ${time}`}
+          variant="plain"
+          onPress={() => openMenu(heardText)}
+        />
+      </View>
+      <View style={styles.body}>
+        <View accessible style={styles.texts}>
+          <Text color="muted">{heardText}</Text>
+          {parsedLines.map((line, index) => (
+            <Text key={index} variant="label">
+              {line}
+            </Text>
+          ))}
+        </View>
+        {canLogVoiceLog(voiceLog) && (
+          <Button
+            variant="secondary"
+            isCompact
+            label="Log it"
+            accessibilityHint={heardText}
+            onPress={() => openVoiceLogPreview(voiceLog)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm, paddingTop: SPACING.xxs },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  status: { flexShrink: 1 },
+  time: { flexGrow: 1 },
+  body: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+});

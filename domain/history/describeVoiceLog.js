@@ -1,0 +1,27 @@
+import { formatCount, formatNumber } from '../../utils/formatNumber';
+import { formatEntryNumbers } from '../dialogue/previewText';
+
+function describeChanges({ exerciseId, reps, weight, unit }, exercisesById) {
+  const values = [
+    exercisesById.get(exerciseId)?.name,
+    Number.isFinite(reps) && formatCount(reps, 'rep'),
+    [Number.isFinite(weight) && formatNumber(weight), unit].filter(Boolean).join(' '),
+  ];
+  return ['Correction', ...values].filter(Boolean).join(' · ');
+}
+
+function describeEntry(entry, exercisesById) {
+  const name = exercisesById.get(entry.exerciseId)?.name ?? 'Unknown exercise';
+  return [name, formatEntryNumbers(entry), entry.isWarmup && 'warm-up'].filter(Boolean).join(' · ');
+}
+
+/** Returns one line of text for each thing that a voice log's `parsed` value holds. */
+export function describeParsed(parsed, exercisesById) {
+  if (parsed?.changes) return [describeChanges(parsed.changes, exercisesById)];
+  return parsed?.entries?.map((entry) => describeEntry(entry, exercisesById)) ?? [];
+}
+
+/** Tells whether `voiceLog` has words that saved nothing, so that the lifter can still log them. */
+export function canLogVoiceLog({ status, transcript }) {
+  return status !== 'confirmed' && transcript.trim() !== '';
+}
