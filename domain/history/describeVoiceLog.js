@@ -1,11 +1,13 @@
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 import { formatEntryNumbers } from '../dialogue/previewText';
 
-function describeChanges({ exerciseId, reps, weight, unit }, exercisesById) {
+function describeChanges({ exerciseId, reps, weight, unit, isWarmup }, exercisesById) {
   const values = [
     exercisesById.get(exerciseId)?.name,
     Number.isFinite(reps) && formatCount(reps, 'rep'),
-    [Number.isFinite(weight) && formatNumber(weight), unit].filter(Boolean).join(' '),
+    Number.isFinite(weight) && `weight ${formatNumber(weight)}`,
+    unit && `in ${unit}`,
+    isWarmup && 'warm-up',
   ];
   return ['Correction', ...values].filter(Boolean).join(' · ');
 }
