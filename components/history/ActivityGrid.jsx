@@ -21,7 +21,9 @@ function MonthLabels({ weeks }) {
       {weeks.map(([{ day: monday }], weekIndex) => {
         if (Number(monday.slice(8)) > DAYS_PER_WEEK) return null;
         const isLastColumn = weekIndex === weeks.length - 1;
-        const position = isLastColumn ? { right: 0 } : { left: `${(100 * weekIndex) / weeks.length}%` };
+        const position = isLastColumn
+          ? { right: 0 }
+          : { left: `${(100 * weekIndex) / weeks.length}%` };
         return (
           <Text
             key={monday}

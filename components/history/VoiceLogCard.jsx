@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,11 +11,9 @@ import { formatTimeOfDay } from '../../utils/formatDate';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { MenuSheet } from '../ui/MenuSheet';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { showUndoToast } from '../ui/toast';
-import { useAsyncAction } from '../ui/useAsyncAction';
+import { VoiceLogMenuSheet } from './VoiceLogMenuSheet';
 
 const STATUS_PILLS = {
   confirmed: { label: 'Logged', icon: 'checkmark', tone: 'success' },
@@ -25,42 +22,11 @@ const STATUS_PILLS = {
   failed: { label: 'Not understood', icon: 'help', tone: 'warning' },
 };
 
-function useVoiceLogMenu(voiceLog) {
-  const navigation = useNavigation();
-  const { openSheet } = useOverlay();
-  const { deleteVoiceLog, updateVoiceLog } = useActions();
-  const { workoutId, status, transcript, parsed } = voiceLog;
-
-  const [deleteWithUndo] = useAsyncAction(async () => {
-    await deleteVoiceLog(voiceLog);
-    showUndoToast('Entry deleted', () =>
-      updateVoiceLog(voiceLog, { deleted: false, transcript, parsed }),
-    );
-  });
-
-  const items = [
-    workoutId && {
-      icon: 'barbell-outline',
-      label: 'Open workout',
-      onPress: () => navigation.navigate('WorkoutDetail', { workoutId }),
-    },
-    {
-      icon: 'trash-outline',
-      label: 'Delete entry',
-      subtitle: status === 'confirmed' ? 'Its sets stay in your workout.' : undefined,
-      tone: 'danger',
-      onPress: deleteWithUndo,
-    },
-  ].filter(Boolean);
-
-  return (title) => openSheet(MenuSheet, { title, items });
-}
-
 /** What was heard, what it became, and whether it was logged. */
 export const VoiceLogCard = memo(function VoiceLogCard({ voiceLog }) {
   const { openVoiceLogPreview } = useActions();
   const parsedLines = useAppState(selectParsedLines, voiceLog);
-  const openMenu = useVoiceLogMenu(voiceLog);
+  const { openSheet } = useOverlay();
   const time = formatTimeOfDay(toLocalTime(voiceLog.createdAt));
   const heardText = voiceLog.transcript.trim() ? `“${voiceLog.transcript}”` : 'Nothing was heard';
 
@@ -75,7 +41,7 @@ export const VoiceLogCard = memo(function VoiceLogCard({ voiceLog }) {
           icon="ellipsis-horizontal"
           label={`Options for the entry at ${time}`}
           variant="plain"
-          onPress={() => openMenu(heardText)}
+          onPress={() => openSheet(VoiceLogMenuSheet, { voiceLog, title: heardText })}
         />
       </View>
       <View style={styles.body}>
@@ -103,7 +69,12 @@ export const VoiceLogCard = memo(function VoiceLogCard({ voiceLog }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.sm, paddingTop: SPACING.xxs },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
   status: { flexShrink: 1 },
   time: { flexGrow: 1 },
   body: {

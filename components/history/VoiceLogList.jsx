@@ -26,7 +26,11 @@ function DayHeading({ day }) {
 }
 
 function renderRow({ item: row }) {
-  return row.type === 'day' ? <DayHeading day={row.day} /> : <VoiceLogCard voiceLog={row.voiceLog} />;
+  return row.type === 'day' ? (
+    <DayHeading day={row.day} />
+  ) : (
+    <VoiceLogCard voiceLog={row.voiceLog} />
+  );
 }
 
 export function VoiceLogList({ header, lockedCount }) {

@@ -7,7 +7,10 @@ test.each([
   [null, []],
   [{ entries: [ENTRY] }, ['Squat · 3 × 5 @ 275 lb']],
   [{ entries: [{ ...ENTRY, isWarmup: true }] }, ['Squat · 3 × 5 @ 275 lb · warm-up']],
-  [{ entries: [{ ...ENTRY, exerciseId: null, weight: null }] }, ['Unknown exercise · 3 × 5 @ ? lb']],
+  [
+    { entries: [{ ...ENTRY, exerciseId: null, weight: null }] },
+    ['Unknown exercise · 3 × 5 @ ? lb'],
+  ],
   [{ changes: { reps: 1 } }, ['Correction · 1 rep']],
   [{ changes: { exerciseId: 'squat', weight: 0 } }, ['Correction · Squat · weight 0']],
 ])('%j reads %j', (parsed, expectedLines) => {

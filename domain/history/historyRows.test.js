@@ -9,7 +9,10 @@ function createLogs(localStartTimes) {
 }
 
 function buildPage(localStartTimes, minRowCount = Infinity) {
-  const { rows, hasMore } = buildHistoryPage(groupByMonth(createLogs(localStartTimes)), minRowCount);
+  const { rows, hasMore } = buildHistoryPage(
+    groupByMonth(createLogs(localStartTimes)),
+    minRowCount,
+  );
   return { keys: rows.map(({ key }) => key), hasMore };
 }
 
@@ -29,5 +32,11 @@ test('a page ends with a whole month', () => {
 
 test('a month appears once when a flight west repeats a date', () => {
   const { keys } = buildPage(['2026-12-30 18:00', '2027-01-01 06:00', '2026-12-31 20:00']);
-  expect(keys).toEqual(['2027-01', '2027-01-01 06:00', '2026-12', '2026-12-31 20:00', '2026-12-30 18:00']);
+  expect(keys).toEqual([
+    '2027-01',
+    '2027-01-01 06:00',
+    '2026-12',
+    '2026-12-31 20:00',
+    '2026-12-30 18:00',
+  ]);
 });

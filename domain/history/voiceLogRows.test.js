@@ -31,7 +31,10 @@ describe('with a first day', () => {
   });
 
   test('earlier voice logs count as locked', () => {
-    expect(countVoiceLogs(createGroups(), '2027-01-01')).toEqual({ visibleCount: 1, lockedCount: 1 });
+    expect(countVoiceLogs(createGroups(), '2027-01-01')).toEqual({
+      visibleCount: 1,
+      lockedCount: 1,
+    });
   });
 });
 

@@ -64,7 +64,9 @@ test('an active workout that precedes a finished one joins the list after the id
   const appStore = await startTestStore();
   const [{ workoutId: activeId }] = await addSquat(appStore);
   advanceClock(appStore, HOUR_MS);
-  const finishedId = await appStore.actions.addPastWorkout(toLocalTime(appStore.services.clock.now()));
+  const finishedId = await appStore.actions.addPastWorkout(
+    toLocalTime(appStore.services.clock.now()),
+  );
   await addSquat(appStore, finishedId);
   expect(listWorkoutIds(appStore)).toEqual([finishedId]);
 
@@ -104,6 +106,10 @@ describe('on the free tier', () => {
 
   test('access to a workout depends on its day', () => {
     const getAccess = (workoutId) => appStore.select(selectWorkoutAccess, workoutId);
-    expect([visibleId, lockedId, 'unknown'].map(getAccess)).toEqual(['visible', 'locked', 'missing']);
+    expect([visibleId, lockedId, 'unknown'].map(getAccess)).toEqual([
+      'visible',
+      'locked',
+      'missing',
+    ]);
   });
 });

@@ -32,3 +32,10 @@ export const selectParsedLines = createSelector(
   [(state, voiceLog) => voiceLog.parsed, selectExercisesById],
   describeParsed,
 );
+
+/** A voice log from outside a workout keeps a null `workoutId` when it is logged later. */
+export function selectVoiceLogWorkoutId(state, { id, workoutId, status }) {
+  if (workoutId || status !== 'confirmed') return workoutId;
+  const hasLinkedSet = ({ sets }) => sets.some((set) => set.voiceLogId === id);
+  return selectTimeline(state).findLast(hasLinkedSet)?.workout.id ?? null;
+}

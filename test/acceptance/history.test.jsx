@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { WEEKS_PER_PAGE } from '../../domain/history/activityGrid';
 import { advanceTime, createEntry, logPastWorkout, press, renderApp } from '../support/renderApp';
+import { selectOption, typeInto } from '../support/todaySteps';
 
 const SQUAT_ENTRIES = [createEntry('Squat', 5, 275, { setCount: 3 })];
 const CELL_SIZE = 14;
@@ -123,10 +124,10 @@ describe('adding a past workout', () => {
   test('lists it at the chosen date and time once it has a set', async () => {
     await openForm({ isPremium: true });
     await press('Earlier month');
-    fireEvent.press(screen.getByRole('radio', { name: 'Monday, December 7' }));
-    fireEvent.changeText(screen.getByLabelText('Hour'), '7');
-    fireEvent.changeText(screen.getByLabelText('Minute'), '45');
-    fireEvent.press(screen.getByRole('radio', { name: 'AM' }));
+    await selectOption('Monday, December 7');
+    typeInto('Hour', '7');
+    typeInto('Minute', '45');
+    await selectOption('AM');
     await press('Add workout');
     expect(await screen.findByText('Dec 7, 2026 at 7:45 AM')).toBeOnTheScreen();
 
@@ -146,7 +147,7 @@ describe('adding a past workout', () => {
 
   test('refuses a time later today', async () => {
     await openForm();
-    fireEvent.press(screen.getByRole('radio', { name: 'Friday, January 15' }));
+    await selectOption('Friday, January 15');
     await press('Add workout');
     expect(screen.getByText('That’s still to come. Pick an earlier time.')).toBeOnTheScreen();
   });

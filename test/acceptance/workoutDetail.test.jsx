@@ -8,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { selectOption, typeInto } from '../support/todaySteps';
 
 const HOUR_MS = 60 * 60 * 1000;
 const ANY_CARD_NAME = /^Quads, /;
@@ -80,7 +81,7 @@ describe('sets', () => {
 describe('the note', () => {
   async function typeNote(text) {
     await press(/Add a note/);
-    fireEvent.changeText(screen.getByLabelText('Note'), text);
+    typeInto('Note', text);
   }
 
   test('is still there after a restart', async () => {
@@ -121,7 +122,7 @@ describe('the note', () => {
 describe('the date', () => {
   async function moveWorkout(dayName) {
     await press(/Date and time/);
-    fireEvent.press(screen.getByRole('radio', { name: dayName }));
+    await selectOption(dayName);
     await press('Save date');
   }
 

@@ -173,8 +173,28 @@ export const SCENES = [
     history: 'month',
     run: pressAfter(openFirstWorkout, 'Workout options', 'Delete workout'),
   },
+  {
+    name: 'workout-detail-locked',
+    seed: async (appStore, { createEntry }) => {
+      const entries = [createEntry('Squat', 5, 275)];
+      const voiceLog = { transcript: 'squat 275 for 5', parsed: { entries } };
+      const [set] = await appStore.actions.addSets({ entries, source: 'voice', voiceLog });
+      await appStore.actions.updateWorkoutStart(set.workoutId, '2020-01-06 18:00');
+    },
+    run: pressAfter(openVoiceLog, /^Options for/, 'Open workout'),
+  },
   { name: 'voice-log-empty', run: openVoiceLog },
   { name: 'voice-log', seed: seedVoiceLogs, run: openVoiceLog },
+  { name: 'voice-log-menu', history: 'month', run: pressAfter(openVoiceLog, /^Options for/) },
+  { name: 'voice-log-preview', seed: seedVoiceLogs, run: pressAfter(openVoiceLog, 'Log it') },
+  {
+    name: 'voice-log-only-locked',
+    history: 'month',
+    seed: (appStore, { services }) => {
+      services.clock.controls.offsetMs = 30 * 24 * 60 * 60 * 1000;
+    },
+    run: openVoiceLog,
+  },
   { name: 'voice-log-longest', seed: seedLongestValues, run: openVoiceLog },
   {
     name: 'voice-log-ten-years',
