@@ -16,7 +16,7 @@ const MESSAGES = {
   mailFailed: 'We couldn’t send the e-mail. Check the address and try again.',
   signedOut: 'Your sign-in has expired. Sign in again to continue.',
   storeUnavailable: 'The store didn’t confirm your subscription. Try again in a few minutes.',
-  unreachable: 'Sign-in is unavailable right now: we can’t reach the server. Try again later.',
+  unreachable: 'Accounts are unavailable right now. Try again later. Logging still works.',
   offline: 'You’re offline. Connect to the internet and try again.',
   writeFailed: 'Your phone is out of space. Free some up and try again.',
 };

@@ -12,7 +12,8 @@ export const selectAccountUser = (state) => state.account.user;
 /** 'sessionEnded', 'passwordReplaced' or null. */
 export const selectAccountNotice = (state) => state.account.notice;
 
-/** The server's answer. Until there is one, sync is attempted if the device counts as premium. */
+/** The server's answer. If asking failed, sync is attempted while the device counts as premium. */
 export function selectIsEntitledToSync(state) {
-  return state.account.entitlement?.premium ?? selectIsPremium(state);
+  const { entitlement, hasVerificationFailed } = state.account;
+  return entitlement?.premium ?? (hasVerificationFailed && selectIsPremium(state));
 }

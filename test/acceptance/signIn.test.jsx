@@ -36,7 +36,7 @@ describe('password', () => {
     const { services } = await renderSignIn();
     await submitLogin(FIRST_LOGIN);
     await restartApp(services);
-    await press('Workout options');
+    await press('Workout menu');
     await press('Settings');
     expect(screen.getByText(FIRST_LOGIN.email)).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('password', () => {
       throw new CloudError('unreachable', 'Connection refused');
     });
     await submitLogin(FIRST_LOGIN);
-    expect(screen.getByText(/^Sign-in is unavailable right now/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Accounts are unavailable/)).toBeOnTheScreen();
   });
 
   test('a slow sign-in says so, and ignores a second tap', async () => {

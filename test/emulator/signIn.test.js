@@ -40,7 +40,7 @@ test('a password from the reset link signs in', async () => {
   await createSignedOutAccount();
   await actions.sendPasswordReset(email);
   const mail = (await fetchAuthMails(email)).find((m) => m.requestType === 'PASSWORD_RESET');
-  await fetch(mail.oobLink.replace('NEW_PASSWORD_HERE', 'second-password'));
+  await fetch(`${mail.oobLink}&newPassword=second-password`);
   await actions.signInWithPassword(email, 'second-password');
   await waitForStatus(device, (status) => status !== 'signedOut');
   expect(device.select(selectAccountUser).email).toBe(email);

@@ -1,8 +1,12 @@
 import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { v4 as createUuid } from 'uuid';
 
 import { createEmulatorCloud } from '../../dev/cloud/createEmulatorCloud';
 import { startDevice, waitForStatus } from './syncDevices';
+
+// The SDK prints each refused request, and several tests provoke one.
+setLogLevel('error');
 
 /** Takes the place of a fake server in the functions of syncDevices.js. */
 export const EMULATOR_SERVER = {

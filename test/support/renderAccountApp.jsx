@@ -13,7 +13,7 @@ export async function renderSignIn() {
     seed: ({ actions }) =>
       actions.addSets({ entries: [createEntry('Bench Press', 5, 225)], source: 'manual' }),
   });
-  await press('Workout options');
+  await press('Workout menu');
   await press('Settings');
   await press(/^Sign in/);
   return { server, services };
