@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createProductionCloud } from './createProductionCloud';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The SDK prints each failed request.
+setLogLevel('silent');
 
 const ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'test-key',
@@ -55,5 +59,6 @@ describe('offline, with a session in AsyncStorage', () => {
     ['putRecord', ['user-1', 'sets', { id: 'set-1' }]],
   ])('%s rejects as unreachable', async (methodName, args) => {
     await expect(cloud[methodName](...args)).rejects.toMatchObject({ code: 'unreachable' });
+    expect(fetch).toHaveBeenCalled();
   });
 });

@@ -77,13 +77,18 @@ async function switchAccount(page, options) {
   await waitForText(page, 'Keep this phone’s workouts?');
 }
 
-const STALLED_UPLOAD = { prepare: (page) => blockRequests(page, 'putRecord', { allowedCount: 420 }) };
-const FAILED_UPLOAD = { prepare: (page) => blockRequests(page, 'putRecord', { code: 'unreachable' }) };
+const STALLED_UPLOAD = {
+  prepare: (page) => blockRequests(page, 'putRecord', { allowedCount: 420 }),
+};
+const FAILED_UPLOAD = {
+  prepare: (page) => blockRequests(page, 'putRecord', { code: 'unreachable' }),
+};
 
 /** Returns a scene that runs `steps` in order; a string step waits for that text. */
 function defineScene(name, steps, options) {
   async function run(page) {
-    for (const step of steps) await (typeof step === 'string' ? waitForText(page, step) : step(page));
+    for (const step of steps)
+      await (typeof step === 'string' ? waitForText(page, step) : step(page));
   }
   return { name, run, ...options };
 }
@@ -143,7 +148,9 @@ export const SCENES = [
   ]),
   defineHistoryScene('account-synced', [showSyncedAccount]),
   defineHistoryScene('account-progress', [(page) => showAccount(page, /^400 of/, STALLED_UPLOAD)]),
-  defineHistoryScene('account-failed', [(page) => showAccount(page, 'Couldn’t sync', FAILED_UPLOAD)]),
+  defineHistoryScene('account-failed', [
+    (page) => showAccount(page, 'Couldn’t sync', FAILED_UPLOAD),
+  ]),
   defineHistoryScene('account-offline', [showSyncedAccount, goOffline]),
   defineHistoryScene('account-free-unverified', [
     (page) => showAccount(page, 'Sync needs Premium', { loginOptions: { isEmailVerified: false } }),
@@ -161,7 +168,11 @@ export const SCENES = [
       }),
   ]),
   defineScene('account-sign-out', [showSyncedAccount, pressStep('Sign out')]),
-  defineScene('account-signed-out', [showSyncedAccount, pressStep('Sign out'), pressStep('Sign out')]),
+  defineScene('account-signed-out', [
+    showSyncedAccount,
+    pressStep('Sign out'),
+    pressStep('Sign out'),
+  ]),
   defineScene('account-delete', [showSyncedAccount, pressStep('Delete account')]),
   defineScene('account-delete-offline', [
     showSyncedAccount,
