@@ -55,6 +55,11 @@ export function ExportSheet({ workoutId, onClose }) {
     isClosedRef.current = true;
   }
 
+  function close() {
+    cancel();
+    onClose();
+  }
+
   useEffect(() => cancel, []);
 
   async function runExport({ format, title }) {
@@ -103,9 +108,7 @@ export function ExportSheet({ workoutId, onClose }) {
         <Card variant="inset" style={styles.progress}>
           <Text variant="label">{task.label}</Text>
           <ProgressBar label="Export progress" progress={task.progress} />
-          <Text variant="caption" color="muted">
-            You’ll choose where to send it next.
-          </Text>
+          <Button label="Cancel" variant="text" isCompact onPress={close} />
         </Card>
       ) : (
         <ListGroup variant="inset">

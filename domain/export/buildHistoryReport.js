@@ -104,6 +104,6 @@ export async function buildHistoryReport(workoutLogs, context) {
     body: markup`${renderVolumeChart(workoutLogs, unit)}
 ${renderRecords(workoutLogs, context)}
 <p class="legend muted">Sets read reps × weight in ${unit}. ${WARMUP_MARK}marks a warm-up and${RECORD_PILL} a personal record. A dumbbell weight is that of one dumbbell.</p>
-<div class="log">${sections}</div>`,
+${sections}`,
   });
 }

@@ -7,6 +7,9 @@ import { getWorkoutDuration } from '../training/workoutStatus';
 import { markup } from './markup';
 import { RECORD_PILL, renderNote, renderPage } from './reportParts';
 
+// Exercises sit two abreast, but such a block cannot break across pages, so a long one stands alone.
+const MAX_HALF_WIDTH_SET_COUNT = 20;
+
 function renderSetRows({ sets, record }, unit) {
   let workingSetCount = 0;
   return sets.map((set) => {
@@ -25,7 +28,7 @@ function renderSetRows({ sets, record }, unit) {
 
 function renderExercise(exerciseLog, { getExercise, unit }) {
   const { exerciseId, sets, volumeLb } = exerciseLog;
-  return markup`<section class="exercise">
+  return markup`<section class="exercise ${sets.length <= MAX_HALF_WIDTH_SET_COUNT && 'half'}">
 <div class="spread">
 <h3>${getExercise(exerciseId).name}</h3>
 <span class="muted">${formatCount(sets.length, 'set')} · ${formatTotal(volumeLb, unit)}</span>
@@ -43,6 +46,7 @@ export function buildWorkoutReport(workoutLog, context) {
   const { workout, day, sets, exerciseLogs, volumeLb, recordCount } = workoutLog;
   const durationMs = getWorkoutDuration(workoutLog);
   const note = renderNote(workout);
+  const exercises = exerciseLogs.map((exerciseLog) => renderExercise(exerciseLog, context));
   return renderPage({
     overline: formatDay(day, 'EEEE, MMMM d, yyyy'),
     title: context.getTitle(workoutLog),
@@ -53,9 +57,6 @@ export function buildWorkoutReport(workoutLog, context) {
       { label: 'Sets', value: formatNumber(sets.length) },
       { label: 'Personal records', value: formatNumber(recordCount) },
     ].filter(Boolean),
-    body: [
-      note && markup`<h2>Note</h2>${note}`,
-      exerciseLogs.map((exerciseLog) => renderExercise(exerciseLog, context)),
-    ],
+    body: markup`${note && markup`<h2>Note</h2>${note}`}<div class="exercises">${exercises}</div>`,
   });
 }

@@ -42,17 +42,18 @@ td { border-top: 0.5pt solid #e0e1e6; }
   color: #62666d; font-size: 7pt; text-align: center; white-space: nowrap; }
 .chart > div { flex: 1; min-width: 0; max-width: 60pt; }
 .bar { margin: 2pt 0 3pt; min-height: 1pt; border-radius: 3pt 3pt 0 0; background: #0a66d6; }
-.log { break-before: page; page-break-before: always; }
 .month { margin-bottom: 8pt; padding: 10pt 0 4pt; border-bottom: 1.5pt solid #1c1c1e; }
 .month b { font-size: 15pt; }
 .workout { padding-bottom: 12pt; }
 .workout table { margin-top: 3pt; }
 .workout td { padding: 2pt 0; font-size: 9pt; }
-.workout .name { width: 31%; padding-right: 8pt; }
-.workout .number { width: 13%; }
-.set { display: inline-block; margin-right: 10pt; white-space: nowrap; }
-.exercise { padding-top: 16pt; }
-.exercise table { margin-top: 2pt; }
+.workout .name { width: 28%; padding-right: 8pt; }
+.workout .number { width: 11%; }
+.set { display: inline-block; min-width: 54pt; padding-right: 8pt; white-space: nowrap; }
+.exercises { margin: 0 -10pt; }
+.exercise { padding: 18pt 10pt 0; }
+.exercise.half { display: inline-block; width: 50%; vertical-align: top; }
+.exercise table { margin-top: 2pt; table-layout: auto; white-space: nowrap; }
 .warmup { color: #9a5b00; font-weight: 600; }
-.legend { margin-top: 12pt; font-size: 8pt; }
+.legend { margin: 12pt 0; font-size: 8pt; }
 `;

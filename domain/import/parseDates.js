@@ -5,6 +5,8 @@ const YEAR_RANGE = { min: 1970, max: 2099 };
 const TIME =
   /(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b\.?)?\s*(z|[+-]\d\d:?\d\d)?/i;
 const DOTTED_TIME = /(\s\d{1,2})\.(\d\d)$/;
+// 3.8.2026, and Hevy's day, month and year with a Chinese, Japanese or Korean month: 3 8月 2026.
+const DAY_FIRST_MARK = /\d\.\s?\d|\d \d+[月월]/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?!\d)/;
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -41,7 +43,7 @@ function parseCalendarDate(text, dateOrder) {
   const isYearFirst = first?.length === 4;
   if (numbers.length === 3) {
     if (isYearFirst) return [first, second, third];
-    const isDayFirst = text.includes('.') || dateOrder === 'dayFirst';
+    const isDayFirst = DAY_FIRST_MARK.test(text) || dateOrder === 'dayFirst';
     return isDayFirst ? [third, second, first] : [third, first, second];
   }
   // The last match is the month, because a weekday before it can resemble one ("mar" for martes).

@@ -7,6 +7,7 @@ import { readCsvRows } from './readCsvRows';
 // Text decoded as UTF-8 from UTF-16 has a NUL beside every ASCII character.
 const UTF16_TEXT = /^[^]{0,3}([ -~]\0){4}/;
 
+const VALUE_FIELDS = ['date', 'exercise', 'weight', 'reps', 'unit'];
 const WEIGHT_WITH_UNIT = /^(.*\d)\s*(kgs?|lbs?)$/i;
 const DIGIT = /[\d\u0660-\u0669\uff10-\uff19]/;
 const ZERO_OR_BLANK = /^[0.,]*$/;
@@ -36,12 +37,21 @@ function chooseWeightColumn(cells, weightColumns) {
   return weightColumns.find(isRound) ?? weightColumns.find(isFilled) ?? weightColumns[0];
 }
 
-function createRowReader({ layout, indexes, weightColumns, columnCount }) {
-  // A shorter row can be cut off inside a value, so it must reach past the last one that is read.
-  const lastIndex = Math.max(
-    ...['date', 'exercise', 'weight', 'reps', 'unit'].map((field) => indexes[field] ?? 0),
-  );
-  const minCellCount = Math.min(lastIndex + 2, columnCount);
+/** Returns a function that tells whether the values of a row may be cut off or in the wrong column. */
+function createMalformedCheck({ indexes, columnCount }) {
+  const lastIndex = Math.max(...VALUE_FIELDS.map((field) => indexes[field] ?? 0));
+  return (cells) => {
+    // An unquoted delimiter shifts the later values right.
+    if (cells.length >= columnCount) return cells.length > columnCount;
+    // A row may omit its trailing cells, but an unbalanced quote shifts the later values left.
+    const valueCells = cells.slice(0, lastIndex + 1);
+    return cells.length === valueCells.length || valueCells.some((cell) => cell.includes('"'));
+  };
+}
+
+function createRowReader(header) {
+  const { layout, indexes, weightColumns } = header;
+  const isMalformed = createMalformedCheck(header);
 
   return (cells, rowNumber) => {
     const weightColumn = chooseWeightColumn(cells, weightColumns);
@@ -50,8 +60,7 @@ function createRowReader({ layout, indexes, weightColumns, columnCount }) {
     const [, weight = weightText, weightUnit] = WEIGHT_WITH_UNIT.exec(weightText) ?? [];
     return {
       rowNumber,
-      // An unquoted delimiter in a value shifts every later value into the wrong column.
-      isMalformed: cells.length > columnCount || cells.length < minCellCount,
+      isMalformed: isMalformed(cells),
       exerciseName: layout.isVerbatim ? unescapeFormula(exerciseName) : exerciseName,
       date: getCell(cells, indexes.date),
       endDate: getCell(cells, indexes.endDate),
@@ -69,7 +78,10 @@ function createRowReader({ layout, indexes, weightColumns, columnCount }) {
 function describesSet(row, cells, layout) {
   if (!DIGIT.test(row.date)) return cells.some((cell) => DIGIT.test(cell));
   const isAnnotation =
-    layout.hasAnnotationRows && ZERO_OR_BLANK.test(row.reps) && ANNOTATION_LABEL.test(row.setType);
+    layout.hasAnnotationRows &&
+    !row.isMalformed &&
+    ZERO_OR_BLANK.test(row.reps) &&
+    ANNOTATION_LABEL.test(row.setType);
   return !isAnnotation;
 }
 
