@@ -8,6 +8,7 @@ import { DURATIONS, RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeContext';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAsyncAction } from './useAsyncAction';
 
@@ -29,7 +30,17 @@ function Toast({ id, type, message, onUndo }) {
       <Text role="alert" variant="label" weight="medium" style={styles.message}>
         {message}
       </Text>
-      {onUndo && <Button label="Undo" variant="text" onPress={undoChange} style={styles.undo} />}
+      {onUndo && (
+        <View style={styles.actions}>
+          <Button label="Undo" variant="text" onPress={undoChange} style={styles.undo} />
+          <IconButton
+            icon="close"
+            label="Hide message"
+            variant="plain"
+            onPress={() => toast.remove(id)}
+          />
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -80,6 +91,7 @@ function createStyles({ colors, shadows }) {
     },
     passive: { pointerEvents: 'none' },
     message: { flex: 1, paddingVertical: SPACING.md },
-    undo: { marginRight: -SPACING.md },
+    actions: { flexDirection: 'row', marginRight: -SPACING.md },
+    undo: { paddingHorizontal: SPACING.sm },
   };
 }
