@@ -1,6 +1,8 @@
 // The browser preview's entry point: the same App, with stand-ins for what a browser lacks.
 import { registerRootComponent } from 'expo';
 
+import { silenceBodyFigureWarnings } from './browser/silenceBodyFigureWarnings';
 import { DevRoot } from './DevRoot';
 
+silenceBodyFigureWarnings();
 registerRootComponent(DevRoot);

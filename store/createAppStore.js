@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { createAccountSlice } from './account/createAccountSlice';
 import { createTimeSlice } from './createTimeSlice';
 import { createExerciseSlice } from './exercises/createExerciseSlice';
-import { createHistorySlice } from './history/createHistorySlice';
 import { createDatabase } from './persistence/createDatabase';
 import { INITIAL_STORAGE_STATE } from './persistence/createDocumentCache';
 import { createPremiumSlice } from './premium/createPremiumSlice';
@@ -27,7 +26,6 @@ const SLICE_FACTORIES = [
   createSetSlice,
   createVoiceLogSlice,
   createRestSlice,
-  createHistorySlice,
   createRoutineSlice,
   createPremiumSlice,
   createAccountSlice,

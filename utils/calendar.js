@@ -1,12 +1,12 @@
 // A "day" is a local date, 'YYYY-MM-DD'; a "local time" is 'YYYY-MM-DD HH:mm'. Both sort as text,
 // and neither changes with the time zone or daylight saving.
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 export const DAYS_PER_WEEK = 7;
+
+// Date.parse reads a day as UTC, where every day has this length.
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function toDay(timestamp) {
   return lightFormat(timestamp, 'yyyy-MM-dd');
@@ -22,16 +22,17 @@ export function toTimestamp(dayOrLocalTime) {
 }
 
 export function addCalendarDays(day, dayCount) {
-  return toDay(addDays(parseISO(day), dayCount));
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function countCalendarDays(fromDay, untilDay) {
-  return differenceInCalendarDays(parseISO(untilDay), parseISO(fromDay));
+  return (Date.parse(untilDay) - Date.parse(fromDay)) / DAY_MS;
 }
 
 /** Returns the Monday of the week that contains `day`. */
 export function getWeekStartDay(day) {
-  return toDay(startOfISOWeek(parseISO(day)));
+  const daysSinceMonday = (new Date(day).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return addCalendarDays(day, -daysSinceMonday);
 }
 
 /** Returns Monday to Sunday of the week that contains `day`. */

@@ -32,7 +32,7 @@ function ListFooter({ exerciseId }) {
     <EmptyState
       icon="barbell-outline"
       title="No sets yet"
-      message="Your bests and past sets will show up here."
+      message="Log this lift once and your bests will show up here."
       actionLabel="Log a set"
       onAction={() => openSheet(ManualSetSheet, { exerciseId })}
     />

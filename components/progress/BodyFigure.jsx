@@ -5,7 +5,7 @@ import Body from 'react-native-body-highlighter';
 import { SPACING } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
-const FIGURE_SCALE = 0.5;
+const FIGURE_SCALE = 0.45;
 
 // The library's names for the parts of each muscle group.
 const BODY_PARTS = {
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: SPACING.xl,
+    // The drawings have empty space above and below.
+    marginVertical: -SPACING.md,
     pointerEvents: 'none',
   },
 });

@@ -33,20 +33,19 @@ function SeriesChart({ label, seriesLb }) {
   );
   const selectedIndex = series[touchedIndex] ? touchedIndex : series.length - 1;
   const { day, value } = series[selectedIndex];
-  const formatDay = (shownDay) => formatShortDay(shownDay, today);
+  const dayLabel = formatShortDay(day, today);
 
   return (
     <View>
       <View style={styles.readoutRow}>
-        <Readout value={value} caption={`${unit} · ${formatDay(day)}`} />
+        <Readout value={value} caption={`${unit} · ${dayLabel}`} />
         <ChangePill change={value - series[0].value} suffix={` ${unit}`} />
       </View>
       <LineChart
         label={label}
         series={series}
         selectedIndex={selectedIndex}
-        valueText={`${value} ${unit}, ${formatDay(day)}`}
-        formatAxisDay={formatDay}
+        valueText={`${value} ${unit}, ${dayLabel}`}
         onSelect={setTouchedIndex}
       />
     </View>
@@ -97,6 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
     minHeight: READOUT_HEIGHT,
+    paddingBottom: SPACING.xs,
   },
   empty: {
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { findNearestPointIndex, layOutChart } from '../../domain/progress/chartLayout';
+import { formatDay } from '../../utils/formatDate';
 import { Text } from '../ui/Text';
 import { ChartPlot } from './ChartPlot';
 
@@ -25,7 +26,7 @@ const getPlotBounds = (width) => ({
  * Draws a non-empty `series` of `{ day, value }`. `onSelect` receives the index under the finger,
  * and null when the finger lifts. A screen reader steps through the points and reads `valueText`.
  */
-export function LineChart({ label, series, selectedIndex, valueText, formatAxisDay, onSelect }) {
+export function LineChart({ label, series, selectedIndex, valueText, onSelect }) {
   const [width, setWidth] = useState(0);
   const bounds = useMemo(() => getPlotBounds(width), [width]);
   const layout = useMemo(() => layOutChart(series, bounds), [series, bounds]);
@@ -74,7 +75,7 @@ export function LineChart({ label, series, selectedIndex, valueText, formatAxisD
               color="muted"
               maxFontSizeMultiplier={1.3}
             >
-              {formatAxisDay(day)}
+              {formatDay(day, 'MMM d')}
             </Text>
           ))}
         </View>

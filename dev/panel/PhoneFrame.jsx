@@ -23,6 +23,7 @@ export function PhoneFrame({ width, height, isRounded, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: THEMES.dark.colors.background },
+  // A hidden overflow would still scroll when a sheet takes the focus while it slides in.
+  frame: { overflow: 'clip', backgroundColor: THEMES.dark.colors.background },
   rounded: { borderRadius: 40 },
 });

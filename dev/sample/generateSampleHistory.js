@@ -69,14 +69,18 @@ function listTrainingDays(workoutCount, today, random) {
 }
 
 /** Strength grows slowly over the years, in 14-week cycles that each end in a deload. */
-function getStrengthRatio(daysAgo) {
+function getStrengthRatio(daysAgo, cycleOffsetDays) {
   const cycleLengthDays = 98;
   const yearlyRatio = 1 / (1 + (0.09 * daysAgo) / DAYS_PER_YEAR);
-  return yearlyRatio * (1 - (0.12 * (daysAgo % cycleLengthDays)) / cycleLengthDays);
+  return (
+    yearlyRatio * (1 - (0.12 * ((daysAgo + cycleOffsetDays) % cycleLengthDays)) / cycleLengthDays)
+  );
 }
 
 function generateEntries([name, currentWeight, targetReps], daysAgo, random) {
-  const weight = roundToPlates(currentWeight * getStrengthRatio(daysAgo));
+  // Lifts peak in different weeks.
+  const cycleOffsetDays = (currentWeight % 3) * 30;
+  const weight = roundToPlates(currentWeight * getStrengthRatio(daysAgo, cycleOffsetDays));
   return Array.from({ length: SETS_PER_EXERCISE }, (_, index) => ({
     exerciseId: getExerciseId(name),
     reps: index === 0 ? 10 : Math.max(1, targetReps + random.pickInteger(-1, 1)),

@@ -15,6 +15,7 @@ export function createDefaultSettings(unit) {
     handsFreeIntroSeen: false,
     networkHandsFree: false,
     earbudMicrophone: false,
+    reportedUnreadableValueCount: 0,
   };
 }
 

@@ -41,7 +41,7 @@ const seedLongestValues = async (appStore, { createEntry, logPastWorkout }) => {
 
 const seedFinishedSets = (dayCounts) => `async (appStore, { createEntry, logPastWorkout }) => {
   for (const daysAgo of ${JSON.stringify(dayCounts)}) {
-    const weight = 240 - Math.round(daysAgo / 30) * 5 - ((daysAgo * 7) % 3) * 5;
+    const weight = Math.round(48 - daysAgo / 30 + Math.sin(daysAgo / 9) + Math.sin(daysAgo ** 2) / 2) * 5;
     await logPastWorkout(appStore, daysAgo, [createEntry('Bench Press', 5, weight)]);
   }
 }`;
@@ -100,7 +100,11 @@ export const SCENES = [
     },
   },
   { name: 'exercises-new-install', run: (page) => press(page, /^Exercises/) },
-  { name: 'exercises-ten-years', history: 'tenYears', run: (page) => press(page, /^Exercises/) },
+  {
+    name: 'exercises-ten-years',
+    history: 'tenYears',
+    run: (page) => press(page, /^Exercises/).then(() => waitForText(page, /^Best/)),
+  },
   {
     name: 'exercises-no-match',
     run: async (page) => {
