@@ -4,6 +4,7 @@ import { NAME_SPELLINGS, NAME_STOP_WORDS } from './nameSpellings';
 const SPELLING_TABLE = createPhraseTable(listPhraseEntries(NAME_SPELLINGS));
 const PLURAL_ES_SUFFIXES = ['sses', 'ches', 'shes'];
 
+const PLURAL_ENDING = /.[^s\d]s$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['’]/g;
 // ASCII punctuation, white space and Unicode's general punctuation. Letters of any script remain.
@@ -20,7 +21,8 @@ export function splitWords(text) {
 }
 
 export function singularizeWord(word) {
-  if (word.length < 3 || !word.endsWith('s') || word.endsWith('ss')) return word;
+  // The exercise "21s" is not the number 21.
+  if (!word.endsWith('s') || !PLURAL_ENDING.test(word)) return word;
   return word.slice(0, PLURAL_ES_SUFFIXES.some((suffix) => word.endsWith(suffix)) ? -2 : -1);
 }
 

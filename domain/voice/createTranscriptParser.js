@@ -1,26 +1,26 @@
 import { MAX_TRANSCRIPT_LENGTH } from '../../constants/limits';
-import { readCorrectedDrafts } from './stages/applySelfCorrections';
-import { chooseExercise } from './stages/chooseExercise';
+import { chooseExercise } from './exercises/chooseExercise';
+import { createNameMatcher } from './exercises/createNameMatcher';
+import { markExercises } from './exercises/markExercises';
+import { labelNumbers } from './numbers/labelNumbers';
+import { readNumbers } from './numbers/readNumbers';
+import { repairNumbers } from './numbers/repairNumbers';
 import {
   describesSet,
   findUnsupportedReason,
   isAddressedToApp,
   isCardio,
-  isPlainCorrection,
-} from './stages/classifySpeech';
-import { createNameMatcher } from './stages/createNameMatcher';
-import { createWordTagger } from './stages/createWordTagger';
-import { labelNumbers } from './stages/labelNumbers';
-import { markExercises } from './stages/markExercises';
-import { readCommand, readQuestion } from './stages/readCommand';
-import { readCorrection } from './stages/readCorrection';
-import { readNumbers } from './stages/readNumbers';
-import { removeRemarks } from './stages/removeRemarks';
-import { repairNumbers } from './stages/repairNumbers';
-import { resolveEntries } from './stages/resolveEntries';
-import { resolveSoundAlikes } from './stages/resolveSoundAlikes';
-import { splitTranscript } from './stages/splitTranscript';
-import { skipTokens } from './stages/tokens';
+  isPlainSpeech,
+} from './results/classifySpeech';
+import { readCommand, readQuestion } from './results/readCommand';
+import { readCorrection } from './results/readCorrection';
+import { resolveEntries } from './results/resolveEntries';
+import { readCorrectedDrafts } from './sets/applySelfCorrections';
+import { findPrevious } from './tokens';
+import { createWordTagger } from './words/createWordTagger';
+import { removeRemarks } from './words/removeRemarks';
+import { resolveSoundAlikes } from './words/resolveSoundAlikes';
+import { splitTranscript } from './words/splitTranscript';
 
 function createRejection(reason) {
   return { type: 'rejected', reason };
@@ -63,12 +63,14 @@ export function createTranscriptParser(exercises) {
     const tokens = repairNumbers(labelNumbers(removeRemarks(spokenTokens), context.unit));
     if (tokens.length === 0) return createRejection('unrecognized');
     // "225 for 5, scratch that" takes the set back.
-    const lastToken = tokens[skipTokens(tokens, tokens.length - 1, ['comma', 'filler'], -1)];
-    if (lastToken?.type === 'restart')
-      return createCommand('discard', { isDeliberate: isPlainCorrection(tokens) });
+    const lastToken = findPrevious(tokens, tokens.length, ['comma', 'filler']);
+    if (lastToken?.type === 'restart') {
+      return createCommand('discard', { isDeliberate: isPlainSpeech(tokens) });
+    }
 
+    const { pendingEntry, currentExerciseId } = context;
     const impliedExercise =
-      exercisesById.get(context.pendingEntry?.exerciseId ?? context.currentExerciseId) ?? null;
+      exercisesById.get(pendingEntry ? pendingEntry.exerciseId : currentExerciseId) ?? null;
     const drafts = readCorrectedDrafts(tokens, impliedExercise, matcher, context);
     const unsupportedReason = findUnsupportedReason(tokens, drafts);
     if (unsupportedReason) return createRejection(unsupportedReason);
@@ -76,7 +78,7 @@ export function createTranscriptParser(exercises) {
     const correction = readCorrection(tokens, drafts, impliedExercise, context);
     if (correction) {
       if (Object.keys(correction.changes).length === 0) return createRejection('unrecognized');
-      return { type: 'correction', ...correction, isDeliberate: isPlainCorrection(tokens) };
+      return { type: 'correction', ...correction, isDeliberate: isPlainSpeech(tokens) };
     }
 
     const liftDrafts = drafts.filter((draft) => !isCardio(draft));

@@ -15,3 +15,24 @@ describe('supported forms', () => {
     expect(grades).toContain(gradePhrase(phrase));
   });
 });
+
+describe.each(['blind-1.jsonl', 'blind-2.jsonl', 'blind-3.jsonl'])('%s', (fileName) => {
+  const phrases = readPhrases(fileName).map((phrase) => ({
+    ...phrase,
+    grade: gradePhrase(phrase),
+  }));
+
+  function listTranscripts(grades) {
+    return phrases
+      .filter(({ grade }) => grades.includes(grade))
+      .map(({ transcript }) => transcript);
+  }
+
+  test('no phrase is read wrongly', () => {
+    expect(listTranscripts(['blocked', 'silentlyWrong'])).toEqual([]);
+  });
+
+  test('at most 3% of the phrases are right but flagged', () => {
+    expect(listTranscripts(['flagged']).length / phrases.length).toBeLessThanOrEqual(0.03);
+  });
+});

@@ -1,12 +1,24 @@
 import { findUntrackedKindOfWords } from '../../exercise/findUntrackedKind';
 import { UNTRACKED_EQUIPMENT } from '../../exercise/untrackedNames';
+import {
+  countNumbers,
+  findNext,
+  findPrevious,
+  hasType,
+  includesType,
+  isNumber,
+  LINK_TYPES,
+  skipTokens,
+  splitBefore,
+} from '../tokens';
 import { EVERYDAY_NAMES, MOVEMENT_WORDS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
-import { countNumbers, hasType, isNumber, skipTokens, splitBefore } from './tokens';
 
 /** Bounds the time spent in Fuse on a transcript with many unknown words. */
 const MAX_GUESS_COUNT = 2;
 const NAME_TYPES = ['name', 'unknown'];
+const NAME_GAP_TYPES = [...LINK_TYPES, 'filler', 'comma', 'warmup', 'setMarker', 'set'];
+const SET_START_TYPES = ['number', 'repeat', 'sameWeight', 'weight', 'sets', 'reps'];
 const EQUIPMENT_WORDS = new Set(Object.values(UNTRACKED_EQUIPMENT).flat());
 
 function createNameToken(run, matcher) {
@@ -67,60 +79,46 @@ function joinNameRuns(tokens, matcher) {
   });
 }
 
-/** Returns the tokens from `index` up to the nearest exercise, in the direction of `step`. */
-function listUntilExercise(tokens, index, step) {
-  const result = [];
+/** Counts the numbers from `index` to the nearest exercise, in the direction of `step`. */
+function countNumbersUntilExercise(tokens, index, step) {
+  let count = 0;
   for (let next = index + step; tokens[next] && tokens[next].type !== 'exercise'; next += step) {
-    result.push(tokens[next]);
+    if (isNumber(tokens[next])) count += 1;
   }
-  return result;
+  return count;
 }
 
 /** Tests whether the words at `index` stand where a lifter puts the name of an exercise. */
 function isInNamePosition(tokens, index) {
-  const previous = tokens[skipTokens(tokens, index - 1, ['filler'], -1)];
-  const next =
-    tokens[
-      skipTokens(tokens, index + 1, [
-        'filler',
-        'comma',
-        'at',
-        'for',
-        'by',
-        'warmup',
-        'setMarker',
-        'set',
-        'of',
-      ])
-    ];
-  const followsNumber = isNumber(tokens[index - 1]) || hasType(previous, ['on', 'of']);
-  return (
-    followsNumber || hasType(next, ['number', 'repeat', 'sameWeight', 'weight', 'sets', 'reps'])
-  );
+  const followsNumber =
+    isNumber(tokens[index - 1]) || hasType(findPrevious(tokens, index), ['on', 'of']);
+  return followsNumber || hasType(findNext(tokens, index, NAME_GAP_TYPES), SET_START_TYPES);
 }
 
-/** An unknown name must not inherit the current exercise, nor the one named before it. */
-function isUnknownExercise(tokens, index, hasExercise) {
-  if (isStyleOnly(tokens[index].words)) return false;
-  if (!hasExercise) {
-    const isLeading = !tokens.slice(0, index).some(isNumber);
-    const isPlainRemark =
-      !isLeading &&
-      tokens[index].unknownWords.length === 0 &&
-      !tokens[index].untrackedKind &&
-      tokens[index + 1]?.type === 'common';
-    return (
-      !isPlainRemark &&
-      (isInNamePosition(tokens, index) || (isLeading && tokens[index - 1]?.type !== 'common'))
-    );
+/** With no other name in the transcript, a fragment is the name unless it reads as a remark. */
+function isOnlyName(tokens, index) {
+  if (countNumbersUntilExercise(tokens, index, -1) === 0) {
+    return isInNamePosition(tokens, index) || tokens[index - 1]?.type !== 'common';
   }
-  const before = listUntilExercise(tokens, index, -1);
-  const after = listUntilExercise(tokens, index, 1);
-  const startsOwnSet = isInNamePosition(tokens, index) && countNumbers(after) >= 2;
-  if (before.length === index)
-    return startsOwnSet && countNumbers(tokens) - countNumbers(after) >= 2;
-  const endsOwnSet = tokens[index - 1].type === 'of' && countNumbers(before) >= 3;
-  return endsOwnSet || (startsOwnSet && countNumbers(before) >= 2);
+  // "225 for 5 shoulder hurts"
+  const { unknownWords, untrackedKind } = tokens[index];
+  const isSubject =
+    unknownWords.length === 0 && !untrackedKind && tokens[index + 1]?.type === 'common';
+  return !isSubject && isInNamePosition(tokens, index);
+}
+
+/** Beside a known name, a fragment is another name only if both have a whole set of numbers. */
+function isFurtherName(tokens, index) {
+  if (!isInNamePosition(tokens, index)) return false;
+  const countBefore = countNumbersUntilExercise(tokens, index, -1);
+  const countAfter = countNumbersUntilExercise(tokens, index, 1);
+  if (index < tokens.findIndex((token) => token.type === 'exercise')) {
+    return countAfter >= 2 && countNumbers(tokens) - countAfter >= 2;
+  }
+  // "Bench 225 for 5 and 3 sets of zorbs"
+  return (
+    countBefore >= 2 && (countAfter >= 2 || (countBefore >= 3 && tokens[index - 1].type === 'of'))
+  );
 }
 
 /** After the numbers, "nice and clean" and "my biceps" are remarks. */
@@ -147,9 +145,12 @@ export function markExercises(tokens, matcher) {
       ? { type: 'common', text: token.text }
       : token,
   );
-  let hasExercise = marked.some((token) => token.type === 'exercise');
+  let hasExercise = includesType(marked, ['exercise']);
   marked.forEach((token, index) => {
-    if (token.type !== 'fragment' || !isUnknownExercise(marked, index, hasExercise)) return;
+    if (token.type !== 'fragment' || isStyleOnly(token.words)) return;
+    // An unknown name must not inherit the current exercise, nor the one named before it.
+    const isName = hasExercise ? isFurtherName(marked, index) : isOnlyName(marked, index);
+    if (!isName) return;
     marked[index] = { ...token, type: 'exercise', isUnrecognized: token.untrackedKind === null };
     hasExercise = true;
   });

@@ -1,4 +1,4 @@
-import { hasType, isNumber, MAX_USUAL_REPS } from './tokens';
+import { hasType, isNumber, MAX_USUAL_REPS } from '../tokens';
 
 // Each reader takes a start index and returns `{ value, endIndex, ... }`, or null for no match.
 // `parts` holds the two numbers that the same words could also mean.
@@ -65,8 +65,9 @@ function readDigitSequence(tokens, index) {
   }
   const isWholeRun = !isNumber(tokens[index - 1]) && !hasType(tokens[index - 1], ['for', 'of']);
   const endsLikeWeight = isZero(third) || (isDigitWord(third) && third.value === 5);
-  if (!isWholeRun || !first.isWord || first.value > 4 || !isDigitWord(second) || !endsLikeWeight)
+  if (!isWholeRun || !first.isWord || first.value > 4 || !isDigitWord(second) || !endsLikeWeight) {
     return null;
+  }
   return { value: first.value * 100 + second.value * 10 + (third.value ?? 0), endIndex: index + 3 };
 }
 
@@ -109,8 +110,9 @@ function readCompound(tokens, index) {
 
 /** "And a half", "point five" and "point two five". */
 function readFraction(tokens, index) {
-  if (tokens[index]?.type === 'fraction')
+  if (tokens[index]?.type === 'fraction') {
     return { value: tokens[index].value, endIndex: index + 1 };
+  }
   if (tokens[index]?.type !== 'point') return null;
   const digits = readBelowHundred(tokens, index + 1);
   if (!digits || !Number.isInteger(digits.value)) return null;

@@ -1,4 +1,4 @@
-import { hasType, isNumber } from './tokens';
+import { hasType, isNumber } from '../tokens';
 
 const LINKS_BY_TYPE = { at: 'at', on: 'at', for: 'for', by: 'by', times: 'by', of: 'of' };
 /** After these, a link word belongs to something else, as in "3 sets of squats 225". */

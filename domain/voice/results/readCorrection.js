@@ -1,10 +1,10 @@
 import { findInvalidFields } from '../../training/setValidation';
-import { findNearestRole } from './applySelfCorrections';
-import { listGroupNumbers } from './groupSets';
+import { findNearestRole } from '../sets/applySelfCorrections';
+import { listGroupNumbers } from '../sets/groupSets';
+import { startsCorrection } from '../sets/splitClauses';
+import { findLoneUnit, hasType, isNumber, skipTokens } from '../tokens';
+import { findRemarks } from '../words/removeRemarks';
 import { isWeightOutlier } from './listEntryWarnings';
-import { findRemarks } from './removeRemarks';
-import { startsCorrection } from './splitClauses';
-import { findLoneUnit, hasType, isNumber, skipTokens } from './tokens';
 
 /** Tests whether the transcript changes the previous set: "make that seven", "8, not 10". */
 function isCorrection(tokens, draft, hasTarget) {
@@ -60,23 +60,28 @@ function listChanges(draft, target, tokens) {
 
 function listWarnings(changes, draft, target, exercise) {
   const changed = { ...target, ...changes };
-  const invalidFields = findInvalidFields(changed).filter((field) => field in changes);
+  const invalidFields = findInvalidFields(changed).filter(
+    (field) =>
+      field in changes || (field === 'weight' && 'unit' in changes && Boolean(changed.weight)),
+  );
   const warnings = invalidFields.map((field) => ({ code: 'outOfRange', field }));
   if (draft.name?.isGuess) warnings.push({ code: 'fuzzyExercise', field: 'exerciseId' });
   for (const number of listGroupNumbers(draft)) {
-    if (number.isGuess && !number.rangeEnd)
+    if (number.isGuess && !number.rangeEnd) {
       warnings.push({
         code: 'ambiguousNumbers',
         field: number.role,
         canSwap: number.canSwap === true,
       });
+    }
   }
   const hasNewWeight = 'weight' in changes && !invalidFields.includes('weight') && !draft.name;
   if (hasNewWeight && target?.weight && isWeightOutlier(changed, exercise, target)) {
     warnings.push({ code: 'weightOutlier', field: 'weight' });
   }
-  if (draft.unknownWords.length > 0)
+  if (draft.unknownWords.length > 0) {
     warnings.push({ code: 'unknownWords', field: null, words: draft.unknownWords });
+  }
   return warnings.map((warning) => ({ ...warning, entryIndex: 0 }));
 }
 
@@ -91,10 +96,12 @@ export function readCorrection(tokens, drafts, impliedExercise, { unit, lastSets
   if (
     !isCorrection(tokens, draft, target !== undefined) &&
     !(pendingEntry && completesEntry(draft, pendingEntry))
-  )
+  ) {
     return null;
-  if (draft.name && !draft.name.exercise)
+  }
+  if (draft.name && !draft.name.exercise) {
     return draft.reps && draft.weight ? null : { changes: {}, warnings: [] };
+  }
 
   const changes = listChanges(draft, target, tokens);
   return { changes, warnings: listWarnings(changes, draft, { unit, ...target }, impliedExercise) };

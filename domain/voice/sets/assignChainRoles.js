@@ -1,5 +1,5 @@
 import { REPS_RANGE } from '../../../constants/limits';
-import { isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from './tokens';
+import { isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from '../tokens';
 
 const MAX_SCHEME_SETS = 10;
 
@@ -43,8 +43,9 @@ function assignWeightAfterAt(chain, number) {
 
 /** Tells sets and reps ("4x6") from a light weight and reps ("15x12"). */
 function isSetScheme(first, second, { knownWeight, hasSeparateWeight, isDumbbell }) {
-  if (second.link === 'for')
+  if (second.link === 'for') {
     return hasSeparateWeight && (first.role === 'reps' ? second : first).value <= MAX_USUAL_SETS;
+  }
   if (first.role === 'reps') return second.value <= MAX_USUAL_SETS;
   if (hasSeparateWeight) return first.value <= MAX_SCHEME_SETS || second.value <= MAX_USUAL_SETS;
   if (!isDumbbell) return first.value <= MAX_SCHEME_SETS;

@@ -1,5 +1,5 @@
+import { splitBefore } from '../tokens';
 import { splitChains } from './assignRoles';
-import { splitBefore } from './tokens';
 
 // A group is the numbers of one entry, by role: `{ setCount, reps, weight }`, each optional.
 
@@ -41,13 +41,9 @@ function groupParallelLists(numbers) {
   const values = numbers.filter((number) => number.role !== 'setCount');
   const lists = splitBefore(values, (number, index) => number.role !== values[index - 1].role);
   const setCounts = numbers.filter((number) => number.role === 'setCount');
-  if (
-    lists.length !== 2 ||
-    lists[0].length < 2 ||
-    lists[0].length !== lists[1].length ||
-    setCounts.length > 1
-  )
-    return null;
+  const isParallel =
+    lists.length === 2 && lists[0].length > 1 && lists[0].length === lists[1].length;
+  if (!isParallel || setCounts.length > 1) return null;
   const groups = lists[0].map((number, index) => ({
     [number.role]: number,
     [lists[1][index].role]: lists[1][index],
@@ -75,8 +71,9 @@ function removeTotalCount(groups) {
     listGroupNumbers(counted).some(({ link }) => link === 'of' || link === 'by') &&
     !others.some(isPartial) &&
     !isPartial(values);
-  if (multipliesOwnSet || setCount.setMarker || countSets(others) + 1 !== setCount.value)
+  if (multipliesOwnSet || setCount.setMarker || countSets(others) + 1 !== setCount.value) {
     return groups;
+  }
   return groups.map((group) => ({ ...(group === counted ? values : group), isListed: true }));
 }
 
@@ -84,8 +81,9 @@ function removeTotalCount(groups) {
 function applyExceptions(groups) {
   const [main, ...others] = groups;
   const isException = (group) => listGroupNumbers(group).some((number) => number.setMarker);
-  if (!main.setCount || isException(main) || others.length === 0 || !others.every(isException))
+  if (!main.setCount || isException(main) || others.length === 0 || !others.every(isException)) {
     return groups;
+  }
   const remainingCount = main.setCount.value - countSets(others);
   if (remainingCount < 1) return groups;
 
@@ -128,6 +126,7 @@ function findDoubtfulRole(groups, index) {
   if (mayCountSets) return 'reps';
   if (!isPartial(group)) return null;
 
+  // These can be a remark, a failed set of the counted ones, and a weight that was only planned.
   const isUnexplained = number.followsTalk && !number.setMarker;
   const mayBeException =
     previous.setCount?.value > 1 && !group.setCount && number.boundary !== 'then';

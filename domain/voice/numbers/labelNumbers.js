@@ -1,8 +1,19 @@
 import { BAR_WEIGHTS } from '../../../constants/training';
-import { hasType, isNumber, isWeightLike, LINK_TYPES, MAX_USUAL_REPS, skipTokens } from './tokens';
+import {
+  findNext,
+  findPrevious,
+  hasType,
+  isNumber,
+  isWeightLike,
+  LINK_TYPES,
+  MAX_USUAL_REPS,
+  MAX_USUAL_SETS,
+  skipTokens,
+} from '../tokens';
 
 const MAX_WEIGHT_CHANGE = 50;
 const MAX_REPS_CHANGE = 3;
+const MAX_SET_ORDINAL = 10;
 const ROLES_BY_LABEL = {
   reps: 'reps',
   sets: 'setCount',
@@ -19,7 +30,7 @@ function isSetCount(tokens, numberIndex, labelIndex) {
   if (labelIndex > numberIndex + 1) return value === 1;
   if (tokens[labelIndex + 1]?.type === 'of') return value <= MAX_USUAL_REPS;
   const isFirstNumber = !tokens.slice(0, numberIndex).some(isNumber);
-  return value <= 10 && (isFirstNumber || !isNumber(tokens[labelIndex + 1]));
+  return value <= MAX_SET_ORDINAL && (isFirstNumber || !isNumber(tokens[labelIndex + 1]));
 }
 
 /** Returns the index of the label that follows the number at `index`, or -1. */
@@ -28,24 +39,13 @@ function findTrailingLabel(tokens, index) {
   const [label, next] = [tokens[labelIndex], tokens[labelIndex + 1]];
   const isLarge = isWeightLike(tokens[index]);
   const isAdjacent = labelIndex === index + 1 || hasType(tokens[index + 1], ['more', 'less']);
-  switch (label?.type) {
-    case 'lb':
-    case 'kg':
-      return isAdjacent ? labelIndex : -1;
-    case 'reps':
-    case 'sets':
-      // In "135 reps 10" and "135 sets of 10", the label belongs to the next number.
-      if (
-        isLarge &&
-        (!isAdjacent || (isNumber(next) && !isWeightLike(next)) || label.type === 'sets')
-      )
-        return -1;
-      return labelIndex;
-    case 'set':
-      return isSetCount(tokens, index, labelIndex) ? labelIndex : -1;
-    default:
-      return -1;
-  }
+  if (hasType(label, ['lb', 'kg'])) return isAdjacent ? labelIndex : -1;
+  if (label?.type === 'set') return isSetCount(tokens, index, labelIndex) ? labelIndex : -1;
+  if (!hasType(label, ['reps', 'sets'])) return -1;
+  if (!isLarge) return labelIndex;
+  // "40 reps" is labelled, but in "135 reps 10" and "135 sets of 10" the label leads the next number.
+  const leadsNextNumber = label.type === 'sets' || (isNumber(next) && !isWeightLike(next));
+  return isAdjacent && !leadsNextNumber ? labelIndex : -1;
 }
 
 /** Returns the fields that the word after a number implies, as in "four times" and "7 per leg". */
@@ -57,8 +57,9 @@ function readImpliedRole(tokens, index) {
       number.value <= 10 && tokens.some((token) => isNumber(token) && isWeightLike(token));
     return isRepCount ? { role: 'reps' } : { role: 'weight', isDumbbell: true };
   }
-  if (next?.type === 'perHand' && (isWeightLike(number) || afterNext?.type === 'for'))
+  if (next?.type === 'perHand' && (isWeightLike(number) || afterNext?.type === 'for')) {
     return { role: 'weight' };
+  }
   if (next?.type === 'perLeg' && !isWeightLike(number)) return { role: 'reps' };
   if (next?.type === 'times' && !isNumber(afterNext)) return { role: 'times' };
   if (next?.text === 'x' && !isNumber(afterNext) && !isWeightLike(number)) return { role: 'times' };
@@ -73,7 +74,7 @@ function readDirection(tokens, index, endIndex, label) {
   if (value > (label?.type === 'reps' ? MAX_REPS_CHANGE : MAX_WEIGHT_CHANGE)) return 0;
   // "8 more" and "add 10 at 135" count reps.
   if (!label && (tokens[index + 1]?.text === 'more' || tokens[index + 1]?.type === 'at')) return 0;
-  const before = tokens[skipTokens(tokens, index - 1, ['filler', 'weight', 'by', 'repeat'], -1)];
+  const before = findPrevious(tokens, index, ['filler', 'weight', 'by', 'repeat']);
   const around = [tokens[index + 1], tokens[endIndex]];
   if (before?.type === 'decrease' || around.some((token) => token?.type === 'less')) return -1;
   return hasType(before, ['increase', 'add']) || around.some((token) => token?.type === 'more')
@@ -97,7 +98,7 @@ function labelNumber(tokens, index, leadingLabel) {
     unit: hasType(label, ['lb', 'kg']) ? label.type : undefined,
     direction: readDirection(tokens, index, endIndex, label),
     followsAdd: tokens[index - 1]?.type === 'add',
-    isPerSide: tokens[skipTokens(tokens, endIndex, ['filler'])]?.type === 'perSide',
+    isPerSide: findNext(tokens, endIndex - 1)?.type === 'perSide',
   };
   if (!token.role || number.isPlural) Object.assign(token, readImpliedRole(tokens, index));
   return { token, labelIndex: usesTrailingLabel ? labelIndex : -1 };
@@ -105,7 +106,7 @@ function labelNumber(tokens, index, leadingLabel) {
 
 /** Tells "with the bar" and "the bar for 10" from "45 pound bar" and "the bar moved fast". */
 function isBarWeight(tokens, index) {
-  const previous = tokens[skipTokens(tokens, index - 1, ['filler'], -1)];
+  const previous = findPrevious(tokens, index);
   const next = tokens[index + 1];
   if (hasType(tokens[index - 1], ['lb', 'kg'])) return false;
   const isLinked =
@@ -127,12 +128,15 @@ function findLabelledNumber(tokens, index) {
   return isNumber(number) && !(isCountLabel && isWeightLike(number)) ? numberIndex : -1;
 }
 
-/** In "set 2 225 for 5" the first number counts sets already done; "set 225 for 5" has no ordinal. */
-function isSetOrdinal(tokens, index) {
-  const number = tokens[index + 1];
-  const hasOwnLabel =
-    hasType(tokens[index + 2], ['reps', 'lb', 'kg', 'by']) && !isNumber(tokens[index + 3]);
-  return tokens[index].type === 'set' && isNumber(number) && number.value <= 12 && !hasOwnLabel;
+/** Returns the length of an ordinal such as "set 2" or "set 2 of 4" at `index`, or 0. */
+function measureSetOrdinal(tokens, index) {
+  const [number, next, afterNext] = [tokens[index + 1], tokens[index + 2], tokens[index + 3]];
+  if (tokens[index].type !== 'set' || !isNumber(number) || number.value > MAX_SET_ORDINAL) return 0;
+  // The number counts reps in "set 10 reps 135" and "set 8 at 135", but not in "set 2 reps 10".
+  const leadsCount = isNumber(afterNext) && !isWeightLike(afterNext);
+  if (hasType(next, ['reps', 'lb', 'kg', 'by']) && !leadsCount) return 0;
+  if (hasType(next, LINK_TYPES) && number.value > MAX_USUAL_SETS) return 0;
+  return next?.type === 'of' && afterNext?.value <= MAX_USUAL_SETS ? 4 : 2;
 }
 
 /**
@@ -145,15 +149,13 @@ export function labelNumbers(tokens, unit) {
   const leadingLabels = new Map();
   tokens.forEach((token, index) => {
     if (consumedIndexes.has(index)) return;
+    const ordinalLength = measureSetOrdinal(tokens, index);
     if (isNumber(token)) {
       const labelled = labelNumber(tokens, index, leadingLabels.get(index));
       consumedIndexes.add(labelled.labelIndex);
       result.push(labelled.token);
-    } else if (isSetOrdinal(tokens, index)) {
-      consumedIndexes.add(index + 1);
-      // "Set 2 of 4"
-      if (tokens[index + 2]?.type === 'of' && tokens[index + 3]?.value <= 6)
-        consumedIndexes.add(index + 2).add(index + 3);
+    } else if (ordinalLength > 0) {
+      for (let offset = 1; offset < ordinalLength; offset += 1) consumedIndexes.add(index + offset);
       result.push({ type: 'setMarker', text: `set ${tokens[index + 1].value}` });
     } else if (token.type === 'bar' && isBarWeight(tokens, index)) {
       result.push({
@@ -167,8 +169,9 @@ export function labelNumbers(tokens, unit) {
     } else if (token.type === 'oneMoreRep') {
       result.push({ type: 'number', text: token.text, value: 1, role: 'reps', direction: 1 });
     } else {
-      if (hasType(token, ['reps', 'sets', 'weight', 'lb', 'kg']))
+      if (hasType(token, ['reps', 'sets', 'weight', 'lb', 'kg'])) {
         leadingLabels.set(findLabelledNumber(tokens, index), token);
+      }
       result.push(token);
     }
   });

@@ -1,3 +1,12 @@
+/**
+ * The stages pass on a list of tokens `{ type, text }`. A `number` token gains fields as it goes:
+ * - `value`, `isPlural` ("the 35s"), `parts` (two numbers that its words could also mean);
+ * - `role` (`setCount`, `reps` or `weight`), `unit`, `isLabelled` (a word stated the role);
+ * - `direction` (1 or -1 if it changes the previous value, as in "up 10");
+ * - `link`, `boundary`: see numbers/linkNumbers.js;
+ * - `isGuess`, `canSwap`: its value or role may be wrong, which becomes a blocking warning.
+ */
+
 /** No lifter means more reps than this without saying "reps". */
 export const MAX_USUAL_REPS = 30;
 /** No lifter means more sets than this without saying "sets". */
@@ -36,6 +45,28 @@ export function skipTokens(tokens, startIndex, skippedTypes, step = 1) {
   let index = startIndex;
   while (hasType(tokens[index], skippedTypes)) index += step;
   return index;
+}
+
+/** Returns the nearest token before `index` whose type is not in `skippedTypes`. */
+export function findPrevious(tokens, index, skippedTypes = ['filler']) {
+  return tokens[skipTokens(tokens, index - 1, skippedTypes, -1)];
+}
+
+/** Returns the nearest token after `index` whose type is not in `skippedTypes`. */
+export function findNext(tokens, index, skippedTypes = ['filler']) {
+  return tokens[skipTokens(tokens, index + 1, skippedTypes)];
+}
+
+/** Returns the last index from `startIndex` to before `endIndex` that passes `predicate`, or -1. */
+export function findLastIndex(tokens, predicate, startIndex = 0, endIndex = tokens.length) {
+  for (let index = endIndex - 1; index >= startIndex; index -= 1) {
+    if (predicate(tokens[index])) return index;
+  }
+  return -1;
+}
+
+export function includesType(tokens, types) {
+  return tokens.some((token) => types.includes(token.type));
 }
 
 /** Splits `items` into groups, starting a new group at each item for which `startsGroup` holds. */

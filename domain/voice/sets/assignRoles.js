@@ -1,6 +1,6 @@
+import { isWeightLike, MAX_EFFORT_RATING, MAX_USUAL_SETS, splitBefore } from '../tokens';
 import { assignChainRoles } from './assignChainRoles';
 import { assignLooseRoles } from './assignLooseRoles';
-import { isWeightLike, MAX_EFFORT_RATING, MAX_USUAL_SETS, splitBefore } from './tokens';
 
 /** A chain is a run of numbers that link words join, such as "3 sets of 10 at 225". */
 export function splitChains(numbers) {
@@ -14,8 +14,9 @@ function isCertainWeight(number) {
 /** The 9 of "265 for 4 at 9" rates the effort, because the set already has its weight. */
 function isEffortRating(numbers, index) {
   const number = numbers[index];
-  if (number.role || number.link !== 'at' || number.value > MAX_EFFORT_RATING || index < 2)
+  if (number.role || number.link !== 'at' || number.value > MAX_EFFORT_RATING || index < 2) {
     return false;
+  }
   const before = numbers
     .slice(Math.max(0, index - 3), index)
     .filter(({ role }) => role !== 'setCount');

@@ -4,7 +4,7 @@ import { createExerciseIndex } from '../../exercise/createExerciseIndex';
 import { findUntrackedKindOfWords } from '../../exercise/findUntrackedKind';
 import { normalizeName } from '../../exercise/normalizeName';
 import { BARBELL_PHRASES, STYLE_PHRASES } from '../vocabulary/nameWords';
-import { getSoundKey } from './getSoundKey';
+import { getSoundKey } from '../words/getSoundKey';
 
 const FUSE_OPTIONS = { threshold: 0.34, ignoreLocation: true };
 const MIN_SOUND_KEY_LENGTH = 3;
@@ -69,8 +69,9 @@ export function createNameMatcher(exercises) {
   }
 
   function findSimilarSpelling(word) {
-    if (word.length < MIN_MISSPELT_WORD_LENGTH || word.length > MAX_MISSPELT_WORD_LENGTH)
+    if (word.length < MIN_MISSPELT_WORD_LENGTH || word.length > MAX_MISSPELT_WORD_LENGTH) {
       return undefined;
+    }
     // Fuse also matches substrings, so the first letters and the lengths are compared as well.
     const isSimilar = ({ item }) => item[0] === word[0] && Math.abs(item.length - word.length) <= 1;
     return fuse.search(word).find(isSimilar)?.item;

@@ -1,5 +1,5 @@
 import { convertWeight } from '../../training/weight';
-import { listGroupNumbers } from './groupSets';
+import { listGroupNumbers } from '../sets/groupSets';
 import { listEntryWarnings } from './listEntryWarnings';
 
 function findNeighbourValue(drafts, index, role) {
@@ -27,19 +27,21 @@ function resolveWeight(drafts, index, previousSet, isFirstOfExercise, defaultUni
       unit: previousSet.unit,
     };
   }
-  if (number)
+  if (number) {
     return {
       weight: number.value,
       unit: number.unit ?? findSpokenUnit(drafts, index) ?? defaultUnit,
     };
+  }
   if (!hasPreviousWeight) return { weight: null, unit: defaultUnit };
   return { weight: previousSet.weight, unit: previousSet.unit, isReused: isFirstOfExercise };
 }
 
 function resolveReps(drafts, index, previousSet, isFirstOfExercise) {
   const { reps, weight, repeatsReps } = drafts[index];
-  if (reps?.direction && previousSet?.reps && !weight)
+  if (reps?.direction && previousSet?.reps && !weight) {
     return previousSet.reps + reps.direction * reps.value;
+  }
   if (reps) return reps.value;
   const keepsReps = !isFirstOfExercise || repeatsReps || weight?.direction;
   return (
@@ -58,7 +60,7 @@ function isSameSet(entry, other) {
 /** Fills the gaps of `drafts` from their neighbours and the context. Returns `{ entries, warnings }`. */
 export function resolveEntries(drafts, impliedExercise, { unit, lastSets }) {
   const entries = [];
-  const warnings = [];
+  const warningsByKey = new Map();
   drafts.forEach((draft, index) => {
     const exercise = draft.name ? draft.name.exercise : impliedExercise;
     const lastSet = lastSets.find((set) => set.exerciseId === exercise?.id);
@@ -90,20 +92,14 @@ export function resolveEntries(drafts, impliedExercise, { unit, lastSets }) {
     else entries.push(entry);
 
     const entryIndex = entries.length - 1;
-    for (const warning of listEntryWarnings(entries[entryIndex], {
-      draft,
-      exercise,
-      lastSet,
-      isReused,
-    })) {
-      const isListed = warnings.some(
-        (other) =>
-          other.entryIndex === entryIndex &&
-          other.code === warning.code &&
-          other.field === warning.field,
-      );
-      if (!isListed) warnings.push({ ...warning, entryIndex });
+    const source = { draft, exercise, lastSet, isReused };
+    for (const warning of listEntryWarnings(entries[entryIndex], source)) {
+      // Joined drafts can raise the same warning twice.
+      warningsByKey.set(`${entryIndex} ${warning.code} ${warning.field}`, {
+        ...warning,
+        entryIndex,
+      });
     }
   });
-  return { entries, warnings };
+  return { entries, warnings: [...warningsByKey.values()] };
 }

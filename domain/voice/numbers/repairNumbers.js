@@ -1,5 +1,5 @@
 import { WEIGHT_RANGES } from '../../../constants/limits';
-import { hasType, isNumber, isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from './tokens';
+import { hasType, isNumber, isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from '../tokens';
 
 const FOR_TOKEN = { type: 'for', text: 'for' };
 const MAX_USUAL_WEIGHT = 700;
@@ -36,8 +36,9 @@ function listDigitSplits(digits, separator) {
     if (!digits.startsWith(separator, index) || second.startsWith('0')) continue;
     const pair = [Number(digits.slice(0, index)), Number(second)];
     const [reps, weight] = [Math.min(...pair), Math.max(...pair)];
-    if (reps <= 20 && weight > 20 && weight <= MAX_USUAL_WEIGHT && weight % 5 === 0)
+    if (reps <= 20 && weight > 20 && weight <= MAX_USUAL_WEIGHT && weight % 5 === 0) {
       splits.push(pair);
+    }
   }
   return splits;
 }
@@ -45,8 +46,9 @@ function listDigitSplits(digits, separator) {
 /** "19546" is "195 for 6", if no other split of the digits is a plausible set. */
 function splitFusedDigits(tokens, index) {
   const { value, role } = tokens[index];
-  if (role || value <= WEIGHT_RANGES.lb.max || hasOtherNumber(tokens, index, canBeReps))
+  if (role || value <= WEIGHT_RANGES.lb.max || hasOtherNumber(tokens, index, canBeReps)) {
     return null;
+  }
   const splitsAtFour = listDigitSplits(String(value), '4');
   const splits = splitsAtFour.length > 0 ? splitsAtFour : listDigitSplits(String(value), '');
   if (splits.length !== 1) return null;
@@ -66,8 +68,9 @@ function splitLeadingFour(tokens, index) {
     value === 405 ||
     !isNumber(previous) ||
     !isWeightLike(previous)
-  )
+  ) {
     return null;
+  }
   if (hasOtherNumber(tokens, index, canBeReps)) return null;
   return { tokens: [FOR_TOKEN, createGuess(reps, { role })], length: 1 };
 }
@@ -99,8 +102,9 @@ function splitCompound(tokens, index) {
   }
   const previous = tokens[index - 1];
   // "Set two eighty" is the second set.
-  if (previous?.type === 'set' && first <= MAX_USUAL_SETS)
+  if (previous?.type === 'set' && first <= MAX_USUAL_SETS) {
     return { tokens: [createGuess(second, { role, unit })], length: 1 };
+  }
 
   const followsSetCount = hasType(previous, ['of', 'by']) && first >= 5;
   const hasReps = hasOtherNumber(

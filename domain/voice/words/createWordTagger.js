@@ -79,7 +79,10 @@ function tagNumeral(word) {
  * the keys of GRAMMAR_PHRASES and `number`, `multiplier`, `fraction`, `name`, `common`, `unknown`.
  */
 export function createWordTagger(exercises) {
-  const names = exercises.flatMap(({ name, aliases }) => [name, ...aliases]);
+  // An alias such as "225" would hide the number.
+  const names = exercises
+    .flatMap(({ name, aliases }) => [name, ...aliases])
+    .filter((name) => Number.isNaN(Number(name)));
   const nameEntries = [
     ...listPhraseEntries(NAME_SOUND_ALIKES).map(([phrase, name]) =>
       createNameEntry(phrase, name, true),

@@ -1,14 +1,28 @@
 import {
+  countNumbers,
+  findNext,
+  hasType,
+  isNumber,
+  MAX_EFFORT_RATING,
+  skipTokens,
+} from '../tokens';
+import {
   COMMENT_VERBS,
   RECORD_WORDS,
   SCHEDULE_PREFIXES,
   SCHEDULE_SUFFIXES,
 } from '../vocabulary/grammarPhrases';
-import { countNumbers, hasType, isNumber, MAX_EFFORT_RATING, skipTokens } from './tokens';
 
 const MAX_TEMPO_SECONDS = 6;
+const MAX_SCHEDULE_NUMBER = 12;
 const LABEL_TYPES = ['reps', 'sets', 'set', 'lb', 'kg'];
 const RATING_GAP_TYPES = ['filler', 'common', 'of', 'at', 'repeat'];
+
+/** Returns the index after the number at `index`, or after the range that it starts ("8 or 9"). */
+function skipRange(tokens, index) {
+  const isRange = hasType(tokens[index + 1], ['to', 'or']) && isNumber(tokens[index + 2]);
+  return index + (isRange ? 3 : 1);
+}
 
 // Each rule takes the index of a token and returns the index after the remark that starts there,
 // or null if none does.
@@ -16,8 +30,7 @@ const RATING_GAP_TYPES = ['filler', 'common', 'of', 'at', 'repeat'];
 /** "90 seconds", "2 miles" and "1 to 2 minutes". */
 function skipMeasurement(tokens, index) {
   if (!isNumber(tokens[index])) return null;
-  const isRange = hasType(tokens[index + 1], ['to', 'or']) && isNumber(tokens[index + 2]);
-  const unitIndex = index + (isRange ? 3 : 1);
+  const unitIndex = skipRange(tokens, index);
   return hasType(tokens[unitIndex], ['otherUnit', 'distance', 'percent']) ? unitIndex + 1 : null;
 }
 
@@ -28,15 +41,9 @@ function skipTrailingRating(tokens, index) {
   // In "225 for 5 RPE 8" and "30 for 10 left arm", the number belongs to the set.
   if (hasType(tokens[index - 1], ['for', 'by', 'of'])) return null;
 
-  const isRange = hasType(tokens[index + 1], ['to', 'or']) && isNumber(tokens[index + 2]);
-  const markerIndex = skipTokens(tokens, index + (isRange ? 3 : 1), [
-    'more',
-    'reps',
-    'sets',
-    'set',
-  ]);
+  const markerIndex = skipTokens(tokens, skipRange(tokens, index), ['more', 'reps', 'sets', 'set']);
   const marker = tokens[markerIndex];
-  const next = tokens[skipTokens(tokens, markerIndex + 1, RATING_GAP_TYPES)];
+  const next = findNext(tokens, markerIndex, RATING_GAP_TYPES);
   if (marker?.type === 'rest') return token.isPlural && !isNumber(next) ? markerIndex + 1 : null;
   if (token.value > MAX_EFFORT_RATING) return null;
 
@@ -63,20 +70,18 @@ function skipLeadingRating(tokens, index) {
     hasType(next, ['for', 'by', 'at', 'lb', 'kg', 'sets']) &&
     (isRest || tokens[numberIndex].value > MAX_EFFORT_RATING);
   if (startsSet) return index + 1;
-  const isRange = hasType(next, ['to', 'or']) && isNumber(tokens[numberIndex + 2]);
-  return skipTokens(tokens, numberIndex + (isRange ? 3 : 1), ['more', 'reps', 'otherUnit']);
+  return skipTokens(tokens, skipRange(tokens, numberIndex), ['more', 'reps', 'otherUnit']);
 }
 
-/** "The last two were slow", "on rep 7", "2 more than last week" and "a 5 kg PR", after a set. */
+/** "On rep 7". */
+function skipRepOrdinal(tokens, index) {
+  const isOrdinal = tokens[index].text === 'rep' && isNumber(tokens[index + 1]);
+  return isOrdinal && hasType(tokens[index - 1], ['on', 'at']) ? index + 2 : null;
+}
+
+/** "The last two were slow", "2 more than last week" and "a 5 kg PR", after a set. */
 function skipComment(tokens, index) {
-  const token = tokens[index];
-  if (
-    token.text === 'rep' &&
-    isNumber(tokens[index + 1]) &&
-    hasType(tokens[index - 1], ['on', 'at'])
-  )
-    return index + 2;
-  if (!isNumber(token) || hasType(tokens[index - 1], ['for', 'by', 'of'])) return null;
+  if (!isNumber(tokens[index]) || hasType(tokens[index - 1], ['for', 'by', 'of'])) return null;
 
   const endIndex = skipTokens(tokens, index + 1, ['more', 'less', 'reps', 'lb', 'kg']);
   const next = tokens[endIndex];
@@ -98,9 +103,11 @@ function skipSchedule(tokens, index) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (SCHEDULE_PREFIXES.has(token.text)) {
     const hasRole = hasType(tokens[index + 2], [...LABEL_TYPES, 'for', 'by', 'at']);
-    return next?.value <= 12 && !hasRole ? index + 2 : null;
+    return next?.value <= MAX_SCHEDULE_NUMBER && !hasRole ? index + 2 : null;
   }
-  return token.value <= 12 && SCHEDULE_SUFFIXES.has(next?.text) && countNumbers(tokens) > 2
+  return token.value <= MAX_SCHEDULE_NUMBER &&
+    SCHEDULE_SUFFIXES.has(next?.text) &&
+    countNumbers(tokens) > 2
     ? index + 2
     : null;
 }
@@ -114,8 +121,9 @@ function skipGreeting(tokens, index) {
 function skipTempo(tokens, index) {
   if (tokens[index].text !== 'tempo') return null;
   let endIndex = index + 1;
-  while (tokens[endIndex]?.value <= MAX_TEMPO_SECONDS || tokens[endIndex]?.type === 'to')
+  while (tokens[endIndex]?.value <= MAX_TEMPO_SECONDS || tokens[endIndex]?.type === 'to') {
     endIndex += 1;
+  }
   return endIndex - index > 3 ? endIndex : null;
 }
 
@@ -149,6 +157,7 @@ const REMARK_RULES = [
   skipMeasurement,
   skipTrailingRating,
   skipLeadingRating,
+  skipRepOrdinal,
   skipComment,
   skipSchedule,
   skipGreeting,

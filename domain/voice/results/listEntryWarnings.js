@@ -1,8 +1,8 @@
 import { BAR_WEIGHTS } from '../../../constants/training';
 import { findInvalidFields } from '../../training/setValidation';
 import { getWeightInPounds } from '../../training/weight';
-import { listGroupNumbers } from './groupSets';
-import { MAX_USUAL_REPS } from './tokens';
+import { listGroupNumbers } from '../sets/groupSets';
+import { MAX_USUAL_REPS } from '../tokens';
 
 /** "Fifteen" heard as "fifty" changes a weight by more than this factor; a working set rarely does. */
 const OUTLIER_FACTOR = 2.6;
@@ -21,8 +21,9 @@ export function isWeightOutlier(entry, exercise, lastSet) {
   const lastWeightLb = getWeightInPounds(lastSet);
   // Lifters go between an empty bar or a warm-up and their working weight in one step.
   const isLightSet = (set) => set.isWarmup || (isBarbell && set.weight === BAR_WEIGHTS[set.unit]);
-  if (weightLb > lastWeightLb * OUTLIER_FACTOR)
+  if (weightLb > lastWeightLb * OUTLIER_FACTOR) {
     return !isLightSet(lastSet) || weightLb > lastWeightLb * OUTLIER_FACTOR ** 2;
+  }
   return weightLb * OUTLIER_FACTOR < lastWeightLb && !isLightSet(entry);
 }
 
@@ -36,8 +37,9 @@ function isNumberDoubtful(number, { draft, exercise, lastSet }, entry) {
     );
   }
   // "Two more sets" can be the sets that remain.
-  if (number.role === 'setCount')
+  if (number.role === 'setCount') {
     return number.direction > 0 && !draft.reps && !draft.weight && !number.followsAdd;
+  }
   // On a barbell, "45 a side" and "the 45s" describe plates, not the total.
   const mayBePlates = exercise?.equipment === 'barbell' && (number.isPerSide || number.isDumbbell);
   // "125" after a set of 120 kg is probably not in the lifter's usual pounds.
@@ -72,8 +74,9 @@ export function listEntryWarnings(entry, source) {
     });
   }
 
-  if (isReused && (draft.reps || !draft.repeatsReps))
+  if (isReused && (draft.reps || !draft.repeatsReps)) {
     warnings.push({ code: 'weightReused', field: 'weight' });
+  }
   if (
     draft.weight &&
     !invalidFields.includes('weight') &&
@@ -81,7 +84,8 @@ export function listEntryWarnings(entry, source) {
   ) {
     warnings.push({ code: 'weightOutlier', field: 'weight' });
   }
-  if (draft.unknownWords.length > 0)
+  if (draft.unknownWords.length > 0) {
     warnings.push({ code: 'unknownWords', field: null, words: draft.unknownWords });
+  }
   return warnings;
 }

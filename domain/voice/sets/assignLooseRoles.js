@@ -1,5 +1,5 @@
+import { isWeightLike, MAX_USUAL_SETS } from '../tokens';
 import { assignSmallPair, hasRole, listUnassigned } from './assignChainRoles';
-import { isWeightLike, MAX_USUAL_SETS } from './tokens';
 
 /** No weight is known yet: "25 10", "10 reps 25", "3 10 25". Other runs are lists of reps. */
 function assignLightWeight(numbers, knownWeight) {
@@ -43,16 +43,18 @@ function assignSetCount(numbers) {
     counts.length !== 2 ||
     hasRole(counts, 'setCount') ||
     hasRole(counts, 'times')
-  )
+  ) {
     return;
+  }
   const [first, second] = counts;
   if (
     first.link === 'for' ||
     first.link === 'by' ||
     second.boundary === 'then' ||
     second.followsAnd
-  )
+  ) {
     return;
+  }
 
   const [smaller, larger] = first.value <= second.value ? [first, second] : [second, first];
   const isSetCount =

@@ -1,7 +1,7 @@
+import { findLoneUnit } from '../tokens';
 import { listGroupNumbers } from './groupSets';
 import { readDrafts } from './readDrafts';
 import { splitAtCorrections } from './splitClauses';
-import { findLoneUnit } from './tokens';
 
 /** Returns the role in `valuesByRole` whose value is nearest to `value`, by ratio. */
 export function findNearestRole(value, valuesByRole) {

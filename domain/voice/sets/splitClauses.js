@@ -1,4 +1,13 @@
-import { BOUNDARY_TYPES, hasType, isNumber, skipTokens, splitBefore } from './tokens';
+import {
+  BOUNDARY_TYPES,
+  findLastIndex,
+  findPrevious,
+  hasType,
+  includesType,
+  isNumber,
+  skipTokens,
+  splitBefore,
+} from '../tokens';
 
 const CORRECTION_TYPES = ['correction', 'restart'];
 const CORRECTION_GAP_TYPES = [
@@ -35,16 +44,9 @@ export function splitAtCorrections(tokens) {
   });
 }
 
-function findLastIndex(tokens, startIndex, endIndex, predicate) {
-  for (let index = endIndex - 1; index >= startIndex; index -= 1) {
-    if (predicate(tokens[index])) return index;
-  }
-  return -1;
-}
-
 /** Tests whether the exercise at `index` owns the numbers before it: "3 sets of squats", "10 curls at 30". */
 function ownsPrecedingNumbers(tokens, index) {
-  const previous = tokens[skipTokens(tokens, index - 1, ['filler'], -1)];
+  const previous = findPrevious(tokens, index);
   if (hasType(previous, ['of', 'on'])) return true;
   if (!isNumber(previous)) return false;
   const [following] = splitBefore(tokens.slice(index), (token) => token.type === 'exercise');
@@ -55,37 +57,31 @@ function ownsPrecedingNumbers(tokens, index) {
   );
 }
 
-/** Returns the index at which the clause of the exercise at `index` starts. */
-function findClauseStart(tokens, index, previousExerciseIndex, previousClauseStart) {
-  const searchStart = previousExerciseIndex + 1;
-  let numberIndex = index;
-  if (ownsPrecedingNumbers(tokens, index)) {
-    const candidates = [
-      findLastIndex(
-        tokens,
-        searchStart,
-        index,
-        (token) => isNumber(token) && token.boundary !== null,
-      ),
-      findLastIndex(tokens, searchStart, index, (token) => isNumber(token) && token.link === null),
-    ];
-    const leavesNumbers = (candidate) =>
-      candidate >= 0 && tokens.slice(previousClauseStart, candidate).some(isNumber);
-    numberIndex = candidates.find(leavesNumbers) ?? index;
-  }
-  const gapStart = Math.max(
-    searchStart,
-    findLastIndex(tokens, searchStart, numberIndex, isNumber) + 1,
-  );
-  const thenIndex = findLastIndex(tokens, gapStart, numberIndex, (token) => token.type === 'then');
-  const boundaryIndex = findLastIndex(tokens, gapStart, numberIndex, (token) =>
-    hasType(token, BOUNDARY_TYPES),
-  );
-  return [thenIndex, boundaryIndex, numberIndex].find((candidate) => candidate >= 0);
+/** Returns the index of the first number that the exercise at `index` owns, or else `index`. */
+function findFirstOwnedIndex(tokens, index, searchStart, previousClauseStart) {
+  if (!ownsPrecedingNumbers(tokens, index)) return index;
+  const findNumber = (predicate) =>
+    findLastIndex(tokens, (token) => isNumber(token) && predicate(token), searchStart, index);
+  const candidates = [
+    findNumber(({ boundary }) => boundary !== null),
+    findNumber(({ link }) => link === null),
+  ];
+  const leavesNumbers = (candidate) =>
+    candidate >= 0 && tokens.slice(previousClauseStart, candidate).some(isNumber);
+  return candidates.find(leavesNumbers) ?? index;
+}
+
+/** A clause starts at the strongest boundary before its first number or its name. */
+function findClauseStart(tokens, index, searchStart, previousClauseStart) {
+  const gapEnd = findFirstOwnedIndex(tokens, index, searchStart, previousClauseStart);
+  const gapStart = Math.max(searchStart, findLastIndex(tokens, isNumber, searchStart, gapEnd) + 1);
+  const findBoundary = (types) =>
+    findLastIndex(tokens, (token) => hasType(token, types), gapStart, gapEnd);
+  return [findBoundary(['then']), findBoundary(BOUNDARY_TYPES), gapEnd].find((start) => start >= 0);
 }
 
 function hasSet(clause) {
-  return clause.some((token) => hasType(token, ['number', 'repeat']));
+  return includesType(clause, ['number', 'repeat']);
 }
 
 /**
@@ -98,14 +94,8 @@ export function splitByExercise(tokens) {
   tokens.forEach((token, index) => {
     if (token.type !== 'exercise') return;
     if (previousExerciseIndex >= 0) {
-      startIndexes.push(
-        findClauseStart(
-          tokens,
-          index,
-          previousExerciseIndex,
-          startIndexes[startIndexes.length - 1],
-        ),
-      );
+      const previousStart = startIndexes[startIndexes.length - 1];
+      startIndexes.push(findClauseStart(tokens, index, previousExerciseIndex + 1, previousStart));
     }
     previousExerciseIndex = index;
   });

@@ -1,11 +1,11 @@
 import { listPhraseEntries } from '../../../utils/phraseTable';
+import { hasType, isNumber, LINK_TYPES } from '../tokens';
 import {
   LABEL_SOUND_ALIKES,
   LINK_SOUND_ALIKES,
   NUMBER_SOUND_ALIKES,
 } from '../vocabulary/soundAlikes';
 import { getSoundKey } from './getSoundKey';
-import { hasType, isNumber, LINK_TYPES } from './tokens';
 
 const LABELS_BY_WORD = new Map(listPhraseEntries(LABEL_SOUND_ALIKES));
 const LINKS_BY_WORD = new Map(listPhraseEntries(LINK_SOUND_ALIKES));

@@ -1,8 +1,8 @@
 import { EQUIPMENT_TYPES } from '../../../constants/training';
 import { getWeightInPounds } from '../../training/weight';
+import { hasType, isNumber } from '../tokens';
 import { BODY_PARTS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
-import { hasType, isNumber } from './tokens';
 
 const MIN_BARBELL_TIE_LB = 95;
 const PULLING_MUSCLE_GROUPS = ['back', 'hamstrings', 'glutes'];
@@ -69,8 +69,9 @@ function preferDumbbells(name, clause, matcher) {
   if (
     !clause.some((token) => token.isDumbbell || token.type === 'perHand') ||
     name.words.includes('barbell')
-  )
+  ) {
     return name;
+  }
   const candidates = matcher.findCandidates([...name.words, 'dumbbell']);
   return candidates.length > 0 && name.candidates.length > 0 ? { ...name, candidates } : name;
 }

@@ -1,0 +1,90 @@
+import { getDisplayWeight } from '../../training/weight';
+import { chooseExercise } from '../exercises/chooseExercise';
+import { markExercises } from '../exercises/markExercises';
+import { linkNumbers } from '../numbers/linkNumbers';
+import {
+  findLastIndex,
+  findLoneUnit,
+  findPrevious,
+  hasType,
+  includesType,
+  isNumber,
+  splitBefore,
+} from '../tokens';
+import { findRemarks } from '../words/removeRemarks';
+import { assignRoles } from './assignRoles';
+import { groupSets, listGroupNumbers } from './groupSets';
+import { listNumbers } from './listNumbers';
+import { splitByExercise } from './splitClauses';
+
+/**
+ * A draft is one entry as it was spoken, before the context fills its gaps:
+ * - `name`: the result of `chooseExercise`, or null;
+ * - `setCount`, `reps`, `weight`: number tokens, each optional;
+ * - `isWarmup`, `repeatsReps`: whether "warm-up" or "same again" applies to it;
+ * - `unknownWords`: words that may change its meaning;
+ * - `doubtfulRole`: the role of a number that may not belong to a set.
+ */
+
+/** Unknown words matter beside the numbers or the name. After a whole set they are a remark. */
+function mayChangeMeaning(clause, index, lastNumberIndex, hasName) {
+  const [previous, next] = [clause[index - 1], clause[index + 1]];
+  if (index < lastNumberIndex) {
+    return !hasName || [previous, next].some((token) => hasType(token, ['number', 'exercise']));
+  }
+  // "3 spotters"
+  if (isNumber(previous) && !previous.role && previous.link === null) return true;
+  // "50 for 10, doing zorbs" may name an exercise.
+  return !hasName && hasType(findPrevious(clause, index), ['number', 'comma']);
+}
+
+function listUnknownWords(clause) {
+  const lastNumberIndex = findLastIndex(clause, isNumber);
+  const hasName = includesType(clause, ['exercise']);
+  const isFlagged = (token, index) =>
+    token.type === 'doubt' ||
+    (token.type === 'fragment' &&
+      token.unknownWords.length > 0 &&
+      mayChangeMeaning(clause, index, lastNumberIndex, hasName));
+  const words = clause.filter(isFlagged).map(({ text }) => text);
+  return findRemarks(clause, 'percent').length > 0 ? [...words, 'percent'] : words;
+}
+
+/** "225 for 5, then same again" has a second set; "225 for 5 again" has one. */
+function splitAtRepeats(clause) {
+  return splitBefore(clause, (token, index) => {
+    if (token.type !== 'repeat') return false;
+    const previous = findPrevious(clause, index);
+    const startsSet = previous?.type === 'then' || previous?.text === 'and';
+    return startsSet && clause.slice(0, index).some(isNumber);
+  });
+}
+
+function readClause(clause, name, exercise, context) {
+  const lastSet = context.lastSets.find((set) => set.exerciseId === exercise?.id);
+  const numbers = assignRoles(listNumbers(clause), {
+    lastWeight: lastSet ? getDisplayWeight(lastSet, context.unit) : null,
+    isDumbbell: exercise?.equipment === 'dumbbell',
+  });
+  const addsSets = numbers.some((number) => number.role === 'setCount' && number.direction > 0);
+  const repeatsReps = addsSets || includesType(clause, ['repeat', 'sameReps']);
+  const isOnlyWarmup = numbers.length === 0 && includesType(clause, ['warmup']);
+  const loneUnit = findLoneUnit(clause);
+  return groupSets(numbers).map((group, index) => ({
+    ...group,
+    weight: group.weight && { ...group.weight, unit: group.weight.unit ?? loneUnit },
+    name,
+    repeatsReps,
+    isWarmup: isOnlyWarmup || listGroupNumbers(group).some((number) => number.isWarmup),
+    unknownWords: index === 0 ? listUnknownWords(clause) : [],
+  }));
+}
+
+/** Reads the drafts in `tokens`. `impliedExercise` applies where no exercise is named. */
+export function readDrafts(tokens, impliedExercise, matcher, context) {
+  return splitByExercise(linkNumbers(markExercises(tokens, matcher))).flatMap((clause) => {
+    const name = chooseExercise(clause, impliedExercise, matcher, context);
+    const exercise = name ? name.exercise : impliedExercise;
+    return splitAtRepeats(clause).flatMap((part) => readClause(part, name, exercise, context));
+  });
+}
