@@ -15,13 +15,13 @@ export function DataSettingsSection() {
   return (
     <ListGroup label="Your data">
       <ListRow
-        icon="download-outline"
+        icon="download"
         title="Import"
         subtitle="From Strong, Hevy or FitNotes"
         onPress={() => navigation.navigate('Import')}
       />
       <ListRow
-        icon="share-outline"
+        icon="share"
         title="Export"
         subtitle="All workouts, as CSV or PDF"
         aria-label="Export"

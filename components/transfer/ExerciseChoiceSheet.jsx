@@ -25,6 +25,8 @@ export function ExerciseChoiceSheet({ source, onClose }) {
     source.needsReview ? null : (source.exercise?.muscleGroup ?? null),
   );
   const isExisting = source.status === 'matched' || source.status === 'mapped';
+  // The exercise that an earlier import created for this name is edited on its own page.
+  const canCreate = !isExisting || source.exercise.id !== source.derivedId;
 
   function choose(choice) {
     chooseImportExercise(source.key, choice);
@@ -42,11 +44,13 @@ export function ExerciseChoiceSheet({ source, onClose }) {
     <Sheet
       title={source.name}
       footer={
-        <Button
-          label="Add as a new exercise"
-          disabled={muscleGroup === null}
-          onPress={() => choose({ equipment, muscleGroup })}
-        />
+        canCreate && (
+          <Button
+            label="Add as a new exercise"
+            disabled={muscleGroup === null}
+            onPress={() => choose({ equipment, muscleGroup })}
+          />
+        )
       }
     >
       <ListGroup variant="inset">
@@ -66,23 +70,27 @@ export function ExerciseChoiceSheet({ source, onClose }) {
           />
         )}
       </ListGroup>
-      <SectionLabel label="Or add it, with its muscle group" />
-      <ChipRow isWrapping>
-        {MUSCLE_GROUPS.map((group) => (
-          <Chip
-            key={group}
-            label={capitalize(group)}
-            isSelected={group === muscleGroup}
-            onPress={() => setMuscleGroup(group)}
+      {canCreate && (
+        <>
+          <SectionLabel label="Or add it, with its muscle group" />
+          <ChipRow isWrapping>
+            {MUSCLE_GROUPS.map((group) => (
+              <Chip
+                key={group}
+                label={capitalize(group)}
+                isSelected={group === muscleGroup}
+                onPress={() => setMuscleGroup(group)}
+              />
+            ))}
+          </ChipRow>
+          <SegmentedControl
+            label="Equipment"
+            options={EQUIPMENT_OPTIONS}
+            value={equipment}
+            onChange={setEquipment}
           />
-        ))}
-      </ChipRow>
-      <SegmentedControl
-        label="Equipment"
-        options={EQUIPMENT_OPTIONS}
-        value={equipment}
-        onChange={setEquipment}
-      />
+        </>
+      )}
     </Sheet>
   );
 }

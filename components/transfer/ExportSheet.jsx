@@ -33,10 +33,13 @@ const FORMATS = [
   },
 ];
 
+const EMPTY_LOG_FORMATS = [{ ...FORMATS[0], subtitle: 'Only the columns, to fill in and import' }];
+
 // Writing or printing the file reports no progress, so the bar keeps room for it.
 const BUILD_SHARE = 0.8;
 
 function describeScope({ workoutCount, setCount, firstDay }, workoutId) {
+  if (setCount === 0) return null;
   const scope = workoutId ? formatFullDay(firstDay) : formatCount(workoutCount, 'workout');
   return `${scope} · ${formatCount(setCount, 'set')}`;
 }
@@ -49,6 +52,7 @@ export function ExportSheet({ workoutId, onClose }) {
   const [task, setTask] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const isClosedRef = useRef(false);
+  const isEmpty = isHistoryLoaded && summary.setCount === 0;
   useAnnouncement(task?.label);
 
   function cancel() {
@@ -79,24 +83,19 @@ export function ExportSheet({ workoutId, onClose }) {
     }
   }
 
-  if (isHistoryLoaded && summary.setCount === 0) {
-    return (
-      <Sheet title="Export" footer={<Button label="Close" variant="secondary" onPress={onClose} />}>
-        <EmptyState
-          icon="share-outline"
-          title="Nothing to export yet"
-          message="Log a set, then come back for a CSV or a PDF."
-        />
-      </Sheet>
-    );
-  }
-
   return (
     <Sheet
       title={workoutId ? 'Export workout' : 'Export'}
       subtitle={isHistoryLoaded ? describeScope(summary, workoutId) : 'Loading your history…'}
       onDismiss={cancel}
     >
+      {isEmpty && (
+        <EmptyState
+          icon="share-outline"
+          title="Nothing to export yet"
+          message="Log a set, and it’s ready to go as a CSV or a PDF."
+        />
+      )}
       {hasFailed && (
         <Notice
           tone="danger"
@@ -112,7 +111,7 @@ export function ExportSheet({ workoutId, onClose }) {
         </Card>
       ) : (
         <ListGroup variant="inset">
-          {FORMATS.map(({ format, ...row }) => (
+          {(isEmpty ? EMPTY_LOG_FORMATS : FORMATS).map(({ format, ...row }) => (
             <ListRow
               key={format}
               {...row}

@@ -9,8 +9,8 @@ import { describeSkippedGroup } from './importMessages';
 
 function describeSource({ status, name, exercise, needsReview }) {
   if (status !== 'new') return { title: name, subtitle: `Counts as ${exercise.name}` };
-  const details = needsReview ? [exercise.equipment] : [exercise.muscleGroup, exercise.equipment];
-  return { title: exercise.name, subtitle: details.map(capitalize).join(' · ') };
+  const muscleGroup = capitalize(exercise.muscleGroup) + (needsReview ? ' (a guess)' : '');
+  return { title: exercise.name, subtitle: `${muscleGroup} · ${capitalize(exercise.equipment)}` };
 }
 
 /** The preview's new, left-out and matched exercises. A row opens the choice for its name. */

@@ -1,19 +1,24 @@
 import { useActions } from '../../context/StoreContext';
+import { formatNumber } from '../../utils/formatNumber';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
+function describeExample(example, unit) {
+  return example && `${example.exerciseName} at ${formatNumber(example.weight)} ${unit}`;
+}
+
 const QUESTIONS = {
-  unitRequired: () => ({
+  unitRequired: ({ example }) => ({
     title: 'Pounds or kilos?',
     explanation:
       'This file doesn’t say. Pick the unit that the other app was set to when you exported it.',
     icon: 'barbell-outline',
     answers: [
-      { title: 'Pounds', subtitle: '225 means 225 lb', options: { unit: 'lb' } },
-      { title: 'Kilograms', subtitle: '100 means 100 kg', options: { unit: 'kg' } },
+      { title: 'Pounds', subtitle: describeExample(example, 'lb'), options: { unit: 'lb' } },
+      { title: 'Kilograms', subtitle: describeExample(example, 'kg'), options: { unit: 'kg' } },
     ],
   }),
   ambiguousDates: ({ example }) => ({

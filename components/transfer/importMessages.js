@@ -64,6 +64,7 @@ const ROW_REASONS = {
   unknownUnit: 'No lb or kg',
   outOfRange: `Outside ${REPS_RANGE.min}–${REPS_RANGE.max} reps or 0–${formatNumber(WEIGHT_RANGES.lb.max)} lb (${WEIGHT_RANGES.kg.max} kg)`,
   invalidDate: 'Unreadable date',
+  futureDate: 'Dated in the future',
   invalidEncoding: 'Not saved as UTF-8',
   malformed: 'Unreadable values',
   tooManySets: `Over ${formatNumber(MAX_SETS_PER_WORKOUT)} sets in one workout`,

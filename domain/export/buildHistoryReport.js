@@ -8,7 +8,7 @@ import { getDisplayWeight } from '../training/weight';
 import { getWorkoutDuration } from '../training/workoutStatus';
 import { markup } from './markup';
 import { renderVolumeChart } from './renderVolumeChart';
-import { RECORD_PILL, renderNote, renderPage } from './reportParts';
+import { renderNote, renderPage } from './reportParts';
 
 const WORKOUTS_PER_CHUNK = 40;
 const WARMUP_MARK = markup`<span class="warmup">W</span> `;
@@ -41,7 +41,7 @@ ${rows}
 function renderExerciseRow({ exerciseId, sets, record, volumeLb }, { getExercise, unit }) {
   const setItems = sets.map((set) => {
     const text = `${set.reps} × ${formatNumber(getDisplayWeight(set, unit))}`;
-    const content = record?.set.id === set.id ? markup`<b>${text}</b>${RECORD_PILL}` : text;
+    const content = record?.set.id === set.id ? markup`<b class="record">${text}</b>` : text;
     return markup`<span class="set">${set.isWarmup && WARMUP_MARK}${content}</span>`;
   });
   return markup`<tr><td class="name">${getExercise(exerciseId).name}</td><td>${setItems}</td>
@@ -103,7 +103,7 @@ export async function buildHistoryReport(workoutLogs, context) {
     ],
     body: markup`${renderVolumeChart(workoutLogs, unit)}
 ${renderRecords(workoutLogs, context)}
-<p class="legend muted">Sets read reps × weight in ${unit}. ${WARMUP_MARK}marks a warm-up and${RECORD_PILL} a personal record. A dumbbell weight is that of one dumbbell.</p>
+<p class="legend muted">Sets read reps × weight in ${unit}. ${WARMUP_MARK}marks a warm-up, and a highlighted set is a personal record. A dumbbell weight is that of one dumbbell.</p>
 ${sections}`,
   });
 }

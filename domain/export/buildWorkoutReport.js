@@ -5,7 +5,9 @@ import { estimateOneRepMax } from '../training/personalRecords';
 import { getVolumeInPounds } from '../training/summarizeWorkout';
 import { getWorkoutDuration } from '../training/workoutStatus';
 import { markup } from './markup';
-import { RECORD_PILL, renderNote, renderPage } from './reportParts';
+import { renderNote, renderPage } from './reportParts';
+
+const RECORD_PILL = markup`<span class="pill">PR</span>`;
 
 // Exercises sit two abreast, but such a block cannot break across pages, so a long one stands alone.
 const MAX_HALF_WIDTH_SET_COUNT = 20;

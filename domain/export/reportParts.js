@@ -2,8 +2,6 @@ import { formatFullDay } from '../../utils/formatDayRange';
 import { markup } from './markup';
 import { REPORT_STYLES } from './reportStyles';
 
-export const RECORD_PILL = markup`<span class="pill">PR</span>`;
-
 export function renderNote({ note }) {
   return note ? markup`<p class="note">${note}</p>` : null;
 }

@@ -49,7 +49,8 @@ td { border-top: 0.5pt solid #e0e1e6; }
 .workout td { padding: 2pt 0; font-size: 9pt; }
 .workout .name { width: 28%; padding-right: 8pt; }
 .workout .number { width: 11%; }
-.set { display: inline-block; min-width: 54pt; padding-right: 8pt; white-space: nowrap; }
+.set { display: inline-block; min-width: 20%; padding-right: 6pt; white-space: nowrap; }
+.record { margin: 0 -3pt; padding: 0.5pt 3pt; border-radius: 4pt; background: #e2edfa; color: #0a5cc0; }
 .exercises { margin: 0 -10pt; }
 .exercise { padding: 18pt 10pt 0; }
 .exercise.half { display: inline-block; width: 50%; vertical-align: top; }

@@ -15,6 +15,8 @@ import { resolveExercises, toSourceKey } from './resolveExercises';
 import { truncateText } from './truncateText';
 
 const ROWS_PER_CHUNK = 1500;
+// Times have no zone, so a workout logged further east can seem to lie this far ahead.
+const MAX_TIME_ZONE_OFFSET_MS = 26 * 60 * 60 * 1000;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 function listSourceExercises(rows, getSourceKey) {
@@ -29,7 +31,7 @@ function listSourceExercises(rows, getSourceKey) {
 }
 
 /** Returns why a row is not imported, or null. */
-function findSkipReason(row, resolution, values) {
+function findSkipReason(row, resolution, values, now) {
   const { startedAt, reps, weight, unit } = values;
   if (row.isMalformed || !resolution) return 'malformed';
   if (row.exerciseName.includes(REPLACEMENT_CHARACTER)) return 'invalidEncoding';
@@ -42,6 +44,7 @@ function findSkipReason(row, resolution, values) {
   if (startedAt === null) {
     return row.date.includes(REPLACEMENT_CHARACTER) ? 'invalidEncoding' : 'invalidDate';
   }
+  if (startedAt > now + MAX_TIME_ZONE_OFFSET_MS) return 'futureDate';
   if (!reps) return 'noReps';
   if (!weight && !resolution.allowsZeroWeight) return 'bodyweight';
   if (weight === null) return 'noWeight';
@@ -79,7 +82,7 @@ function createWorkout(row, startedAt, { reader, notesByDate }) {
  */
 export async function buildRecords(file, options) {
   const { layout, rows, notesByDate } = file;
-  const { exercises, exerciseChoices = new Map(), onProgress } = options;
+  const { exercises, exerciseChoices = new Map(), now = Infinity, onProgress } = options;
   const reader = createValueReader(file, options);
   const getSourceKey = memoizeByText(toSourceKey);
   const resolutions = resolveExercises(listSourceExercises(rows, getSourceKey), {
@@ -117,7 +120,7 @@ export async function buildRecords(file, options) {
     group.rowCount += 1;
 
     const reason =
-      findSkipReason(row, resolution, values) ??
+      findSkipReason(row, resolution, values, now) ??
       (order >= MAX_SETS_PER_WORKOUT ? 'tooManySets' : null);
     if (reason) {
       skippedRows.push({ rowNumber, exerciseName, reason, sourceKey });

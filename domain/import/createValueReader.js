@@ -38,10 +38,14 @@ function chooseDateOrder(dateTexts, requestedOrder) {
 }
 
 /** Returns the unit of a row that names none, or null if the file uses both. */
-function chooseDefaultUnit(fileUnits, requestedUnit) {
+function chooseDefaultUnit(rows, fileUnits, requestedUnit) {
   if (fileUnits.size > 0) return fileUnits.size === 1 ? [...fileUnits][0] : null;
-  if (!requestedUnit) throw new ImportError('unitRequired', 'The file names no unit; pass unit');
-  return requestedUnit;
+  if (requestedUnit) return requestedUnit;
+  const row = rows.findLast(
+    ({ isMalformed, weight }) => !isMalformed && parseNumber(weight, null) > 0,
+  );
+  const example = row && { exerciseName: row.exerciseName, weight: parseNumber(row.weight, null) };
+  throw new ImportError('unitRequired', 'The file names no unit; pass unit', { example });
 }
 
 /** Returns the parsers for the values of `rows`, with the conventions that all the rows imply. */
@@ -51,7 +55,8 @@ export function createValueReader({ layout, rows }, options) {
   const decimalSeparator = detectDecimalSeparator(texts.weights);
   const findUnit = (text) => UNITS_BY_NAME.get(toLookupKey(text)) ?? null;
   const fileUnits = new Set([...texts.units].map(findUnit).filter(Boolean));
-  const defaultUnit = texts.weights.size > 0 ? chooseDefaultUnit(fileUnits, options.unit) : null;
+  const defaultUnit =
+    texts.weights.size > 0 ? chooseDefaultUnit(rows, fileUnits, options.unit) : null;
 
   function readWeight(text) {
     const weight = parseNumber(text.normalize('NFKC'), decimalSeparator);

@@ -7,7 +7,7 @@ export function toImportStamp(now) {
   return Math.floor(now / 1000);
 }
 
-/** Tells whether an undo deleted `record`, as opposed to the lifter. */
-export function isDeletedByUndo(record) {
-  return record.deleted && record.updatedAt < MAX_IMPORT_STAMP;
+/** Tells whether the lifter changed or deleted `record`, as opposed to an import or an undo. */
+export function isEditedByLifter(record) {
+  return record.updatedAt >= MAX_IMPORT_STAMP;
 }

@@ -78,6 +78,6 @@ export const LAYOUTS = [
 export const WARMUP_SET_TYPES = ['w', 'warmup', 'warm up'];
 
 export const UNITS_BY_NAME = new Map([
-  ...['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms'].map((name) => [name, 'kg']),
+  ...['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms', 'кг'].map((name) => [name, 'kg']),
   ...['lb', 'lbs', 'pound', 'pounds'].map((name) => [name, 'lb']),
 ]);

@@ -6,7 +6,8 @@ import { readWorkoutFile } from './readWorkoutFile';
  *
  * Options: `exercises` (all that exist), `unit` (applies only when the file names none), and
  * optionally `dateOrder` (`dayFirst` or `monthFirst`; applies only when the dates allow both),
- * `exerciseChoices` (see `resolveExercises`) and `onProgress(fraction)`.
+ * `exerciseChoices` (see `resolveExercises`), `now` (later workouts are skipped) and
+ * `onProgress(fraction)`.
  *
  * Resolves to `{ app, workouts, sets, newExercises, skippedRows, sourceExercises, isUnitAssumed }`.
  * Every row that describes a set is in `sets` or in `skippedRows`. Rejects with an `ImportError`.

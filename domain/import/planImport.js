@@ -1,34 +1,8 @@
 import { groupBy } from '../../utils/collections';
 import { forEachInChunks } from '../../utils/forEachInChunks';
-import { getWeightInPounds, isHeavier } from '../training/weight';
-import { isDeletedByUndo } from './importStamp';
+import { findMissingSets } from './findMissingSets';
 
 const WORKOUTS_PER_CHUNK = 200;
-
-function hasSameLoad(set, otherSet) {
-  const [weightLb, otherWeightLb] = [set, otherSet].map(getWeightInPounds);
-  return (
-    set.reps === otherSet.reps &&
-    !isHeavier(weightLb, otherWeightLb) &&
-    !isHeavier(otherWeightLb, weightLb)
-  );
-}
-
-/**
- * Returns the `fileSets` that the stored workout lacks. An exercise that was renamed or translated
- * since the last export has other ids, so a stored set that no id accounts for is matched by load.
- */
-function findMissingSets(fileSets, workoutLog, getRecord) {
-  const fileSetIds = new Set(fileSets.map((set) => set.id));
-  const unmatchedSets = workoutLog.sets.filter((set) => !fileSetIds.has(set.id));
-  return fileSets.filter((set) => {
-    const storedSet = getRecord('sets', set);
-    if (storedSet && !isDeletedByUndo(storedSet)) return false;
-    const matchIndex = unmatchedSets.findIndex((candidate) => hasSameLoad(set, candidate));
-    if (matchIndex !== -1) unmatchedSets.splice(matchIndex, 1);
-    return matchIndex === -1;
-  });
-}
 
 /** An undo deletes a workout with its sets; the lifter's deletion marks only the workout. */
 function isDeletedByLifter(fileSets, getRecord) {
@@ -53,7 +27,7 @@ export async function planImport(parsedFile, { timeline, getRecord, restoresDele
     const fileSets = setsByWorkoutId.get(workout.id);
     const workoutLog = workoutLogsById.get(workout.id);
     if (workoutLog) {
-      const sets = findMissingSets(fileSets, workoutLog, getRecord);
+      const sets = findMissingSets(fileSets, workoutLog.sets, getRecord);
       if (sets.length === 0) existingCounts.imported += 1;
       else additions.push({ workout, sets, isNewWorkout: false });
       return;

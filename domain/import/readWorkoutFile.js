@@ -19,7 +19,8 @@ function normalizeText(text) {
   if (UTF16_TEXT.test(text)) {
     throw new ImportError('unsupportedEncoding', 'The file is encoded as UTF-16, not UTF-8');
   }
-  const body = text.startsWith('\ufeff') ? text.slice(1) : text;
+  // Papa drops a byte-order mark that starts a chunk, which would shift its offsets.
+  const body = text.split('\ufeff').join('');
   return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
 }
 

@@ -113,7 +113,7 @@ export function resolveExercises(sourceExercises, { exercises, exerciseChoices, 
     const choice = exerciseChoices.get(source.key) ?? {};
     if (choice.isExcluded) return { status: 'skipped', reason: 'excluded' };
     const chosenExercise = exercisesById.get(choice.exerciseId);
-    if (chosenExercise) return { status: 'mapped', exercise: chosenExercise };
+    if (chosenExercise?.deleted === false) return { status: 'mapped', exercise: chosenExercise };
 
     const earlierImport = exercisesById.get(derivedId);
     if (earlierImport && !earlierImport.deleted)

@@ -2,6 +2,7 @@ import { groupBy, sumBy } from '../../utils/collections';
 import { getVolumeInPounds } from '../training/summarizeWorkout';
 
 const LISTED_ROW_COUNT = 3;
+const UNTRACKED_REASONS = ['machine', 'cable', 'bodyweight', 'cardio', 'otherEquipment', 'noReps'];
 
 function bySetCount(first, second) {
   return second.setCount - first.setCount;
@@ -9,6 +10,14 @@ function bySetCount(first, second) {
 
 function byNeedsReview(first, second) {
   return Number(second.needsReview === true) - Number(first.needsReview === true);
+}
+
+/** Puts first what the lifter may want to correct, before what Repcall does not track. */
+function byUnexpectedReason(first, second) {
+  const [firstRank, secondRank] = [first, second].map(({ reason }) =>
+    Number(UNTRACKED_REASONS.includes(reason)),
+  );
+  return firstRank - secondRank;
 }
 
 /** Returns one item for each exercise and reason, with the numbers of its first rows. */
@@ -50,7 +59,7 @@ export function summarizeImport(parsedFile, plan) {
     existingCounts,
     newSources: addedSources.filter(isNew).sort(byNeedsReview),
     matchedSources: addedSources.filter((source) => !isNew(source)),
-    skippedGroups: groupSkippedRows(parsedFile).sort(bySetCount),
+    skippedGroups: groupSkippedRows(parsedFile).sort(bySetCount).sort(byUnexpectedReason),
     skippedSetCount: parsedFile.skippedRows.length,
   };
 }

@@ -32,17 +32,18 @@ export function createExportActions({ store, services: { files, device }, databa
     const state = store.getState();
     if (!selectIsPremium(state)) throw new CodedError('premiumRequired', 'Export needs Premium.');
     const workoutLogs = selectExportedWorkouts(state, workoutId);
-    if (workoutLogs.length === 0) throw new CodedError('notFound', 'There is no set to export.');
 
     const context = createReportContext(state, onProgress);
-    const baseName = workoutId ? `workout-${workoutLogs[0].day}` : `log-${context.today}`;
+    const isOneWorkout = Boolean(workoutId) && workoutLogs.length === 1;
+    const baseName = isOneWorkout ? `workout-${workoutLogs[0].day}` : `log-${context.today}`;
     const fileName = `repcall-${baseName}.${format}`;
     if (format === 'csv') {
       const text = await buildCsv(workoutLogs, context);
       onProgress(1);
       return files.createCsvFile({ fileName, text });
     }
-    const html = workoutId
+    if (workoutLogs.length === 0) throw new CodedError('notFound', 'There is no set to print.');
+    const html = isOneWorkout
       ? buildWorkoutReport(workoutLogs[0], context)
       : await buildHistoryReport(workoutLogs, context);
     onProgress(1);

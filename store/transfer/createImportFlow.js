@@ -45,6 +45,7 @@ export function createImportFlow(context) {
     const parsedFile = await buildRecords(currentDraft.file, {
       ...options,
       exercises: [...selectExercisesById(store.getState()).values()],
+      now: services.clock.now(),
       exerciseChoices: currentDraft.exerciseChoices,
       onProgress: (fraction) => update({ progress: (1 + fraction) / 2 }),
     });
@@ -122,6 +123,12 @@ export function createImportFlow(context) {
     runTask((update) => update(INITIAL_IMPORT_STATE));
   }
 
+  /** Erases what this device remembers of earlier imports. The imported records are not affected. */
+  async function forgetImports() {
+    await database.setValue(CHOICES_VALUE_NAME, null);
+    await writer.clearReceipt();
+  }
+
   return {
     loadReceipt: writer.loadReceipt,
     actions: {
@@ -131,6 +138,7 @@ export function createImportFlow(context) {
       saveImport,
       undoImport,
       resetImport,
+      forgetImports,
     },
   };
 }

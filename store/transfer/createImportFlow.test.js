@@ -59,9 +59,16 @@ describe('preview', () => {
     const { preview } = await previewImport(await startTestStore(), text);
 
     expect(preview.skippedGroups).toMatchObject([
-      { exerciseName: 'Leg Press', reason: 'machine', setCount: 2 },
       { exerciseName: 'Squat (Barbell)', reason: 'outOfRange', setCount: 1, rowNumbers: [3] },
+      { exerciseName: 'Leg Press', reason: 'machine', setCount: 2 },
     ]);
+  });
+
+  test('a workout dated in the future is left out', async () => {
+    const text = createStrongFile({ date: '2096-03-02 17:05:10' });
+    const { preview } = await previewImport(await startTestStore(), text);
+
+    expect(preview.skippedGroups).toMatchObject([{ reason: 'futureDate' }]);
   });
 
   test('a file over the size limit fails', async () => {
@@ -155,6 +162,21 @@ describe('importing again', () => {
     expect(listWeights(appStore)).toEqual([225, 235, 135, 245]);
   });
 
+  test('a row that was inserted in the other app is added once', async () => {
+    const appStore = await startWithImport();
+    const editedFile = createStrongFile({ weight: 135 }, ...FIRST_DAY_ROWS);
+    await runImport(appStore, editedFile);
+    await runImport(appStore, editedFile);
+
+    expect(listWeights(appStore).sort()).toEqual([135, 225, 235]);
+  });
+
+  test('a row that was edited in the other app is not added twice', async () => {
+    const editedFile = createStrongFile({ weight: 230 }, FIRST_DAY_ROWS[1]);
+
+    expect((await previewImport(await startWithImport(), editedFile)).preview.setCount).toBe(0);
+  });
+
   test('an exercise that was renamed in the other app is not added twice', async () => {
     const renamedFile = FILE.replaceAll('Squat (Barbell)', 'Kniebeuge (Langhantel)');
 
@@ -212,6 +234,13 @@ describe('importing again', () => {
 
     expect(listSets(secondDevice)[0].updatedAt).toBeLessThan(listSets(firstDevice)[0].updatedAt);
   });
+});
+
+test('forgetImports leaves no file name in storage', async () => {
+  const { actions, services } = await startWithImport();
+  await actions.forgetImports();
+
+  expect([...services.storage.controls.values.values()].join()).not.toContain('export.csv');
 });
 
 describe('undo', () => {

@@ -94,5 +94,5 @@ export function createImportWriter({ store, services, database }) {
     await saveReceipt(null);
   }
 
-  return { loadReceipt, saveImport, undoImport };
+  return { loadReceipt, clearReceipt: () => saveReceipt(null), saveImport, undoImport };
 }

@@ -153,4 +153,12 @@ describe('export', () => {
 
     expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
   });
+
+  test('the CSV of an empty log has the columns', async () => {
+    const { controls } = (await renderSubscriber(() => {})).files;
+    await openExport();
+    await press('CSV');
+
+    expect(controls.sharedFiles[0].text).toBe('date,exercise,set,reps,weight,unit\r\n');
+  });
 });
