@@ -11,12 +11,13 @@ export function launchBrowser() {
 }
 
 /** Opens the preview as a new install. `errors` collects console errors and uncaught exceptions. */
-export async function openPreview(browser, url, contextOptions) {
+export async function openPreview(browser, url, { initScript, ...contextOptions } = {}) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     ...contextOptions,
   });
+  if (initScript) await page.addInitScript(initScript);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));

@@ -9,8 +9,9 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli.mjs';
 const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
 const START_TIMEOUT_MS = 120_000;
 
-export function spawnPreviewServer({ port, stdio = 'inherit', environment }) {
+export function spawnPreviewServer({ port, isProduction, stdio = 'inherit', environment }) {
   const expoArguments = ['start', DEV_DIRECTORY, '--localhost', '--port', String(port)];
+  if (isProduction) expoArguments.push('--no-dev');
   return spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
     stdio,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
@@ -31,14 +32,14 @@ async function isServing(url) {
 }
 
 /** Serves the preview on a free port, or uses the running one at `PREVIEW_URL`. */
-export async function startPreviewServer() {
+export async function startPreviewServer({ isProduction = false } = {}) {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
 
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   // CI=1 turns off the file watcher, which would reload pages during a run.
   const stdio = ['ignore', 'ignore', 'inherit'];
-  const server = spawnPreviewServer({ port, stdio, environment: { CI: '1' } });
+  const server = spawnPreviewServer({ port, isProduction, stdio, environment: { CI: '1' } });
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isServing(url))) {
     if (server.exitCode !== null || Date.now() > deadline) {
