@@ -21,7 +21,7 @@ export const selectUnreadableValueCount = (state) => state.unreadableValueCount;
 
 /** Whether more stored values are unreadable than the lifter has already been told about. */
 export function selectHasUnreportedValues(state) {
-  return state.unreadableValueCount > (state.settings.reportedUnreadableValueCount ?? 0);
+  return state.unreadableValueCount > state.settings.reportedUnreadableValueCount;
 }
 
 export const selectWeekSummary = createSelector(
