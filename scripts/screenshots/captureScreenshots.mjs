@@ -10,6 +10,7 @@
 //   allowsErrors  true if the state logs a console error
 import { mkdir, readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import pLimit from 'p-limit';
 
 import { launchBrowser, openPreview } from '../preview/browser.mjs';
 import { startPreviewServer } from '../preview/previewServer.mjs';
@@ -22,6 +23,7 @@ const { values: options } = parseArgs({
     only: { type: 'string', default: '' },
     themes: { type: 'string', default: 'dark,light' },
     sizes: { type: 'string', default: '320x568,390x844,430x932' },
+    jobs: { type: 'string', default: '2' },
     scale: { type: 'string', default: '1' },
     output: { type: 'string', default: 'screenshots' },
   },
@@ -74,21 +76,27 @@ async function captureScene(browser, url, scene, size) {
   }
 }
 
+async function reportCapture(browser, url, scene, size) {
+  try {
+    await captureScene(browser, url, scene, size);
+    console.log(`captured ${scene.name} at ${size}`);
+  } catch (error) {
+    console.error(`FAILED ${scene.name} at ${size}: ${error.message}`);
+    process.exitCode = 1;
+  }
+}
+
 const scenes = await loadScenes();
 const browser = await launchBrowser();
 const server = await startPreviewServer();
+const runJob = pLimit(Number(options.jobs));
 try {
-  for (const scene of scenes) {
-    for (const size of options.sizes.split(',')) {
-      try {
-        await captureScene(browser, server.url, scene, size);
-        console.log(`captured ${scene.name} at ${size}`);
-      } catch (error) {
-        console.error(`FAILED ${scene.name} at ${size}: ${error.message}`);
-        process.exitCode = 1;
-      }
-    }
-  }
+  const captures = options.sizes
+    .split(',')
+    .flatMap((size) =>
+      scenes.map((scene) => runJob(() => reportCapture(browser, server.url, scene, size))),
+    );
+  await Promise.all(captures);
 } finally {
   await browser.close();
   server.stop();
