@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { usePremiumGate } from '../../components/premium/usePremiumGate';
 import { AddExerciseButton } from '../../components/routine/AddExerciseButton';
 import { RoutineItemList } from '../../components/routine/RoutineItemList';
@@ -16,7 +16,6 @@ import { showToast } from '../../components/ui/toast';
 import { useAsyncAction } from '../../components/ui/useAsyncAction';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
-import { useOverlay } from '../../context/OverlayContext';
 import { useActions } from '../../context/StoreContext';
 import { areDraftsEqual, findInvalidDraftFields } from '../../domain/routines/routineDraft';
 import { formatRoutineSize } from '../../domain/routines/routineSummary';
@@ -24,23 +23,23 @@ import { formatRoutineSize } from '../../domain/routines/routineSummary';
 export function RoutineEditorScreen({ navigation, route }) {
   const { routineId, workoutId } = route.params ?? {};
   const actions = useActions();
-  const { showDialog } = useOverlay();
   const requirePremium = usePremiumGate();
   const [initialDraft] = useState(() => actions.createRoutineDraft({ routineId, workoutId }));
   const [name, setName] = useState(initialDraft.name);
   const [items, setItems] = useState(initialDraft.items);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
   const listRef = useRef(null);
 
   const draft = { name, items };
   const invalidFields = findInvalidDraftFields(draft);
   const hasError = (field) => hasSubmitted && invalidFields.includes(field);
+  const hasChanges = !areDraftsEqual(draft, initialDraft);
+  const closeScreen = useDiscardGuard(hasChanges, 'This routine isn’t saved yet.');
 
   const [saveRoutine, isSaving] = useAsyncAction(async () => {
     await actions.saveRoutine({ id: routineId, ...draft });
     showToast('Routine saved');
-    setIsSaved(true);
+    closeScreen();
   });
 
   function submitDraft() {
@@ -48,22 +47,6 @@ export function RoutineEditorScreen({ navigation, route }) {
     if (invalidFields.length === 0) requirePremium('routines', saveRoutine);
     else listRef.current.scrollToOffset({ offset: 0 });
   }
-
-  usePreventRemove(!isSaved && !areDraftsEqual(draft, initialDraft), ({ data }) => {
-    Keyboard.dismiss();
-    showDialog({
-      title: 'Discard your changes?',
-      message: 'You haven’t saved this routine yet.',
-      actions: [
-        { label: 'Discard', variant: 'danger', onPress: () => navigation.dispatch(data.action) },
-      ],
-      cancelLabel: 'Keep editing',
-    });
-  });
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   const listHeader = (
     <View style={styles.listHeader}>

@@ -14,6 +14,8 @@ const HEADLINES = {
   export: 'Take your training data anywhere',
 };
 const DEFAULT_HEADLINE = 'Get more from every workout';
+// Breaks each headline into two even lines on a wide phone too.
+const MAX_HEADLINE_WIDTH = 358;
 
 function getHeadline(feature, lockedWorkoutCount) {
   if (feature !== 'history' || lockedWorkoutCount === 0) {
@@ -39,4 +41,6 @@ export function PaywallHeadline({ feature }) {
   );
 }
 
-const styles = StyleSheet.create({ titles: { gap: SPACING.xs, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  titles: { maxWidth: MAX_HEADLINE_WIDTH, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+});

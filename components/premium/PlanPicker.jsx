@@ -56,7 +56,7 @@ export function PlanPicker({ offers, selectedPlan, disabled, onChange }) {
       <View aria-hidden style={styles.list}>
         {PLANS.map(({ plan }) => (
           <Card key={plan} isPadded={false} style={styles.option}>
-            <Icon name="ellipse-outline" size={22} color="controlRaised" />
+            <Icon name="ellipse-outline" size={22} color="divider" />
             <Text variant="headline" color="muted" style={styles.name}>
               {PLAN_LABELS[plan].name}
             </Text>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { formatRoutineSize } from '../../domain/routines/routineSummary';
 import { useOverlay } from '../../context/OverlayContext';
 import { useActions } from '../../context/StoreContext';
+import { formatRoutineSize } from '../../domain/routines/routineSummary';
 import { MenuSheet } from '../ui/MenuSheet';
 import { showToast, showUndoToast } from '../ui/toast';
 import { useAsyncAction } from '../ui/useAsyncAction';

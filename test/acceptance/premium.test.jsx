@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeNetwork } from '../../dev/fakes/createFakeDeviceServices';
+import { submitLogin } from '../support/renderAccountApp';
 import { advanceTime, press, renderApp, restartApp, TEST_START_TIME } from '../support/renderApp';
+import { createTestServer, FIRST_LOGIN } from '../support/syncDevices';
 
 const DAY_MS = 86_400_000;
 const BANNER = /^Keep every workout/;
@@ -189,6 +192,16 @@ describe('Restore', () => {
     await openPaywall();
     await press('Restore');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test("offers sign-in, which restores the account's subscription and continues", async () => {
+    const network = createFakeNetwork();
+    await renderApp({ services: { network, cloud: createTestServer().createClient({ network }) } });
+    await press('Routines');
+    await press('Restore');
+    await press('Sign in');
+    await submitLogin(FIRST_LOGIN);
+    expect(await screen.findByText('No routines yet')).toBeOnTheScreen();
   });
 
   test('does not claim that there is nothing when the store is unreachable', async () => {

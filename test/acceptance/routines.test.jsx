@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, createEntry, getExerciseId, press, renderApp } from '../support/renderApp';
+import { tapAndSay } from '../support/speak';
 
 const PUSH_ROUTINE = {
   name: 'Push A',
@@ -83,6 +84,17 @@ describe('starting a routine', () => {
     await openRoutines();
     await press('Start Push A');
     expect(screen.getByText('0 lb · 0 sets')).toBeOnTheScreen();
+  });
+
+  test("assigns a spoken set without an exercise to the routine's next one", async () => {
+    const services = await openRoutines();
+    await press('Start Push A');
+    await tapAndSay(services, '185 for 8');
+    expect(screen.getByText('Bench Press · 1 × 8 @ 185 lb')).toBeOnTheScreen();
+    await press('Confirm');
+
+    await tapAndSay(services, '35 for 12');
+    expect(screen.getByText('Lateral Raise · 1 × 12 @ 35 lb')).toBeOnTheScreen();
   });
 
   test('can continue the active workout', async () => {
