@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    marginTop: SPACING.xs,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADII.card,

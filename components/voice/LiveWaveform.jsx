@@ -3,7 +3,7 @@ import { selectVoiceField } from '../../store/voice/voiceSelectors';
 import { Waveform } from '../ui/Waveform';
 
 // An open microphone in a quiet room should not look like a closed one.
-const MIN_OPEN_LEVEL = 0.25;
+const MIN_OPEN_LEVEL = 0.4;
 
 /** Follows the microphone's level, and lies flat unless `isActive`. */
 export function LiveWaveform({ isActive, ...props }) {

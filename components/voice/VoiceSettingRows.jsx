@@ -12,7 +12,7 @@ const SWITCHES = {
   autoConfirm: {
     icon: 'checkmark-done',
     title: 'Auto-confirm',
-    subtitle: 'Saves a clearly heard set after 3 seconds',
+    subtitle: 'Saves a clear set after 3 s',
   },
   readBack: {
     icon: 'volume-high',

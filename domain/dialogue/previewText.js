@@ -25,7 +25,7 @@ const WARNING_TEXTS = {
   ambiguousNumbers: ({ canSwap }) =>
     canSwap ? 'Reps and weight could be the other way round' : 'Check the numbers',
   outOfRange: ({ field }, entry) => getDraftErrors(entry)[field],
-  weightOutlier: () => 'That’s far from your last weight',
+  weightOutlier: () => 'That’s an unusual weight for this exercise',
   unknownWords: ({ words = [] }) =>
     words.length > 0 ? `Didn’t understand “${words.join(' ')}”` : 'Didn’t understand some words',
 };

@@ -17,7 +17,7 @@ const CAUTIONS = {
   weightReused: 'That’s your last weight.',
   fuzzyExercise: 'I guessed the exercise.',
   ambiguousNumbers: 'I guessed the numbers.',
-  weightOutlier: 'That’s far from your last weight.',
+  weightOutlier: 'That’s an unusual weight.',
   unknownWords: 'I missed some words.',
 };
 

@@ -21,7 +21,7 @@ test.each([
 
 test('a guess is pointed out after the set', () => {
   expect(speakSet({}, [{ code: 'weightOutlier', entryIndex: 0, field: 'weight' }])).toBe(
-    'Squat, 5 reps at 100 kilos. That’s far from your last weight.',
+    'Squat, 5 reps at 100 kilos. That’s an unusual weight.',
   );
 });
 

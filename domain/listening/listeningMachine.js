@@ -1,5 +1,10 @@
 import { handleFailure, handleSilence } from './recognitionErrors';
-import { isMicrophoneOpen, RECOGNITION_EVENT_HANDLERS } from './recognitionEvents';
+import {
+  finishUtterance,
+  handlePause,
+  isMicrophoneOpen,
+  RECOGNITION_EVENT_HANDLERS,
+} from './recognitionEvents';
 import { RESTART_DELAY_MS } from './timeouts';
 import { advance, isStopRequired, keepStatus, startRequest, stopRequest } from './transitions';
 import { createUtterance } from './utterance';
@@ -50,8 +55,11 @@ function startIfPossible(state, environment) {
     : startRequest(state, environment);
 }
 
-function finishUtterance(state) {
-  return stopRequest(state, { awaitsFinalResult: !state.utterance.isSegmentFinal });
+function applyEngineOptions(state, environment) {
+  if (BUSY_STATUSES.includes(state.status)) return keepStatus(state);
+  if (!isMicrophoneOpen(state)) return startIfPossible(state, environment);
+  const isEngineAllowed = state.engine === 'onDevice' || state.canUseNetwork;
+  return isEngineAllowed ? keepStatus(state) : stopRequest(state);
 }
 
 function handleEnable(state, { mode, canUseOnDevice, canUseNetwork }, environment) {
@@ -64,8 +72,7 @@ function handleEnable(state, { mode, canUseOnDevice, canUseNetwork }, environmen
     blockReason: null,
     isInterrupted: false,
   };
-  const isIdle = !BUSY_STATUSES.includes(state.status) && !isMicrophoneOpen(state);
-  const transition = isIdle ? startIfPossible(enabledState, environment) : keepStatus(enabledState);
+  const transition = applyEngineOptions(enabledState, environment);
   return mode === 'handsFree' ? prependEffect({ type: 'acquireWakeLock' }, transition) : transition;
 }
 
@@ -105,7 +112,7 @@ function handleTimeout(state, event, environment) {
     case 'listening':
       return handleSilence(state, environment);
     case 'capturing':
-      return finishUtterance(state);
+      return handlePause(state, environment);
     case 'stopping':
       return prependEffect({ type: 'abortRecognition' }, advance(state, environment));
     case 'processing':

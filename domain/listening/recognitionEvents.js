@@ -22,6 +22,26 @@ function handleStarted(state, event, environment) {
   return enterStatus(startedState, 'listening', { timeoutMs: SILENCE_TIMEOUTS_MS[state.mode] });
 }
 
+/** Returns the time left until `state.utterance` ends, if it ends after a pause of `pauseMs`. */
+function getRemainingTime({ utterance, mode }, pauseMs, now) {
+  const endTime = Math.min(
+    utterance.changedAt + pauseMs,
+    utterance.startedAt + MAX_UTTERANCE_DURATIONS_MS[mode],
+  );
+  return Math.max(0, endTime - now);
+}
+
+export function finishUtterance(state) {
+  return stopRequest(state, { awaitsFinalResult: !state.utterance.isSegmentFinal });
+}
+
+/** Parsing waits for a pause, so that continuous talk or lyrics cost no parse per word. */
+export function handlePause(state, { now, isUtteranceComplete }) {
+  const timeoutMs = getRemainingTime(state, INCOMPLETE_UTTERANCE_PAUSE_MS, now);
+  const isFinished = timeoutMs === 0 || isUtteranceComplete(getTranscripts(state.utterance));
+  return isFinished ? finishUtterance(state) : enterStatus(state, 'capturing', { timeoutMs });
+}
+
 function handleResult(state, event, { now, isUtteranceComplete }) {
   if (state.status === 'stopping' && state.utterance) {
     return keepStatus({ ...state, utterance: addResult(state.utterance, event, now) });
@@ -30,15 +50,11 @@ function handleResult(state, event, { now, isUtteranceComplete }) {
 
   const utterance = addResult(state.utterance ?? createUtterance(now), event, now);
   const capturingState = { ...state, utterance, failureCount: 0 };
-  const isComplete = isUtteranceComplete(getTranscripts(utterance));
-  if (isComplete && event.isFinal) return stopRequest(capturingState);
-
-  const pauseMs = isComplete ? COMPLETE_UTTERANCE_PAUSE_MS : INCOMPLETE_UTTERANCE_PAUSE_MS;
-  const endTime = Math.min(
-    utterance.changedAt + pauseMs,
-    utterance.startedAt + MAX_UTTERANCE_DURATIONS_MS[state.mode],
-  );
-  return enterStatus(capturingState, 'capturing', { timeoutMs: Math.max(0, endTime - now) });
+  if (event.isFinal && isUtteranceComplete(getTranscripts(utterance))) {
+    return stopRequest(capturingState);
+  }
+  const timeoutMs = getRemainingTime(capturingState, COMPLETE_UTTERANCE_PAUSE_MS, now);
+  return enterStatus(capturingState, 'capturing', { timeoutMs });
 }
 
 function handleError(state, { code }, environment) {

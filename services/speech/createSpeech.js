@@ -1,3 +1,4 @@
+import { withTimeout } from '../../utils/withTimeout';
 import { subscribeToRecognition } from './recognitionEvents';
 import { SPEECH_LOCALE } from './speechLocale';
 import { getSpeechPermission, requestSpeechPermission } from './speechPermission';
@@ -6,6 +7,7 @@ const ANDROID_13_API_LEVEL = 33;
 const MAX_ALTERNATIVE_COUNT = 5;
 const MAX_CONTEXTUAL_STRING_COUNT = 100;
 const LEVEL_INTERVAL_MS = 200;
+const LOCALE_QUERY_TIMEOUT_MS = 1500;
 
 // The library's default category interrupts music. A2DP is output only and keeps music in stereo;
 // `allowBluetooth` also records through the earbuds, at call quality in both directions.
@@ -29,14 +31,17 @@ export function createSpeech({ recognitionModule, platform }) {
   const isIos = platform.os === 'ios';
   const supportsContinuous = isIos || platform.version >= ANDROID_13_API_LEVEL;
 
+  let isModelInstalled = false;
+
   async function isAndroidModelInstalled() {
     try {
-      const { installedLocales } = await recognitionModule.getSupportedLocales({});
-      return installedLocales.includes(SPEECH_LOCALE);
+      const query = recognitionModule.getSupportedLocales({});
+      const { installedLocales } = await withTimeout(query, LOCALE_QUERY_TIMEOUT_MS);
+      isModelInstalled = installedLocales.includes(SPEECH_LOCALE);
     } catch {
-      // Some recognition services cannot list their locales.
-      return false;
+      // Some recognition services refuse or ignore the query, so the last answer stands.
     }
+    return isModelInstalled;
   }
 
   function configureAudioSession(configure) {

@@ -147,6 +147,15 @@ describe('capabilities', () => {
     expect((await createSpeechOn(ANDROID_14).getCapabilities()).isOnDeviceAvailable).toBe(false);
   });
 
+  test('a query that is never answered does not delay listening for long', async () => {
+    jest.useFakeTimers();
+    nativeModule.getSupportedLocales = () => new Promise(() => {});
+    const capabilities = createSpeechOn(ANDROID_14).getCapabilities();
+    await jest.advanceTimersByTimeAsync(1500);
+    jest.useRealTimers();
+    expect((await capabilities).supportsHandsFree).toBe(true);
+  });
+
   test('Android 12 has neither hands-free nor on-device recognition', async () => {
     expect(await createSpeechOn(ANDROID_12).getCapabilities()).toMatchObject({
       supportsHandsFree: false,

@@ -12,6 +12,7 @@ import {
 import { selectNextPlanItem, selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
 import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
 import { selectSpokenExerciseId } from './parserSelectors';
+import { selectRevertibleChange } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
 
 /** Handlers for the intents that change or read the workout. Each takes the parser's result. */
@@ -42,11 +43,9 @@ export function createCommandHandlers(session) {
   }
 
   async function undo() {
-    const { lastChange } = getVoice();
-    const workoutId = selectActiveWorkoutLog(store.getState())?.workout.id;
-    if (!lastChange || lastChange.sets[0].workoutId !== workoutId) {
-      return showMessage('Nothing to take back.');
-    }
+    const lastChange = selectRevertibleChange(store.getState());
+    if (!lastChange) return showMessage('Nothing to take back.');
+
     const text = await revertChange(lastChange);
     setVoice({ lastChange: null });
     const restoreSets = () => actions.restoreSets(lastChange.sets);
@@ -57,7 +56,7 @@ export function createCommandHandlers(session) {
     const set = selectLatestSet(store.getState());
     if (!set) return showMessage('This workout has no sets yet.');
     await actions.deleteSets([set]);
-    setVoice({ lastChange: { type: 'deleted', sets: [set] } });
+    session.rememberChange({ type: 'deleted', sets: [set] });
     showMessage(`Deleted ${speakEntry(set, getExerciseName)}`, () => actions.restoreSets([set]));
   }
 

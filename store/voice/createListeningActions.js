@@ -1,6 +1,7 @@
 import { speakBlockReason } from '../../domain/dialogue/readBack';
 import { selectHasHandsFreeEngine } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
+import { watchState } from './watchState';
 
 const PERMISSION_NOTICE_CODES = ['permission', 'restricted'];
 
@@ -49,6 +50,7 @@ export function createListeningActions(session) {
   async function startTapToTalk() {
     if (getVoice().mode !== null) return;
     actions.refreshTime();
+    actions.cancelAutoConfirm();
     setVoice({ mode: 'tap', isSheetOpen: true, notice: null, liveTranscript: '' });
     await enableListening('tap');
   }
@@ -122,10 +124,15 @@ export function createListeningActions(session) {
     if (awaitsPermission && (await speech.getPermission()) === 'granted') await startTapToTalk();
   }
 
+  function applyNetworkConsent() {
+    if (getVoice().mode === 'handsFree') enableListening('handsFree');
+  }
+
   function start() {
     refreshSpeechCapabilities();
     const cleanups = [
       appState.subscribe((isActive) => isActive && handleForeground()),
+      watchState(store, (state) => state.settings.networkHandsFree, applyNetworkConsent),
       network.subscribe((isOnline) => isOnline && handleConnection()),
     ];
     return () => cleanups.forEach((cleanup) => cleanup());

@@ -90,7 +90,8 @@ export function createListeningRunner({ store, services, setVoice }, { onUtteran
     state = transition.state;
     publishState();
     for (const effect of transition.effects) effectHandlers[effect.type](effect);
-    if (state.blockReason && !previousState.blockReason) onBlocked(state.blockReason);
+    const { blockReason } = state;
+    if (blockReason && blockReason !== previousState.blockReason) onBlocked(blockReason);
   }
 
   /** An event that an effect causes waits until the effects of the current event are done. */
@@ -121,5 +122,5 @@ export function createListeningRunner({ store, services, setVoice }, { onUtteran
     };
   }
 
-  return { dispatch, start };
+  return { dispatch, start, isEnabled: () => state.mode !== null };
 }

@@ -14,12 +14,28 @@ import { selectRecordAmongSets } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
 
 /** What the lifter can do with a preview, by touch or by voice. */
-export function createPreviewActions({ store, actions, getVoice, setVoice, reply }) {
+export function createPreviewActions({
+  store,
+  actions,
+  getVoice,
+  setVoice,
+  reply,
+  rememberChange,
+}) {
   /** A lifter who touches the preview is checking it, so it no longer saves itself. */
   function updatePreview(update) {
     const { preview, isSaving } = getVoice();
     if (preview && !isSaving)
       setVoice({ preview: { ...update(preview), allowsAutoConfirm: false } });
+  }
+
+  function cancelAutoConfirm() {
+    updatePreview((preview) => preview);
+  }
+
+  function openPreviewSheet() {
+    cancelAutoConfirm();
+    setVoice({ isSheetOpen: getVoice().preview !== null });
   }
 
   function editPreviewEntry(entryIndex, changes) {
@@ -84,10 +100,11 @@ export function createPreviewActions({ store, actions, getVoice, setVoice, reply
 
     setVoice({ isSaving: true, hasSaveFailed: false });
     try {
-      const lastChange = await savePreview(preview);
+      const change = await savePreview(preview);
       closePreview(preview);
-      setVoice({ isSaving: false, lastChange });
-      const record = selectRecordAmongSets(store.getState(), lastChange.sets);
+      rememberChange(change);
+      setVoice({ isSaving: false });
+      const record = selectRecordAmongSets(store.getState(), change.sets);
       reply({ text: speakSaved(record), haptic: 'playSuccess' });
     } catch {
       const current = getVoice().preview;
@@ -155,10 +172,10 @@ export function createPreviewActions({ store, actions, getVoice, setVoice, reply
       updatePreview((preview) => swapNumbers(preview, entryIndex)),
     removePreviewEntry: (entryIndex) =>
       updatePreview((preview) => removeEntry(preview, entryIndex)),
-    cancelAutoConfirm: () => updatePreview((preview) => preview),
+    cancelAutoConfirm,
     confirmPreview,
     discardPreview,
-    openPreviewSheet: () => setVoice({ isSheetOpen: true }),
+    openPreviewSheet,
     dismissVoiceSheet,
     openVoiceLogPreview,
   };

@@ -71,16 +71,14 @@ export function createUtteranceHandler(session, commandHandlers) {
   }
 
   return async function handleUtterance(transcripts) {
-    const isTap = getVoice().mode === 'tap';
     try {
       await actOnUtterance(transcripts);
     } catch (error) {
       if (error.code !== 'writeFailed') throw error;
       showMessage('That didn’t work. Your phone may be out of space.');
     } finally {
-      // "Try again" may have been pressed in the meantime, which the machine's status shows.
-      const { mode, status } = getVoice();
-      if (isTap && mode === 'tap' && status === 'processing') setVoice({ mode: null });
+      // The machine is enabled if the lifter has cancelled and tapped again in the meantime.
+      if (getVoice().mode === 'tap' && !session.isListeningEnabled()) setVoice({ mode: null });
     }
   };
 }

@@ -1,4 +1,5 @@
 import { selectExercise } from '../exercises/exerciseSelectors';
+import { selectLatestSet } from '../workouts/workoutSelectors';
 import { createCommandHandlers } from './createCommandHandlers';
 import { createListeningActions } from './createListeningActions';
 import { createListeningRunner } from './createListeningRunner';
@@ -33,6 +34,11 @@ export function createVoiceSlice(dependencies) {
     else setVoice({ outcome: { type: 'message', text, onUndo }, isSheetOpen: preview !== null });
   }
 
+  /** Makes `change` the one that "undo" reverts, for as long as no other set follows it. */
+  function rememberChange(change) {
+    setVoice({ lastChange: { ...change, latestSetId: selectLatestSet(store.getState())?.id } });
+  }
+
   const runner = createListeningRunner(
     { store, services, setVoice },
     {
@@ -47,6 +53,8 @@ export function createVoiceSlice(dependencies) {
     reply,
     showMessage,
     dispatch: runner.dispatch,
+    isListeningEnabled: runner.isEnabled,
+    rememberChange,
     getExerciseName: (exerciseId) => selectExercise(store.getState(), exerciseId).name,
   };
   const listening = createListeningActions(session);

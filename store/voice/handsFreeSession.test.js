@@ -87,3 +87,10 @@ test('a read-back that never reports its end does not stop the dialogue', async 
   await logSet('squat 275 for 5');
   expect(listSets()).toEqual(['Squat 5 × 275']);
 });
+
+test('withdrawing the consent stops listening over the network', async () => {
+  const { actions, getVoice } = await startHandsFreeStore(useNetworkEngine);
+  await actions.updateSettings({ networkHandsFree: false });
+  await advanceTime(1000);
+  expect(getVoice()).toMatchObject({ status: 'blocked', blockReason: 'networkNotAllowed' });
+});

@@ -25,6 +25,16 @@ export function selectRecordAmongSets(state, sets) {
   return records.find((record) => sets.some(({ id }) => id === record?.set.id)) ?? null;
 }
 
+/** The last spoken change, unless another set or workout has followed it. */
+export function selectRevertibleChange(state) {
+  const { lastChange } = state.voice;
+  const isCurrent =
+    lastChange !== null &&
+    lastChange.sets[0].workoutId === selectActiveWorkoutLog(state)?.workout.id &&
+    lastChange.latestSetId === selectLatestSet(state)?.id;
+  return isCurrent ? lastChange : null;
+}
+
 function describeComparison(state, { targetSet }, entry) {
   const { unit } = state.settings;
   if (targetSet) {
@@ -139,6 +149,7 @@ export function selectHasHandsFreeEngine({ voice, settings }) {
 const HINTS = {
   pending: ['yes', 'make that 7', 'cancel'],
   question: ['cancel'],
+  finish: ['yes', 'cancel'],
   first: ['what’s next', 'stop listening'],
   lb: ['same again', '230 for 5', 'undo'],
   kg: ['same again', '100 for 5', 'undo'],
@@ -146,7 +157,8 @@ const HINTS = {
 
 /** Phrases that fit the moment, for the hands-free screen. */
 export function selectHandsFreeHints(state) {
-  const { preview } = state.voice;
+  const { preview, isFinishPending } = state.voice;
+  if (isFinishPending) return HINTS.finish;
   if (preview && !preview.isExpired) return canSave(preview) ? HINTS.pending : HINTS.question;
   return selectLatestSet(state) ? HINTS[state.settings.unit] : HINTS.first;
 }

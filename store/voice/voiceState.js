@@ -19,7 +19,7 @@ export const INITIAL_VOICE_STATE = {
   /** While auto-confirm counts down: `{ remainingMs, endsAt }`, as of its latest start. */
   countdown: null,
   isFinishPending: false,
-  /** What "undo" reverts: `{ type: 'added' | 'deleted' | 'corrected', sets }`. */
+  /** What "undo" reverts: `{ type: 'added' | 'deleted' | 'corrected', sets, latestSetId }`. */
   lastChange: null,
   /** An answer or a command's result, shown for a while in hands-free mode. */
   caption: null,

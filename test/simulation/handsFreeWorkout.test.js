@@ -7,6 +7,7 @@ import { advanceTime, advanceUntil } from '../support/startVoiceStore';
 const WORKOUT_DURATION_MS = 90 * 60_000;
 const MAX_FAULT_DURATION_S = 12;
 const MAX_ATTEMPT_COUNT = 10;
+const SIMULATION_TIMEOUT_MS = 180_000;
 
 // A call and the longest backoff both fit into this.
 const MAX_CLOSED_MICROPHONE_MS = 90_000;
@@ -152,7 +153,7 @@ describe.each([
 
   beforeAll(async () => {
     result = await simulateWorkout(options);
-  });
+  }, SIMULATION_TIMEOUT_MS);
 
   test('exactly the confirmed sets are saved, each once', () => {
     expect(result.confirmedSets.length).toBeGreaterThan(20);

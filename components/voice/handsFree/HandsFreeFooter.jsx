@@ -28,7 +28,7 @@ function Hints() {
 function useFooterText() {
   const status = useAppState(selectVoiceField, 'status');
   const caption = useAppState(selectVoiceField, 'caption');
-  return status === 'suspended' ? 'Listening resumes when the microphone is free.' : caption;
+  return status === 'suspended' ? 'Waiting for the microphone' : caption;
 }
 
 export function HandsFreeFooter() {
@@ -66,7 +66,7 @@ export function HandsFreeFooter() {
 }
 
 const styles = StyleSheet.create({
-  message: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  message: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginBottom: SPACING.xs },
   hints: {
     flexDirection: 'row',
     flexWrap: 'wrap',

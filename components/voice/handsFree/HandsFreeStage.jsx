@@ -22,7 +22,7 @@ function FinishQuestion() {
         Finish workout?
       </Text>
       <Text variant="heading" weight="medium" color="muted" align="center">
-        Say “yes” to finish, or “cancel” to keep going
+        Say “yes” to finish
       </Text>
     </Card>
   );

@@ -21,7 +21,7 @@ const MESSAGES = {
   unrecognized: {
     icon: 'ear',
     title: "Didn't catch that",
-    message: 'Say the exercise, the reps and the weight.',
+    message: 'Say the exercise, reps and weight.',
     offersExamples: true,
   },
   cardio: {

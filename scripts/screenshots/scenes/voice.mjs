@@ -52,6 +52,8 @@ export const SCENES = [
     transcript: 'widowmakers 185 for 20',
     finish: async (page) => {
       await press(page, 'Pick exercise');
+      // A click waits for the sheet to stop sliding; focusing it earlier would scroll the page.
+      await page.getByLabel('Search exercises').click();
       await page.getByLabel('Search exercises').fill('front squat');
       await press(page, 'Front Squat');
     },
