@@ -147,7 +147,7 @@ export function selectHasHandsFreeEngine({ voice, settings }) {
 }
 
 const HINTS = {
-  pending: ['yes', 'make that 7', 'cancel'],
+  pending: ['yes', 'cancel', 'make that 7'],
   question: ['cancel'],
   finish: ['yes', 'cancel'],
   first: ['what’s next', 'stop listening'],

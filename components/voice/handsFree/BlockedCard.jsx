@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/tokens';
 import { useServices } from '../../../context/ServicesContext';
@@ -18,27 +18,29 @@ export function BlockedCard({ blockReason }) {
   const { icon, title, message, opensSettings } = BLOCK_MESSAGES[blockReason];
 
   return (
-    <Card style={styles.card}>
-      <EmptyState
-        icon={icon}
-        tone="danger"
-        title={title}
-        message={message}
-        actionLabel={opensSettings ? 'Open Settings' : 'Try again'}
-        onAction={opensSettings ? () => links.openSettings() : retryHandsFree}
-        style={styles.message}
-      />
+    <View style={styles.cards}>
+      <Card>
+        <EmptyState
+          icon={icon}
+          tone="danger"
+          title={title}
+          message={message}
+          actionLabel={opensSettings ? 'Open Settings' : 'Try again'}
+          onAction={opensSettings ? () => links.openSettings() : retryHandsFree}
+          style={styles.message}
+        />
+      </Card>
       {blockReason === 'networkNotAllowed' && (
-        <ListGroup variant="inset">
+        <ListGroup>
           {canDownloadModel && <OfflineModelRow />}
           <VoiceSwitchRow name="networkHandsFree" />
         </ListGroup>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  cards: { gap: SPACING.md },
   message: { paddingVertical: SPACING.sm },
 });

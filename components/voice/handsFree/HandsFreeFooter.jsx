@@ -13,9 +13,11 @@ import { Text } from '../../ui/Text';
 import { LiveWaveform } from '../LiveWaveform';
 
 const MIN_HEIGHT_FOR_WAVEFORM = 640;
+const MIN_WIDTH_FOR_THREE_HINTS = 360;
 
 function Hints() {
-  const hints = useAppState(selectHandsFreeHints);
+  const hintCount = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_HINTS ? 3 : 2;
+  const hints = useAppState(selectHandsFreeHints).slice(0, hintCount);
   return (
     <View style={styles.hints}>
       {hints.map((hint) => (

@@ -55,11 +55,7 @@ export function HandsFreeIntroSheet({ onStart, onClose }) {
   );
 
   return (
-    <Sheet
-      title="Hands-free"
-      subtitle="A whole workout without touching your phone"
-      footer={footer}
-    >
+    <Sheet title="Hands-free" subtitle="A whole workout without a touch" footer={footer}>
       <View>
         {STEPS.map((step) => (
           <ListRow key={step.title} {...step} style={styles.step} />

@@ -3,5 +3,5 @@ export const LISTENING_PHASES = {
   listening: { label: 'listening', icon: 'mic', tone: 'success' },
   speaking: { label: 'speaking', icon: 'volume-high', tone: 'accent' },
   paused: { label: 'paused', icon: 'pause', tone: 'warning' },
-  blocked: { label: 'not listening', icon: 'mic-off', tone: 'danger' },
+  blocked: { label: 'stopped', icon: 'mic-off', tone: 'danger' },
 };
