@@ -118,6 +118,23 @@ async function exportPdf(page, isRejected) {
   await press(page, 'PDF');
 }
 
+async function stallUndo(page) {
+  await page.evaluate(() => {
+    window.repcallPreview.services.storage.setItem = () => new Promise(() => {});
+  });
+  await press(page, 'Undo import');
+  await press(page, 'Remove');
+  await waitForText(page, 'Undoing the import');
+}
+
+async function deleteImportedWorkout(page) {
+  await page.evaluate(() =>
+    window.repcallPreview.seed(({ store, actions }) =>
+      actions.deleteWorkout(store.getState().timeline[0].workout.id),
+    ),
+  );
+}
+
 const SUBSCRIBER = { history: 'month', isPremium: true };
 
 export const SCENES = [
@@ -147,6 +164,8 @@ export const SCENES = [
   ),
   createScene('import-result', completeImport),
   createScene('import-undo', reopenImport, (page) => press(page, 'Undo import')),
+  createScene('import-undoing', completeImport, stallUndo),
+  createScene('import-deleted-workout', completeImport, deleteImportedWorkout, openPreview),
   createScene('import-nothing-new', reopenImport, previewExport),
   createScene('import-newer-export', reopenImport, (page) => previewExport(page, 220)),
   { ...createScene('export', openExport), ...SUBSCRIBER },
