@@ -18,7 +18,7 @@ import { formatCount } from '../../utils/formatNumber';
 function getOverline({ isHistoryLoaded, isPremium, workoutCount }) {
   if (isHistoryLoaded && workoutCount === 0) return 'Your log starts here';
   if (!isPremium) return `Last ${FREE_HISTORY_DAY_COUNT} days`;
-  return isHistoryLoaded ? formatCount(workoutCount, 'workout') : 'Latest workouts';
+  return isHistoryLoaded ? formatCount(workoutCount, 'workout') : 'Loading…';
 }
 
 export function HistoryScreen({ navigation }) {

@@ -11,7 +11,7 @@ import { formatCount } from '../../utils/formatNumber';
 
 function getOverline({ isHistoryLoaded, isPremium, visibleCount }) {
   if (!isPremium) return `Last ${FREE_HISTORY_DAY_COUNT} days`;
-  return isHistoryLoaded ? formatCount(visibleCount, 'entry', 'entries') : 'Latest entries';
+  return isHistoryLoaded ? formatCount(visibleCount, 'entry', 'entries') : 'Loading…';
 }
 
 export function VoiceLogScreen({ navigation }) {

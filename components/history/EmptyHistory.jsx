@@ -2,18 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
-import { useActions } from '../../context/StoreContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { useAsyncAction } from '../ui/useAsyncAction';
+import { useStartWorkout } from './useStartWorkout';
 
 export function EmptyHistory({ onAddPastWorkout }) {
   const navigation = useNavigation();
-  const { startWorkout } = useActions();
-  const [startAndOpenWorkout] = useAsyncAction(async () => {
-    await startWorkout();
-    navigation.navigate('Today');
-  });
+  const startWorkout = useStartWorkout();
 
   return (
     <EmptyState
@@ -21,7 +16,7 @@ export function EmptyHistory({ onAddPastWorkout }) {
       title="No workouts yet"
       message="Say your first set and it will show&nbsp;up&nbsp;here."
       actionLabel="Start workout"
-      onAction={startAndOpenWorkout}
+      onAction={startWorkout}
     >
       <View style={styles.otherActions}>
         <Button variant="text" label="Add a past workout" onPress={onAddPastWorkout} />

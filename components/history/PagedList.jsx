@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
@@ -14,20 +15,28 @@ const getRowType = (row) => row.type;
 
 /**
  * Lists the `{ rows, hasMore }` of `selectPage(state, rowLimit)`, and raises `rowLimit` by
- * `pageSize` near the end. Each row has a `key` and a `type`. `footer` follows the very last row.
+ * `pageSize` near the end. Each row has a `key` and a `type`. `footer` follows the very last row,
+ * and `emptyState` replaces the rows if there are none.
  */
 export function PagedList({
   selectPage,
   pageSize,
   renderRow,
   header,
+  emptyState,
   footer,
   loadingMessage,
   ref,
 }) {
+  const navigation = useNavigation();
   const [rowLimit, setRowLimit] = useState(pageSize);
   const { rows, hasMore } = useAppState(selectPage, rowLimit);
   const isHistoryLoaded = useAppState(selectIsHistoryLoaded);
+
+  function loadNextPage() {
+    // The rows of a hidden screen can measure 0, so its list would always be at the end.
+    if (hasMore && navigation.isFocused()) setRowLimit(rows.length + pageSize);
+  }
 
   return (
     <FlashList
@@ -37,10 +46,11 @@ export function PagedList({
       keyExtractor={getRowKey}
       getItemType={getRowType}
       ListHeaderComponent={header}
+      ListEmptyComponent={isHistoryLoaded ? emptyState : null}
       ListFooterComponent={
         isHistoryLoaded && !hasMore ? footer : <LoadingState message={loadingMessage} />
       }
-      onEndReached={() => hasMore && setRowLimit(rows.length + pageSize)}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}

@@ -28,7 +28,8 @@ export const VoiceLogCard = memo(function VoiceLogCard({ voiceLog }) {
   const parsedLines = useAppState(selectParsedLines, voiceLog);
   const { openSheet } = useOverlay();
   const time = formatTimeOfDay(toLocalTime(voiceLog.createdAt));
-  const heardText = voiceLog.transcript.trim() ? `“${voiceLog.transcript}”` : 'Nothing was heard';
+  const transcript = voiceLog.transcript.trim();
+  const heardText = transcript ? `“${transcript}”` : 'Nothing was heard';
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -79,11 +80,10 @@ const styles = StyleSheet.create({
   time: { flexGrow: 1 },
   body: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  texts: { flex: 1, alignSelf: 'center', gap: SPACING.xxs },
 });

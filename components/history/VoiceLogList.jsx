@@ -5,6 +5,7 @@ import { useAppState } from '../../context/StoreContext';
 import { selectVoiceLogPage } from '../../store/history/voiceLogSelectors';
 import { selectToday } from '../../store/workouts/workoutSelectors';
 import { formatDay, formatRelativeDay } from '../../utils/formatDate';
+import { EmptyState } from '../ui/EmptyState';
 import { SectionLabel } from '../ui/SectionLabel';
 import { OlderItemsRow } from './OlderItemsRow';
 import { PagedList } from './PagedList';
@@ -40,6 +41,13 @@ export function VoiceLogList({ header, lockedCount }) {
       pageSize={PAGE_SIZE}
       renderRow={renderRow}
       header={header}
+      emptyState={
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title="Nothing said lately"
+          message="Your next spoken set will show up here."
+        />
+      }
       footer={<OlderItemsRow count={lockedCount} itemName="voice log" />}
       loadingMessage="Loading older entries…"
     />

@@ -9,8 +9,8 @@ import {
 } from '../../store/workouts/workoutSelectors';
 import { formatDay } from '../../utils/formatDate';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { showErrorToast } from '../ui/toast';
@@ -46,12 +46,17 @@ export function WorkoutDetail({ workoutLog }) {
       actions={<WorkoutActions workoutId={workout.id} title={title} hasSets={hasSets} />}
     />
   );
-  const footer =
-    (isActive && <Button label="Continue workout" onPress={openToday} />) ||
-    (isResumable && <Button icon="play" label="Resume workout" onPress={resumeAndOpenToday} />);
+
+  function renderFooter() {
+    if (isActive) return <Button label="Continue workout" onPress={openToday} />;
+    if (!hasSets) return <Button icon="add" label="Add set" onPress={addSet} />;
+    return (
+      isResumable && <Button icon="play" label="Resume workout" onPress={resumeAndOpenToday} />
+    );
+  }
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={renderFooter()}>
       <ScreenHeader
         overline={isActive ? 'In progress' : formatDay(day, 'EEEE, MMMM d, yyyy')}
         title={title}
@@ -67,13 +72,7 @@ export function WorkoutDetail({ workoutLog }) {
       {hasSets ? (
         <Button variant="secondary" icon="add" label="Add set" onPress={addSet} />
       ) : (
-        <EmptyState
-          icon="barbell-outline"
-          title="No sets yet"
-          message="This workout shows in History once it has a set."
-          actionLabel="Add set"
-          onAction={addSet}
-        />
+        <Notice title="No sets yet" message="This workout shows in History once it has a set." />
       )}
     </Screen>
   );

@@ -13,10 +13,12 @@ import { selectIsPremium } from '../../store/premium/premiumSelectors';
 import { selectActiveWorkoutLog } from '../../store/workouts/workoutSelectors';
 import { formatDay } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
+import { EmptyState } from '../ui/EmptyState';
 import { SectionLabel } from '../ui/SectionLabel';
 import { ActivityCard } from './ActivityCard';
 import { OlderItemsRow } from './OlderItemsRow';
 import { PagedList } from './PagedList';
+import { useStartWorkout } from './useStartWorkout';
 import { WorkoutCard } from './WorkoutCard';
 
 const PAGE_SIZE = 20;
@@ -46,6 +48,21 @@ function ActiveWorkoutSection() {
   );
 }
 
+function NoRecentWorkouts() {
+  const startWorkout = useStartWorkout();
+  if (useAppState(selectHasActiveSets)) return null;
+
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title="No recent workouts"
+      message="Your next one will show up here."
+      actionLabel="Start workout"
+      onAction={startWorkout}
+    />
+  );
+}
+
 export function WorkoutList() {
   const listRef = useRef(null);
   const isPremium = useAppState(selectIsPremium);
@@ -64,6 +81,7 @@ export function WorkoutList() {
           <ActiveWorkoutSection />
         </>
       }
+      emptyState={<NoRecentWorkouts />}
       footer={<OlderItemsRow count={lockedCount} itemName="workout" />}
       loadingMessage="Loading older workouts…"
     />

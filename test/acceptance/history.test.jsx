@@ -82,6 +82,12 @@ test('the workout in progress is listed, and leads to Today', async () => {
   expect(screen.getByRole('tab', { name: /^Today/, selected: true })).toBeOnTheScreen();
 });
 
+test('with only locked workouts, History offers Start beside the locked row', async () => {
+  await renderHistory([20]);
+  expect(screen.getByRole('button', { name: 'Start workout' })).toBeOnTheScreen();
+  expect(screen.getByText('1 older workout')).toBeOnTheScreen();
+});
+
 describe('the activity card', () => {
   test('shows the week streak', async () => {
     await renderHistory([28, 14, 7, 1], { isPremium: true });

@@ -102,8 +102,11 @@ function pressAfter(openScreen, ...names) {
 function scrollAfter(openScreen) {
   return async (page) => {
     await openScreen(page);
-    await page.waitForTimeout(500);
-    await scrollDown(page, 20_000);
+    // A virtualised list knows its true end only after it has measured the last rows.
+    for (let pass = 0; pass < 2; pass += 1) {
+      await page.waitForTimeout(500);
+      await scrollDown(page, 20_000);
+    }
   };
 }
 
