@@ -27,6 +27,8 @@ export function createFakeServices(overrides = {}) {
     links: createFakeLinks(),
     notifications: createFakeNotifications(),
     splashScreen: { hide() {} },
+    appearance: { setThemePreference() {}, setBackgroundColor() {} },
+    screenReader: { moveFocus() {} },
     device: { platform: 'ios', defaultUnit: 'lb', appVersion: '1.0.0' },
     ...createFakeVoiceServices({ network, clock }),
     billing: createFakeBilling({ network, clock, storage }),
