@@ -1,5 +1,6 @@
 import { AccountDetails } from '../../components/account/AccountDetails';
 import { AccountUnavailable } from '../../components/account/AccountUnavailable';
+import { useLocalLogOverline } from '../../components/account/useLocalLogOverline';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { LoadingState } from '../../components/ui/LoadingState';
 import { Screen } from '../../components/ui/Screen';
@@ -12,10 +13,11 @@ export function AccountScreen({ navigation }) {
   const user = useAppState(selectAccountUser);
   const status = useAppState(selectSyncStatus);
   const goBack = () => navigation.goBack();
-  const overline = user ? 'Signed in' : 'On this phone only';
+  const overline = useLocalLogOverline();
 
   return (
-    <Screen header={<ScreenHeader overline={overline} title="Account" onBack={goBack} />}>
+    <Screen header={<ScreenHeader onBack={goBack} />}>
+      <ScreenHeader overline={overline} title="Account" />
       {status === 'unavailable' && <AccountUnavailable onBack={goBack} />}
       {status === 'loading' && <LoadingState message="Checking your account…" />}
       {status === 'signedOut' && (

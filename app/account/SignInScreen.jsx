@@ -11,6 +11,7 @@ import {
   ResetSentStep,
   ResetStep,
 } from '../../components/account/SignInSteps';
+import { useLocalLogOverline } from '../../components/account/useLocalLogOverline';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -40,7 +41,7 @@ const STEPS = {
   },
   enterCode: {
     title: 'Enter your code',
-    getMessage: (email) => `We sent it to ${email}.`,
+    getMessage: (email) => `We sent it to ${email}. It works for 10 minutes.`,
     Form: CodeForm,
     previousStep: 'requestCode',
   },
@@ -61,6 +62,7 @@ const STEPS = {
 export function SignInScreen({ navigation }) {
   const isAvailable = useAppState(selectIsAccountAvailable);
   const user = useAppState(selectAccountUser);
+  const overline = useLocalLogOverline();
   const isFocused = useIsFocused();
   const [step, setStep] = useState('password');
   const [email, setEmail] = useState('');
@@ -85,7 +87,7 @@ export function SignInScreen({ navigation }) {
   return (
     <Screen header={<ScreenHeader onBack={goBack} />}>
       <View>
-        <ScreenHeader overline="Repcall account" title={title} />
+        <ScreenHeader overline={overline} title={title} />
         <Text color="muted" style={styles.message}>
           {getMessage(email.trim())}
         </Text>

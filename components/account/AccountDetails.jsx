@@ -35,22 +35,27 @@ export function AccountDetails({ user }) {
       <SyncStatusCard summary={summary} />
       <ListGroup label="Sync" footer="Workouts, exercises, routines and voice logs all sync.">
         <ListRow
-          icon="time"
+          icon="time-outline"
           title="Last sync"
           value={formatLastSync(summary.lastSyncedAt, today)}
         />
         <ListRow
-          icon="cloud-upload"
+          icon="cloud-upload-outline"
           title="Waiting to sync"
           value={summary.pendingCount > 0 ? pendingText : 'Nothing'}
         />
       </ListGroup>
       {!user.isEmailVerified && <VerifyEmailNotice />}
       <ListGroup label="Sign-in">
-        <ListRow icon="mail" title="E-mail" subtitle={user.email} />
-        <ListRow icon="log-out" title="Sign out" hasChevron={false} onPress={confirmSignOut} />
+        <ListRow icon="mail-outline" title="E-mail" subtitle={user.email} />
         <ListRow
-          icon="trash"
+          icon="log-out-outline"
+          title="Sign out"
+          hasChevron={false}
+          onPress={confirmSignOut}
+        />
+        <ListRow
+          icon="trash-outline"
           tone="danger"
           title="Delete account"
           onPress={() => openSheet(DeleteAccountSheet, { email: user.email })}

@@ -9,9 +9,9 @@ import { OwnershipSheet } from './OwnershipSheet';
 
 const PASSWORD_REPLACED_DIALOG = {
   icon: 'key',
-  title: 'Your old password no longer works',
+  title: 'Your old password was removed',
   message:
-    'This address had never been verified, so we removed its password and signed out other devices. To set a new one, choose “Forgot password?” when you next sign in.',
+    'This address wasn’t verified yet, so we also signed out its other devices. Sign in with a code from now on, or set a new password with “Forgot password?”.',
   cancelLabel: 'OK',
 };
 

@@ -55,7 +55,7 @@ export function AccountSettingsSection() {
     return (
       <ListGroup label={LABEL}>
         <ListRow
-          icon="person"
+          icon="person-outline"
           title="Sign in"
           subtitle={SIGN_IN_SUBTITLES[summary.status]}
           onPress={() => navigation.navigate('SignIn')}
@@ -67,7 +67,7 @@ export function AccountSettingsSection() {
   return (
     <ListGroup label={LABEL}>
       <ListRow
-        icon="person"
+        icon="person-outline"
         title="Account"
         subtitle={user.email}
         onPress={() => navigation.navigate('Account')}
@@ -75,7 +75,7 @@ export function AccountSettingsSection() {
       <SyncRow summary={summary} />
       {describeSyncStatus(summary).action === 'sync' && (
         <ListRow
-          icon="refresh"
+          icon="refresh-outline"
           title="Sync now"
           hasChevron={false}
           onPress={() => actions.syncNow()}

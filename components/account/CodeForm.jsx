@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useActions } from '../../context/StoreContext';
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '../../domain/sync/credentials';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
 import { showToast } from '../ui/toast';
+import { CodeField } from './CodeField';
 import { RequestNotice } from './RequestNotice';
 import { useCloudRequest } from './useCloudRequest';
 
@@ -34,16 +34,7 @@ export function CodeForm({ email }) {
 
   return (
     <>
-      <TextField
-        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-        hint="It works for 10 minutes. Check your spam folder if it isn’t there."
-        value={code}
-        onChangeText={handleChangeText}
-        error={signInRequest.errors.code}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <CodeField value={code} onChangeText={handleChangeText} error={signInRequest.errors.code} />
       <RequestNotice request={signInRequest} />
       <RequestNotice request={resendRequest} />
       <Button

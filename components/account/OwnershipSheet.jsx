@@ -55,13 +55,13 @@ export function OwnershipSheet({ onClose }) {
       ) : (
         <ListGroup variant="inset">
           <ListRow
-            icon="git-merge"
+            icon="git-merge-outline"
             title="Merge"
             subtitle={`Add them to ${email}.`}
             onPress={() => runChoice(actions.mergeLocalData)}
           />
           <ListRow
-            icon="trash"
+            icon="trash-outline"
             tone="danger"
             title="Replace"
             subtitle={`Erase this phone’s log and download this account’s. ${describeLoss(pendingCount)}`}

@@ -1,8 +1,10 @@
 // Each step receives `{ email, onChangeEmail, onChangeStep }`.
 import { useActions } from '../../context/StoreContext';
+import { useLegalDocuments } from '../premium/useLegalDocuments';
 import { Button } from '../ui/Button';
 import { showErrorToast, showToast } from '../ui/toast';
 import { EmailForm } from './EmailForm';
+import { OrDivider } from './OrDivider';
 import { PasswordForm } from './PasswordForm';
 
 export function PasswordStep({ onChangeStep, ...emailProps }) {
@@ -10,19 +12,21 @@ export function PasswordStep({ onChangeStep, ...emailProps }) {
   return (
     <>
       <PasswordForm {...emailProps} submitLabel="Sign in" onSubmit={actions.signInWithPassword} />
+      <Button label="Forgot password?" variant="text" onPress={() => onChangeStep('reset')} />
+      <OrDivider />
       <Button
         label="E-mail me a code instead"
         icon="mail-outline"
         variant="secondary"
         onPress={() => onChangeStep('requestCode')}
       />
-      <Button label="Forgot password?" variant="text" onPress={() => onChangeStep('reset')} />
     </>
   );
 }
 
 export function CreateAccountStep({ email, onChangeEmail }) {
   const actions = useActions();
+  const openLegalDocument = useLegalDocuments();
 
   async function createAccount(...credentials) {
     const wasEmailSent = await actions.createAccount(...credentials);
@@ -31,13 +35,16 @@ export function CreateAccountStep({ email, onChangeEmail }) {
   }
 
   return (
-    <PasswordForm
-      email={email}
-      onChangeEmail={onChangeEmail}
-      isNewPassword
-      submitLabel="Create account"
-      onSubmit={createAccount}
-    />
+    <>
+      <PasswordForm
+        email={email}
+        onChangeEmail={onChangeEmail}
+        isNewPassword
+        submitLabel="Create account"
+        onSubmit={createAccount}
+      />
+      <Button label="Privacy policy" variant="text" onPress={() => openLegalDocument('privacy')} />
+    </>
   );
 }
 

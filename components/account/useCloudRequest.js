@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { validateCredentials } from '../../domain/sync/credentials';
+import { showErrorToast } from '../ui/toast';
 import { describeCloudError } from './describeCloudError';
 
 const SLOW_REQUEST_DELAY_MS = 5000;
@@ -25,6 +26,14 @@ export function useCloudRequest() {
   const [phase, setPhase] = useState('idle');
   const [errors, setErrors] = useState({});
   const isPendingRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     if (phase !== 'pending') return undefined;
@@ -47,7 +56,10 @@ export function useCloudRequest() {
       await sendRequest();
     } catch (error) {
       const field = FIELDS_BY_ERROR_CODE[error.code] ?? 'request';
-      setErrors({ [field]: describeCloudError(error, { isOnline: network.isOnline() }) });
+      const message = describeCloudError(error, { isOnline: network.isOnline() });
+      // The lifter may have left a slow request, and must still learn that it failed.
+      if (isMountedRef.current) setErrors({ [field]: message });
+      else showErrorToast(message);
     } finally {
       isPendingRef.current = false;
       setPhase('idle');

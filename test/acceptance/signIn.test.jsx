@@ -84,6 +84,17 @@ describe('password', () => {
     expect(interceptor).toHaveBeenCalledTimes(1);
   });
 
+  test('a sign-in that fails after the lifter has left is still reported', async () => {
+    const { services } = await renderSignIn();
+    services.cloud.controls.setInterceptor(
+      () => new Promise((resolve) => setTimeout(resolve, 9000)),
+    );
+    await submitLogin({ ...FIRST_LOGIN, password: 'wrong' });
+    await press('Back');
+    await advanceTime(9000);
+    expect(screen.getByText(/don’t match/)).toBeOnTheScreen();
+  });
+
   test('a reset link is mailed to the typed address', async () => {
     const { server } = await renderSignIn();
     fillField('E-mail', FIRST_LOGIN.email);
@@ -145,6 +156,6 @@ describe('e-mailed code', () => {
     server.addLogin({ ...NEW_LOGIN, isEmailVerified: false });
     await requestCode(NEW_LOGIN.email);
     await enterCode(server.accounts.mails[0].code);
-    expect(screen.getByText('Your old password no longer works')).toBeOnTheScreen();
+    expect(screen.getByText('Your old password was removed')).toBeOnTheScreen();
   });
 });

@@ -124,7 +124,7 @@ export const SCENES = [
     'Enter your code',
     async (page) =>
       fillField(page, '6-digit code', await page.evaluate('cloudServer.accounts.mails[0].code')),
-    'no longer works',
+    'password was removed',
   ]),
   defineScene('sign-in-reset-sent', [
     openSignIn,
