@@ -24,7 +24,7 @@ import { selectAccountUser, selectIsAccountAvailable } from '../../store/account
 const STEPS = {
   password: {
     title: 'Sign in',
-    getMessage: () => 'Sync your log across devices. Your workouts stay on this phone either way.',
+    getMessage: () => 'Back up your log, sync your devices and restore Premium.',
     Form: PasswordStep,
   },
   createAccount: {
@@ -84,8 +84,12 @@ export function SignInScreen({ navigation }) {
     );
   }
 
+  const createButton = step === 'password' && (
+    <Button label="Create account" variant="text" onPress={() => setStep('createAccount')} />
+  );
+
   return (
-    <Screen header={<ScreenHeader onBack={goBack} />}>
+    <Screen header={<ScreenHeader onBack={goBack} actions={createButton} />}>
       <View>
         <ScreenHeader overline={overline} title={title} />
         <Text color="muted" style={styles.message}>
@@ -93,19 +97,10 @@ export function SignInScreen({ navigation }) {
         </Text>
       </View>
       <Form email={email} onChangeEmail={setEmail} onChangeStep={setStep} />
-      {step === 'password' && (
-        <Button
-          label="New here? Create an account"
-          variant="text"
-          onPress={() => setStep('createAccount')}
-          style={styles.createButton}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
-  createButton: { marginTop: 'auto' },
 });

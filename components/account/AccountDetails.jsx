@@ -41,8 +41,8 @@ export function AccountDetails({ user }) {
         />
         <ListRow
           icon="cloud-upload-outline"
-          title="Waiting to sync"
-          value={summary.pendingCount > 0 ? pendingText : 'Nothing'}
+          title="Pending"
+          value={summary.pendingCount > 0 ? pendingText : 'None'}
         />
       </ListGroup>
       {!user.isEmailVerified && <VerifyEmailNotice />}

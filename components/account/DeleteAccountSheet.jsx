@@ -39,7 +39,7 @@ export function DeleteAccountSheet({ email, onClose }) {
         <>
           <RequestNotice request={request} />
           <Button
-            label={shouldWipe ? 'Delete account and wipe device' : 'Delete account'}
+            label={shouldWipe ? 'Delete and wipe device' : 'Delete account'}
             variant="danger"
             isLoading={request.isPending}
             onPress={() => request.submit(deleteAccount)}

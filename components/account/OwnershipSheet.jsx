@@ -57,6 +57,7 @@ export function OwnershipSheet({ onClose }) {
           <ListRow
             icon="git-merge-outline"
             title="Merge"
+            hasChevron={false}
             subtitle={`Add them to ${email}.`}
             onPress={() => runChoice(actions.mergeLocalData)}
           />
@@ -64,6 +65,7 @@ export function OwnershipSheet({ onClose }) {
             icon="trash-outline"
             tone="danger"
             title="Replace"
+            hasChevron={false}
             subtitle={`Erase this phone’s log and download this account’s. ${describeLoss(pendingCount)}`}
             onPress={confirmReplace}
           />

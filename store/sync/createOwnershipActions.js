@@ -6,7 +6,7 @@ const toOwner = ({ uid, email }) => ({ uid, email });
  * Decides which account the local records belong to. In each action the owner changes last, so
  * that after a crash the question is asked again.
  */
-export function createOwnershipActions({ store, database, syncState }) {
+export function createOwnershipActions({ store, database, actions, syncState }) {
   const getUser = () => selectAccountUser(store.getState());
 
   /** The first account takes the records without a question, and so does any if there are none. */
@@ -31,6 +31,7 @@ export function createOwnershipActions({ store, database, syncState }) {
     // Should the app stop halfway, the previous owner downloads what is missing.
     await syncState.resetTo(syncState.getStored().owner);
     await database.eraseRecords();
+    await actions.forgetImports();
     await syncState.resetTo(nextOwner);
   }
 

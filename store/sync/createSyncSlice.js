@@ -11,6 +11,7 @@ export function createSyncSlice({ store, services, database, actions }) {
   const { claimUnownedData, ...ownershipActions } = createOwnershipActions({
     store,
     database,
+    actions,
     syncState,
   });
 

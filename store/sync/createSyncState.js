@@ -1,7 +1,7 @@
 import { isDeepEqual } from '../../domain/sync/conflictResolution';
 
 const VALUE_NAME = 'sync';
-const NO_PROGRESS = { cursors: {}, lastSyncedAt: null };
+const NO_PROGRESS = { cursors: {}, lastSyncedAt: null, unreadableValueCount: 0 };
 const NO_ERROR = { errorCode: null, refusedCount: 0 };
 
 export const INITIAL_SYNC_STATE = {
@@ -38,8 +38,16 @@ export function createSyncState({ store, database }) {
     await save(() => ({ cursors: { ...getStored().cursors, [collection]: cursor } }));
   }
 
+  /** The cloud still has what became unreadable on this device, but behind the cursors. */
+  async function rewindAfterCorruption() {
+    const { unreadableValueCount } = store.getState();
+    if (unreadableValueCount <= getStored().unreadableValueCount) return;
+    await save(() => ({ cursors: {}, unreadableValueCount }));
+  }
+
   return {
     getStored,
+    rewindAfterCorruption,
     update,
     publishStored,
     saveCursor,

@@ -13,6 +13,7 @@ export async function runSync(session, { syncState, clock }) {
     });
   }
 
+  await syncState.rewindAfterCorruption();
   const { cursors, lastSyncedAt } = syncState.getStored();
   const downloadCount = lastSyncedAt === null ? await countRemoteRecords(session, cursors) : 0;
   reportProgress('download', 0, downloadCount);

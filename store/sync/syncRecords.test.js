@@ -12,6 +12,7 @@ import {
   startSignedInDevice,
   waitUntilIdle,
 } from '../../test/support/syncDevices';
+import { isWorkoutKey } from '../persistence/documentIds';
 import { PAGE_SIZE } from './pullRecords';
 import { MAX_CONCURRENT_WRITES } from './pushRecords';
 import { selectPendingCount, selectSyncProgress, selectSyncSummary } from './syncSelectors';
@@ -209,6 +210,19 @@ describe('failures', () => {
     await waitUntilIdle(await restartDevice(deviceA));
     await syncDevices(deviceB);
     expect(listWeights(deviceB)).toEqual([225]);
+  });
+
+  test('a workout that became unreadable is downloaded again', async () => {
+    await logSet(deviceA);
+    await syncDevices(deviceA, deviceA);
+    deviceA.services.clock.controls.offsetMs = HOUR_MS;
+    await syncDevices(deviceA);
+    const { values } = deviceA.services.storage.controls;
+    values.set([...values.keys()].find(isWorkoutKey), '{"truncated');
+
+    const device = await restartDevice(deviceA);
+    await waitUntilIdle(device);
+    expect(listWeights(device)).toEqual([225]);
   });
 
   test('an interrupted upload does not repeat what was confirmed', async () => {

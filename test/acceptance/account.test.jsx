@@ -133,7 +133,7 @@ describe('account deletion', () => {
     const { services } = await renderAccount();
     await press('Delete account');
     fireEvent.press(screen.getByRole('switch', { name: 'Also wipe this device' }));
-    await press('Delete account and wipe device');
+    await press('Delete and wipe device');
     await restartApp(services);
     expect(screen.queryByText(SET_TEXT)).toBeNull();
   });
@@ -143,7 +143,7 @@ describe('account deletion', () => {
     await press('Delete account');
     fireEvent.press(screen.getByRole('switch', { name: 'Also wipe this device' }));
     act(() => services.network.controls.setOnline(false));
-    await press('Delete account and wipe device');
+    await press('Delete and wipe device');
     expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
     await restartApp(services);
     expect(screen.getByText(SET_TEXT)).toBeOnTheScreen();

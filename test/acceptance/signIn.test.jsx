@@ -108,7 +108,7 @@ describe('password', () => {
 describe('new account', () => {
   test('gets a verification e-mail', async () => {
     const { server } = await renderSignIn();
-    await press('New here? Create an account');
+    await press('Create account');
     await submitLogin(NEW_LOGIN, 'Create account');
     expect(server.accounts.mails).toEqual([{ type: 'verification', email: NEW_LOGIN.email }]);
   });
@@ -118,7 +118,7 @@ describe('new account', () => {
     ['an address in use', FIRST_LOGIN, /already has an account/],
   ])('is refused for %s', async (title, login, expectedMessage) => {
     await renderSignIn();
-    await press('New here? Create an account');
+    await press('Create account');
     await submitLogin(login, 'Create account');
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -112,7 +112,7 @@ export const SCENES = [
     submitPassword,
     'Still working',
   ]),
-  defineScene('sign-in-create', [openSignIn, pressStep('New here? Create an account')]),
+  defineScene('sign-in-create', [openSignIn, pressStep('Create account')]),
   defineScene('sign-in-request-code', [openSignIn, pressStep('E-mail me a code instead')]),
   defineScene('sign-in-wrong-code', [
     requestCode,
@@ -179,7 +179,7 @@ export const SCENES = [
     pressStep('Delete account'),
     (page) => page.getByRole('switch', { name: 'Also wipe this device' }).click(),
     goOffline,
-    pressStep('Delete account and wipe device'),
+    pressStep('Delete and wipe device'),
     'You’re offline',
   ]),
   defineHistoryScene('account-merge-or-replace', [(page) => switchAccount(page, STALLED_UPLOAD)]),
