@@ -12,7 +12,6 @@ import {
   startSignedInDevice,
   waitUntilIdle,
 } from '../../test/support/syncDevices';
-import { isWorkoutKey } from '../persistence/documentIds';
 import { PAGE_SIZE } from './pullRecords';
 import { MAX_CONCURRENT_WRITES } from './pushRecords';
 import { selectPendingCount, selectSyncProgress, selectSyncSummary } from './syncSelectors';
@@ -218,7 +217,10 @@ describe('failures', () => {
     deviceA.services.clock.controls.offsetMs = HOUR_MS;
     await syncDevices(deviceA);
     const { values } = deviceA.services.storage.controls;
-    values.set([...values.keys()].find(isWorkoutKey), '{"truncated');
+    values.set(
+      [...values.keys()].find((key) => key.includes('/workout/')),
+      '{"truncated',
+    );
 
     const device = await restartDevice(deviceA);
     await waitUntilIdle(device);

@@ -81,7 +81,7 @@ describe('second account', () => {
   test('receives the records after Merge', async () => {
     const { server } = await renderAccount();
     await switchToSecondAccount();
-    await press(/^Merge ?Add/);
+    await press('Merge');
     expect(countUploadedSets(server, server.secondUid)).toBe(1);
   });
 
