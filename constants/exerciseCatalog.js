@@ -64,7 +64,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Barbell Row',
     muscleGroup: 'back',
     equipment: 'barbell',
-    aliases: ['row', 'bent-over row', 'bent row', 'back row'],
+    aliases: ['row', 'bent-over row', 'bent row', 'back row', 'BOR'],
   },
   {
     id: 'b8b2207c-4be9-4a7d-b5af-c77989994e5c',
@@ -87,6 +87,12 @@ const BUILT_IN_EXERCISES = [
       'side delt raise',
       'shoulder raise',
       'lateral delt raise',
+      'side lat raise',
+      'lateral shoulder raise',
+      'side shoulder raise',
+      'side delts',
+      'lateral fly',
+      'side fly',
     ],
   },
   {
@@ -121,7 +127,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Barbell Curl',
     muscleGroup: 'biceps',
     equipment: 'barbell',
-    aliases: ['curl', 'biceps curl', 'arm curl', 'straight bar curl'],
+    aliases: ['curl', 'biceps curl', 'arm curl', 'straight bar curl', 'bar curl'],
   },
   {
     id: '2c58c556-6f47-4cb0-b0f4-02ffea6e663c',
@@ -187,6 +193,7 @@ const BUILT_IN_EXERCISES = [
     aliases: [
       'skulls',
       'lying triceps extension',
+      'lying triceps press',
       'EZ bar skull crusher',
       'French press',
       'barbell triceps extension',
@@ -225,7 +232,13 @@ const BUILT_IN_EXERCISES = [
     name: 'Overhead Triceps Extension',
     muscleGroup: 'triceps',
     equipment: 'dumbbell',
-    aliases: ['triceps extension', 'overhead extension', 'overhead triceps', 'triceps press'],
+    aliases: [
+      'triceps extension',
+      'overhead extension',
+      'overhead triceps',
+      'triceps press',
+      'overhead triceps press',
+    ],
   },
   {
     id: '139f7c53-f2c5-4ee6-9756-c0bc56deb911',
@@ -316,7 +329,13 @@ const BUILT_IN_EXERCISES = [
     name: 'Bulgarian Split Squat',
     muscleGroup: 'quads',
     equipment: 'dumbbell',
-    aliases: ['Bulgarian', 'Bulgarian squat', 'BSS', 'rear-foot elevated split squat'],
+    aliases: [
+      'Bulgarian',
+      'Bulgarian squat',
+      'Bulgarian lunge',
+      'BSS',
+      'rear-foot elevated split squat',
+    ],
   },
   {
     id: 'fd8f6b00-42c1-4a25-8556-2605dc18e984',
@@ -734,7 +753,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Barbell Lunge',
     muscleGroup: 'quads',
     equipment: 'barbell',
-    aliases: ['barbell walking lunge'],
+    aliases: ['barbell walking lunge', 'lunge'],
   },
   {
     id: '6d0d1e54-7664-4134-8bae-a6cf52c30611',
@@ -916,7 +935,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Clean and Jerk',
     muscleGroup: 'back',
     equipment: 'barbell',
-    aliases: [],
+    aliases: ['C and J'],
   },
   {
     id: '97de7772-18d0-46b8-8ae3-1b3f3742a2aa',

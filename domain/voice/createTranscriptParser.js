@@ -18,7 +18,7 @@ import { resolveEntries } from './results/resolveEntries';
 import { readCorrectedDrafts } from './sets/applySelfCorrections';
 import { findPrevious } from './tokens';
 import { createWordTagger } from './words/createWordTagger';
-import { removeRemarks } from './words/removeRemarks';
+import { removeRemarks } from './remarks/removeRemarks';
 import { resolveSoundAlikes } from './words/resolveSoundAlikes';
 import { splitTranscript } from './words/splitTranscript';
 

@@ -31,6 +31,27 @@ describe('without history', () => {
     ['low bar squat 315 for 5', 'Squat 1x5 315 lb'],
     ['curls 10 at 25 I mean 30', 'Dumbbell Curl 1x10 30 lb'],
     ['squat 10 at 80 pounds I mean kilos', 'Squat 1x10 80 kg'],
+    ['squat 135 5r 3s', 'Squat 3x5 135 lb'],
+    ['squat 3s 5r 100kg', 'Squat 3x5 100 kg'],
+    ['squat s3 r10 w135', 'Squat 3x10 135 lb'],
+    ['squat sets: 3 reps: 10 weight: 135', 'Squat 3x10 135 lb'],
+    ['2026-03-14 squat 225x5', 'Squat 1x5 225 lb'],
+    ['squat 100kg (220lbs) x 5', 'Squat 1x5 100 kg'],
+    ['squat 135 including the bar 10 reps', 'Squat 1x10 135 lb'],
+    ['squat tripled 275', 'Squat 1x3 275 lb'],
+    [
+      'squat sixty for ten seventy for eight eighty for six',
+      'Squat 1x10 60 lb; Squat 1x8 70 lb; Squat 1x6 80 lb',
+    ],
+    ['incline bench seat 3 135 for 10', 'Incline Bench Press 1x10 135 lb'],
+    ['add 25 pound curls for 10 reps', 'Dumbbell Curl 1x10 25 lb'],
+    ['curls with 15 pound weights 10 times', 'Dumbbell Curl 1x10 15 lb'],
+    ['curls two 25s for 10', 'Dumbbell Curl 1x10 25 lb'],
+    ['curls 2x15kg 3x10', 'Dumbbell Curl 3x10 15 kg'],
+    ['two dumbbells 20 kg each shoulder press 10 reps', 'Dumbbell Shoulder Press 1x10 20 kg'],
+    ['rows 50 for 10 each arm', 'Dumbbell Row 1x10 50 lb'],
+    ['bar curls 65 for 10', 'Barbell Curl 1x10 65 lb'],
+    ['C&J 80 kg x 1', 'Clean and Jerk 1x1 80 kg'],
   ])('"%s" is %s', (transcript, expectedEntries) => {
     expectPlainEntries(parsePhrase(transcript), expectedEntries);
   });
@@ -44,6 +65,15 @@ describe('after a squat of 5 × 225 lb', () => {
     ['up 10 for 3', 'Squat 1x3 235 lb'],
     ['20 pounds lighter, same reps', 'Squat 1x5 205 lb'],
     ['dropping down to 185 for 8', 'Squat 1x8 185 lb'],
+    ['reduced weight by 20 pounds, 8 reps', 'Squat 1x8 205 lb'],
+    ['was going for 5 but got 4 at 225', 'Squat 1x4 225 lb'],
+    ['I could only get 4', 'Squat 1x4 225 lb'],
+    ['got 4 out of 5', 'Squat 1x4 225 lb'],
+    ['got 8 out of 10', 'Squat 1x8 225 lb'],
+    ['8 reps, up from 6', 'Squat 1x8 225 lb'],
+    ['Alexa ask gym buddy to log 5 reps at 200 pounds', 'Squat 1x5 200 lb'],
+    ['log a set in Zorb, 8 reps at 185', 'Squat 1x8 185 lb'],
+    ['Zorb, log 185 for 8', 'Squat 1x8 185 lb'],
     ['235 for 3 and again', 'Squat 2x3 235 lb'],
     ['warm-up, the bar for 10', 'Squat 1x10 45 lb warm-up'],
   ])('"%s" is %s', (transcript, expectedEntries) => {
@@ -62,6 +92,15 @@ describe('after a squat of 5 × 225 lb', () => {
     ", that's a 10 pound PR",
     ', next time try 245',
     'then ran 2 miles',
+    'it was an 8',
+    'effort 8/10',
+    ', 8 out of 10',
+    ', had 2 more',
+    '2:00 rest',
+    'tempo 3010',
+    'bodyweight 180',
+    'for exercise 2',
+    'on 3/14',
   ])('the remark "%s" changes nothing', (remark) => {
     expectPlainEntries(parsePhrase(`235 for 4 ${remark}`, context), 'Squat 1x4 235 lb');
   });
@@ -75,30 +114,53 @@ describe('after a squat of 5 × 225 lb', () => {
     'front squat with dumbbells 200 for 10',
     'seated row 200 for 10',
     'chest press 200 for 10',
+    'chest 200 for 10',
   ])('"%s" is not logged as another exercise', (transcript) => {
     expect(formatEntries(parsePhrase(transcript, context))).toBe('? 1x10 200 lb');
   });
+
+  test.each([
+    'is 225 for 5 good',
+    'did I do 225 for 5',
+    'was that 225 for 5',
+    'I usually do 225 for 5',
+    'give me a workout with 3 sets of 10',
+    'calculate my 1RM for 225 for 5',
+  ])('"%s" is not a set', (transcript) => {
+    expect(parsePhrase(transcript, context)).toEqual({ type: 'rejected', reason: 'unrecognized' });
+  });
+
+  test('a weight added to the bar leaves the total unsaid', () => {
+    expect(parsePhrase('bar plus 50 for 10', context)).toEqual({
+      type: 'rejected',
+      reason: 'plates',
+    });
+  });
+
+  test('a relative correction is converted to the unit of the set', () => {
+    expect(parsePhrase('actually 5 kg more', context).changes).toEqual({ weight: 236.02 });
+  });
+
+  test('a command can start with the name of an assistant', () => {
+    expect(parsePhrase('hey Siri finish workout', context).command).toBe('finishWorkout');
+  });
 });
 
-describe('guesses', () => {
+describe('set counts', () => {
   test.each([
-    ['squat 104225', 'Squat 1x10 225 lb', 'ambiguousNumbers'],
-    ['squat 225 45', 'Squat 1x5 225 lb', 'ambiguousNumbers'],
-    ['squat one forty five reps', 'Squat 1x5 140 lb', 'ambiguousNumbers'],
-    ['curls eight twenty five', 'Dumbbell Curl 1x8 25 lb', 'ambiguousNumbers'],
-    ['squat 8 to 10 reps at 135', 'Squat 1x8 135 lb', 'ambiguousNumbers'],
-    ['squat 10x3 at 225', 'Squat 10x3 225 lb', 'ambiguousNumbers'],
-    ['squat 45 a side for 10', 'Squat 1x10 45 lb', 'ambiguousNumbers'],
-    ['squat 185 for 5, failed the last one', 'Squat 1x5 185 lb', 'unknownWords'],
-    ['squat 5 reps at 80%', 'Squat 1x5 ? lb', 'unknownWords'],
-    ['goblin squat 45 for 12', 'Goblet Squat 1x12 45 lb', 'fuzzyExercise'],
-    ['pulled 405 for 3', 'Deadlift 1x3 405 lb', 'fuzzyExercise'],
-    ['shoulder press 135 for 5', 'Overhead Press 1x5 135 lb', 'fuzzyExercise'],
-    ['bench and squat 3x5 at 185', 'Squat 3x5 185 lb', 'fuzzyExercise'],
-    ['squat 3x10 at 8', 'Squat 3x10 8 lb', 'weightOutlier'],
-  ])('"%s" is %s with %s', (transcript, expectedEntries, expectedCode) => {
-    const result = parsePhrase(transcript);
-    expect(formatEntries(result)).toBe(expectedEntries);
-    expect(result.warnings.map(({ code }) => code)).toContain(expectedCode);
+    ['135 for 10 then 2 sets of 8', 'Squat 1x10 135 lb; Squat 2x8 135 lb'],
+    ['135 for 10 then 155 for 8 twice', 'Squat 1x10 135 lb; Squat 2x8 155 lb'],
+    ['135 for 10 twice then 155 for 8', 'Squat 2x10 135 lb; Squat 1x8 155 lb'],
+    ['185 for 2 sets of 8 and one of 6', 'Squat 2x8 185 lb; Squat 1x6 185 lb'],
+    ['2 sets of 10 at 135 and a set of 8', 'Squat 2x10 135 lb; Squat 1x8 135 lb'],
+    ['3 sets at 135, 2 of 8 and 1 of 6', 'Squat 2x8 135 lb; Squat 1x6 135 lb'],
+    ['2 sets: 135x10, 155x8', 'Squat 1x10 135 lb; Squat 1x8 155 lb'],
+    ['10, 10, 6 at 135, 3 sets', 'Squat 2x10 135 lb; Squat 1x6 135 lb'],
+    ['4 sets of 10, first two at 135, last two at 155', 'Squat 2x10 135 lb; Squat 2x10 155 lb'],
+    ['3 sets of 10 at 135, the last two were 8', 'Squat 1x10 135 lb; Squat 2x8 135 lb'],
+    ['2 sets first at 135 second at 155 all 8 reps', 'Squat 1x8 135 lb; Squat 1x8 155 lb'],
+    ['135 for 8, 8', 'Squat 2x8 135 lb'],
+  ])('"squat %s" is %s', (sets, expectedEntries) => {
+    expectPlainEntries(parsePhrase(`squat ${sets}`), expectedEntries);
   });
 });

@@ -4,6 +4,7 @@
  * - `role` (`setCount`, `reps` or `weight`), `unit`, `isLabelled` (a word stated the role);
  * - `direction` (1 or -1 if it changes the previous value, as in "up 10");
  * - `link`, `boundary`: see numbers/linkNumbers.js;
+ * - `isUnlinked` (only its size gave it the role `reps`);
  * - `isGuess`, `canSwap`: its value or role may be wrong, which becomes a blocking warning.
  */
 
@@ -28,6 +29,11 @@ export function isNumber(token) {
 
 export function countNumbers(tokens) {
   return tokens.filter(isNumber).length;
+}
+
+/** Tests whether enough numbers for a set precede `index`. */
+export function followsWholeSet(tokens, index) {
+  return countNumbers(tokens.slice(0, index)) >= 2;
 }
 
 /** Tests whether a number without a label can only be a weight. */
@@ -63,6 +69,15 @@ export function findLastIndex(tokens, predicate, startIndex = 0, endIndex = toke
     if (predicate(tokens[index])) return index;
   }
   return -1;
+}
+
+/** Returns the first result of `rule(tokens, index)` that is not null, or else null. */
+export function applyFirstRule(rules, tokens, index) {
+  for (const rule of rules) {
+    const result = rule(tokens, index);
+    if (result !== null) return result;
+  }
+  return null;
 }
 
 export function includesType(tokens, types) {

@@ -1,10 +1,12 @@
 import { EQUIPMENT_TYPES } from '../../../constants/training';
 import { getWeightInPounds } from '../../training/weight';
-import { hasType, isNumber } from '../tokens';
+import { hasType, isNumber, isWeightLike } from '../tokens';
+import { PER_ARM_PHRASES } from '../vocabulary/grammarPhrases';
 import { BODY_PARTS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
 
 const MIN_BARBELL_TIE_LB = 95;
+const SIMILAR_WEIGHT_TOLERANCE = 0.2;
 const PULLING_MUSCLE_GROUPS = ['back', 'hamstrings', 'glutes'];
 
 /** Breaks a tie by the most recent use, then by the order of `candidates`. */
@@ -60,20 +62,54 @@ function applyQualifier(name, qualifier, matcher) {
     return { ...name, words, candidates, text: `${name.text} ${qualifier.text}` };
   }
   // "Bench and squat 3 by 5" names two exercises for one set.
-  const isRival = qualifier.type === 'exercise' && qualifier.candidates[0] !== name.candidates[0];
-  return isRival ? { ...name, isGuess: true } : name;
+  const isConflicting =
+    qualifier.type === 'exercise' && qualifier.candidates[0] !== name.candidates[0];
+  return isConflicting ? { ...name, isGuess: true } : name;
 }
 
 /** "The 80s" and "in each hand" select the dumbbell form of a name, if there is one. */
 function preferDumbbells(name, clause, matcher) {
+  // "Two 45s a side" are plates.
+  const impliesDumbbells = clause.some(
+    (token) => (token.isDumbbell && !token.isPerSide) || token.type === 'perHand',
+  );
+  if (!impliesDumbbells || name.words.includes('barbell')) return name;
+  const candidates = matcher.findCandidates([...name.words, 'dumbbell']);
+  return candidates.length > 0 && name.candidates.length > 0 ? { ...name, candidates } : name;
+}
+
+/** Reps for each arm or side break a tie: "rows, 50 for 10 each arm" is not a barbell row. */
+function preferUnilateral(name, clause) {
+  const isUnilateral = clause.some(
+    (token) =>
+      PER_ARM_PHRASES.has(token.text) ||
+      (token.isPerSide && token.role !== 'weight' && !isWeightLike(token)),
+  );
+  const candidates = name.candidates.filter(({ equipment }) => equipment === 'dumbbell');
+  return isUnilateral && candidates.length > 0 ? { ...name, candidates } : name;
+}
+
+/** During a dumbbell bench press, "bench" at about the same weight probably continues it. */
+function preferCurrentEquipment(name, clause, impliedExercise, matcher, { lastSets }) {
+  const lastSet = lastSets.find((set) => set.exerciseId === impliedExercise?.id);
   if (
-    !clause.some((token) => token.isDumbbell || token.type === 'perHand') ||
-    name.words.includes('barbell')
+    !lastSet ||
+    name.candidates.length === 0 ||
+    name.candidates.includes(impliedExercise) ||
+    namesEquipment(name)
   ) {
     return name;
   }
-  const candidates = matcher.findCandidates([...name.words, 'dumbbell']);
-  return candidates.length > 0 && name.candidates.length > 0 ? { ...name, candidates } : name;
+  const isSameMovement = matcher
+    .findCandidates([...name.words, impliedExercise.equipment])
+    .includes(impliedExercise);
+  const isSimilarWeight = clause.some(
+    (token) =>
+      isNumber(token) && Math.abs(token.value / lastSet.weight - 1) <= SIMILAR_WEIGHT_TOLERANCE,
+  );
+  return isSameMovement && isSimilarWeight
+    ? { ...name, candidates: [impliedExercise], isGuess: true }
+    : name;
 }
 
 /** With no history to break a tie, "shoulder press 135" is too heavy to mean dumbbells. */
@@ -112,11 +148,14 @@ function findImpliedName(clause, matcher, impliedExercise) {
 export function chooseExercise(clause, impliedExercise, matcher, context) {
   const mainName = findMainName(clause) ?? findImpliedName(clause, matcher, impliedExercise);
   if (!mainName) return null;
-  const qualifiedName = listQualifiers(clause, mainName).reduce(
-    (name, qualifier) => applyQualifier(name, qualifier, matcher),
-    mainName,
-  );
-  const name = preferBarbell(preferDumbbells(qualifiedName, clause, matcher), clause, context);
+  let name = mainName;
+  for (const qualifier of listQualifiers(clause, mainName)) {
+    name = applyQualifier(name, qualifier, matcher);
+  }
+  name = preferCurrentEquipment(name, clause, impliedExercise, matcher, context);
+  name = preferDumbbells(name, clause, matcher);
+  name = preferUnilateral(name, clause);
+  name = preferBarbell(name, clause, context);
   return {
     exercise: chooseCandidate(name.candidates, context),
     spokenName: name.text,

@@ -8,8 +8,8 @@ import { getSoundKey } from '../words/getSoundKey';
 
 const FUSE_OPTIONS = { threshold: 0.34, ignoreLocation: true };
 const MIN_SOUND_KEY_LENGTH = 3;
-const MIN_MISSPELT_WORD_LENGTH = 4;
-const MAX_MISSPELT_WORD_LENGTH = 16;
+const MIN_MISSPELLED_WORD_LENGTH = 4;
+const MAX_MISSPELLED_WORD_LENGTH = 16;
 const MAX_NAME_WORD_COUNT = 6;
 
 const STYLES = STYLE_PHRASES.map(normalizeName);
@@ -69,7 +69,7 @@ export function createNameMatcher(exercises) {
   }
 
   function findSimilarSpelling(word) {
-    if (word.length < MIN_MISSPELT_WORD_LENGTH || word.length > MAX_MISSPELT_WORD_LENGTH) {
+    if (word.length < MIN_MISSPELLED_WORD_LENGTH || word.length > MAX_MISSPELLED_WORD_LENGTH) {
       return undefined;
     }
     // Fuse also matches substrings, so the first letters and the lengths are compared as well.

@@ -11,7 +11,7 @@ import {
   skipTokens,
   splitBefore,
 } from '../tokens';
-import { EVERYDAY_NAMES, MOVEMENT_WORDS } from '../vocabulary/nameWords';
+import { BODY_PARTS, EVERYDAY_NAMES, MOVEMENT_WORDS } from '../vocabulary/nameWords';
 import { isStyleOnly } from './createNameMatcher';
 
 /** Bounds the time spent in Fuse on a transcript with many unknown words. */
@@ -62,9 +62,9 @@ function joinNameRuns(tokens, matcher) {
     if (name.candidates.length > 0 || name.unknownWords.length === 0) return name;
 
     // A word among other talk is not guessed to be an exercise: "that was a slog".
-    const isAmongTalk =
+    const isInFreeText =
       name.unknownWords.length === name.words.length && runs[runIndex - 1]?.[0].type === 'common';
-    const canGuess = !isAmongTalk && guessCount < MAX_GUESS_COUNT;
+    const canGuess = !isInFreeText && guessCount < MAX_GUESS_COUNT;
     if (canGuess) guessCount += 1;
     const words = canGuess ? matcher.guessName(name.words, name.unknownWords) : null;
     if (!words) return splitTrailingUnknownWords(run, matcher) ?? name;
@@ -147,7 +147,11 @@ export function markExercises(tokens, matcher) {
   );
   let hasExercise = includesType(marked, ['exercise']);
   marked.forEach((token, index) => {
-    if (token.type !== 'fragment' || isStyleOnly(token.words)) return;
+    if (token.type !== 'fragment') return;
+    // "Chest 135 for 10" stands for an exercise, unlike "paused 135 for 10".
+    const isLeadingBodyPart =
+      index === 0 && isNumber(marked[1]) && BODY_PARTS.has(token.words.join(' '));
+    if (isStyleOnly(token.words) && !isLeadingBodyPart) return;
     // An unknown name must not inherit the current exercise, nor the one named before it.
     const isName = hasExercise ? isFurtherName(marked, index) : isOnlyName(marked, index);
     if (!isName) return;

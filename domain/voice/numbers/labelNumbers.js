@@ -3,6 +3,7 @@ import {
   findNext,
   findPrevious,
   hasType,
+  includesType,
   isNumber,
   isWeightLike,
   LINK_TYPES,
@@ -10,6 +11,7 @@ import {
   MAX_USUAL_SETS,
   skipTokens,
 } from '../tokens';
+import { readImpliedRole } from './readImpliedRole';
 
 const MAX_WEIGHT_CHANGE = 50;
 const MAX_REPS_CHANGE = 3;
@@ -48,26 +50,6 @@ function findTrailingLabel(tokens, index) {
   return isAdjacent && !leadsNextNumber ? labelIndex : -1;
 }
 
-/** Returns the fields that the word after a number implies, as in "four times" and "7 per leg". */
-function readImpliedRole(tokens, index) {
-  const [number, next, afterNext] = [tokens[index], tokens[index + 1], tokens[index + 2]];
-  if (number.isPlural) {
-    // "Fives at 225" are sets of five; "the fives" are dumbbells.
-    const isRepCount =
-      number.value <= 10 && tokens.some((token) => isNumber(token) && isWeightLike(token));
-    return isRepCount ? { role: 'reps' } : { role: 'weight', isDumbbell: true };
-  }
-  if (next?.type === 'perHand' && (isWeightLike(number) || afterNext?.type === 'for')) {
-    return { role: 'weight' };
-  }
-  if (next?.type === 'perLeg' && !isWeightLike(number)) return { role: 'reps' };
-  if (next?.type === 'times' && !isNumber(afterNext)) return { role: 'times' };
-  if (next?.text === 'x' && !isNumber(afterNext) && !isWeightLike(number)) return { role: 'times' };
-  if (afterNext?.type === 'times' && next.type === 'more') return { role: 'setCount' };
-  if (next?.followsSetCount && !isWeightLike(number)) return { role: 'setCount' };
-  return null;
-}
-
 /** Returns 1 or -1 if the number is a change ("up 10", "5 pounds lighter"), or else 0. */
 function readDirection(tokens, index, endIndex, label) {
   const { value } = tokens[index];
@@ -75,11 +57,20 @@ function readDirection(tokens, index, endIndex, label) {
   // "8 more" and "add 10 at 135" count reps.
   if (!label && (tokens[index + 1]?.text === 'more' || tokens[index + 1]?.type === 'at')) return 0;
   const before = findPrevious(tokens, index, ['filler', 'weight', 'by', 'repeat']);
+  // "Add 25 pound curls for 10" logs a set.
+  const following = tokens.slice(endIndex);
+  if (before?.type === 'add' && includesType(following, ['name']) && following.some(isNumber))
+    return 0;
   const around = [tokens[index + 1], tokens[endIndex]];
   if (before?.type === 'decrease' || around.some((token) => token?.type === 'less')) return -1;
   return hasType(before, ['increase', 'add']) || around.some((token) => token?.type === 'more')
     ? 1
     : 0;
+}
+
+/** Steps over the colon of "reps: 10", which `splitTranscript` has turned into a comma. */
+function skipColon(tokens, index) {
+  return tokens[index]?.text === ',' ? index + 1 : index;
 }
 
 function labelNumber(tokens, index, leadingLabel) {
@@ -88,7 +79,8 @@ function labelNumber(tokens, index, leadingLabel) {
   const isUnit = hasType(tokens[labelIndex], ['lb', 'kg']);
   // In "sets 3 reps 10" each label precedes its number.
   const usesTrailingLabel =
-    labelIndex >= 0 && (!leadingLabel || isUnit || !isNumber(tokens[labelIndex + 1]));
+    labelIndex >= 0 &&
+    (!leadingLabel || isUnit || !isNumber(tokens[skipColon(tokens, labelIndex + 1)]));
   const label = usesTrailingLabel ? tokens[labelIndex] : leadingLabel;
   const endIndex = usesTrailingLabel ? labelIndex + 1 : index + 1;
   const token = {
@@ -121,8 +113,7 @@ function isBarWeight(tokens, index) {
 function findLabelledNumber(tokens, index) {
   const gapTypes =
     tokens[index].type === 'sets' ? ['filler', 'to'] : ['filler', 'to', 'of', 'restatement'];
-  const hasColon = tokens[index + 1]?.text === ',';
-  const numberIndex = skipTokens(tokens, index + (hasColon ? 2 : 1), gapTypes);
+  const numberIndex = skipTokens(tokens, skipColon(tokens, index + 1), gapTypes);
   const number = tokens[numberIndex];
   const isCountLabel = hasType(tokens[index], ['sets', 'reps']);
   return isNumber(number) && !(isCountLabel && isWeightLike(number)) ? numberIndex : -1;
@@ -169,7 +160,9 @@ export function labelNumbers(tokens, unit) {
     } else if (token.type === 'oneMoreRep') {
       result.push({ type: 'number', text: token.text, value: 1, role: 'reps', direction: 1 });
     } else {
-      if (hasType(token, ['reps', 'sets', 'weight', 'lb', 'kg'])) {
+      // In "15 pound weights, 10 times" the word ends the weight before it.
+      const followsUnit = token.text === 'weights' && hasType(tokens[index - 1], ['lb', 'kg']);
+      if (hasType(token, ['reps', 'sets', 'weight', 'lb', 'kg']) && !followsUnit) {
         leadingLabels.set(findLabelledNumber(tokens, index), token);
       }
       result.push(token);

@@ -76,9 +76,13 @@ function isSplitWeight(tokens, index, endIndex) {
   const previous = tokens[index - 1];
   if (previous?.type === 'at') return true;
   if (tokens[index].value > 4 || hasType(previous, ['set', 'of', 'by', 'effort'])) return false;
-  const isBeforeReps =
-    hasType(tokens[endIndex], ['for', 'by']) &&
-    isPlainNumber(tokens[endIndex + 1], 1, MAX_USUAL_REPS);
+  // "2 25 for 5", and "2 25 5 reps", where the 25 is too large to be in a list of reps.
+  const isLinked = hasType(tokens[endIndex], ['for', 'by']);
+  const isBeforeReps = isLinked
+    ? isPlainNumber(tokens[endIndex + 1], 1, MAX_USUAL_REPS)
+    : !isNumber(previous) &&
+      tokens[index + 1].value >= 20 &&
+      isPlainNumber(tokens[endIndex], 1, 12);
   return (
     (isBeforeReps && previous?.type !== 'for') ||
     (previous?.type === 'reps' && !isNumber(tokens[endIndex]))
@@ -97,6 +101,11 @@ function readCompound(tokens, index) {
   // "Eight ten twelve" and "three twelve reps" are separate small numbers.
   const isList = first.value >= 5 && remainder.value < 20 && isPlainNumber(next, 10, 20);
   if (isList || (next?.type === 'reps' && remainder.value <= 20)) return null;
+  // "Two twenty-fives" are dumbbells, and "seventy for eight eighty for six" is two sets.
+  const isPair = first.value === 2 && tokens[remainder.endIndex - 1].isPlural;
+  const endsSet =
+    first.value >= 5 && [tokens[index - 1], next].every((token) => hasType(token, ['for', 'by']));
+  if (isPair || endsSet) return null;
   if (!isSpelledOut && !isSplitWeight(tokens, index, remainder.endIndex)) return null;
 
   const compound = joinParts(first.value * 100, remainder);

@@ -1,5 +1,12 @@
 import { WEIGHT_RANGES } from '../../../constants/limits';
-import { hasType, isNumber, isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from '../tokens';
+import {
+  applyFirstRule,
+  hasType,
+  isNumber,
+  isWeightLike,
+  MAX_USUAL_REPS,
+  MAX_USUAL_SETS,
+} from '../tokens';
 
 const FOR_TOKEN = { type: 'for', text: 'for' };
 const MAX_USUAL_WEIGHT = 700;
@@ -132,8 +139,10 @@ function collapseRange(tokens, index) {
   };
 }
 
-/** The 2 of "two 30 pound dumbbells" and "2 x 30 kg dumbbells" counts dumbbells. */
+/** The 2 of "two 30 pound dumbbells", "2 x 30 kg dumbbells" and "two dumbbells" counts dumbbells. */
 function removeDumbbellCount(tokens, index) {
+  if (tokens[index].value === 2 && tokens[index + 1]?.text === 'dumbbells')
+    return { tokens: [], length: 1 };
   const weightIndex = index + (tokens[index + 1]?.type === 'by' ? 2 : 1);
   const weight = tokens[weightIndex];
   if (tokens[index].value > 2 || tokens[index].role || weight?.role !== 'weight') return null;
@@ -151,19 +160,11 @@ const REPAIRS = [
   removeDumbbellCount,
 ];
 
-function findRepair(tokens, index) {
-  for (const repairNumber of REPAIRS) {
-    const repair = repairNumber(tokens, index);
-    if (repair) return repair;
-  }
-  return null;
-}
-
 /** Separates numbers that a recogniser joined. A changed number has `isGuess`, which blocks auto-confirm. */
 export function repairNumbers(tokens) {
   const result = [];
   for (let index = 0; index < tokens.length;) {
-    const repair = isNumber(tokens[index]) ? findRepair(tokens, index) : null;
+    const repair = isNumber(tokens[index]) ? applyFirstRule(REPAIRS, tokens, index) : null;
     if (repair) result.push(...repair.tokens);
     else result.push(tokens[index]);
     index += repair?.length ?? 1;

@@ -1,7 +1,7 @@
-import { listGroupNumbers } from '../sets/groupSets';
-import { findLastIndex, hasType, includesType, isNumber } from '../tokens';
+import { listGroupNumbers } from '../sets/numberGroups';
+import { findLastIndex, findPrevious, hasType, includesType, isNumber } from '../tokens';
 import { SPOTTER_CALLS } from '../vocabulary/commandPhrases';
-import { findRemarks } from '../words/removeRemarks';
+import { findRemarks } from '../remarks/removeRemarks';
 
 const MAX_PLATE_WEIGHT = 55;
 
@@ -17,18 +17,18 @@ function hasRecognizedName(draft) {
   return draft.name !== null && !draft.name.isUnrecognized;
 }
 
-function isOtherTalk(token) {
-  if (token.type === 'remark') return hasType(token.tokens[0], ['aside', 'negation']);
+function isFreeText(token) {
+  if (token.type === 'remark') return hasType(token.tokens[0], ['offTopic', 'request', 'negation']);
   return hasType(token, ['unknown', 'common']);
 }
 
 /** Tests whether only a lifter's usual words lead up to the last number. A remark may follow it. */
 export function isPlainSpeech(tokens) {
   const lastNumberIndex = findLastIndex(tokens, isNumber);
-  if (lastNumberIndex < 0) return !tokens.some(isOtherTalk);
+  if (lastNumberIndex < 0) return !tokens.some(isFreeText);
   // In "99 problems" the number counts something else.
   const countsUnknownWord = tokens[lastNumberIndex + 1]?.type === 'unknown';
-  return !countsUnknownWord && !tokens.slice(0, lastNumberIndex).some(isOtherTalk);
+  return !countsUnknownWord && !tokens.slice(0, lastNumberIndex).some(isFreeText);
 }
 
 /** "One two three four" and "three, two, one". */
@@ -58,7 +58,10 @@ function isAboutCardio(tokens, drafts) {
 
 /** "Three plates" and "the bar plus 20" leave the total unsaid, unlike "225 with bumper plates". */
 function isAboutPlates(tokens) {
-  if (tokens.some((token, index) => token.isBar && tokens[index + 1]?.text === 'plus')) return true;
+  const addsToBar = (token, index) =>
+    (token.isBar || token.type === 'bar') &&
+    [findPrevious(tokens, index), tokens[index + 1]].some((other) => other?.text === 'plus');
+  if (tokens.some(addsToBar)) return true;
   const hasTotal = tokens.some((token) => isNumber(token) && token.value > MAX_PLATE_WEIGHT);
   return includesType(tokens, ['plates']) && !hasTotal;
 }
@@ -117,7 +120,8 @@ export function isAddressedToApp(words, tokens, drafts) {
     if (!isPlain) return Boolean(draft.name?.exercise) && hasLabel(draft);
     if (draft.name?.isUnrecognized) return false;
     // "Working 9 to 5" reads as two sets of reps.
-    if (drafts.length > 1 && !draft.name && numbers.every(({ isLoose }) => isLoose)) return false;
+    if (drafts.length > 1 && !draft.name && numbers.every(({ isUnlinked }) => isUnlinked))
+      return false;
     return !isOnlyNumbers || hasLabel(draft) || (isWholeSet(draft) && !draft.weight?.isGuess);
   });
 }

@@ -1,7 +1,7 @@
 import { BAR_WEIGHTS } from '../../../constants/training';
 import { findInvalidFields } from '../../training/setValidation';
 import { getWeightInPounds } from '../../training/weight';
-import { listGroupNumbers } from '../sets/groupSets';
+import { listGroupNumbers } from '../sets/numberGroups';
 import { MAX_USUAL_REPS } from '../tokens';
 
 /** "Fifteen" heard as "fifty" changes a weight by more than this factor; a working set rarely does. */
@@ -27,12 +27,12 @@ export function isWeightOutlier(entry, exercise, lastSet) {
   return weightLb * OUTLIER_FACTOR < lastWeightLb && !isLightSet(entry);
 }
 
-function isNumberDoubtful(number, { draft, exercise, lastSet }, entry) {
+function isNumberDoubtful(number, { draft, exercise, lastSet, previousSet }, entry) {
   if (number.isGuess || number.role === draft.doubtfulRole) return true;
   if (number.role === 'reps') {
     // "Two more reps" can be added to the last set, or be a set of two.
     return (
-      (number.direction !== 0 && number.direction !== undefined && !draft.weight) ||
+      (Boolean(number.direction) && !draft.weight) ||
       (number.value > MAX_USUAL_REPS && !number.isLabelled)
     );
   }
@@ -51,7 +51,18 @@ function isNumberDoubtful(number, { draft, exercise, lastSet }, entry) {
   // "Add 25 for 10" can also mean "log 25 for 10", and "up 10" does not state the reps.
   const isUnclearChange =
     Boolean(number.direction) && (draft.reps ? number.followsAdd : !draft.repeatsReps);
-  return mayBePlates || mayBeOtherUnit || isUnclearChange;
+  const lacksBaseWeight = Boolean(number.direction) && !previousSet?.weight;
+  return mayBePlates || mayBeOtherUnit || isUnclearChange || lacksBaseWeight;
+}
+
+export function createNumberWarning({ role, canSwap }) {
+  return { code: 'ambiguousNumbers', field: role, canSwap: canSwap === true };
+}
+
+export function listWordWarnings({ unknownWords }) {
+  return unknownWords.length > 0
+    ? [{ code: 'unknownWords', field: null, words: unknownWords }]
+    : [];
 }
 
 /** Returns the warnings `{ code, field, ... }` for `entry`, which was resolved from `source.draft`. */
@@ -67,11 +78,7 @@ export function listEntryWarnings(entry, source) {
   }
   for (const number of listGroupNumbers(draft)) {
     if (invalidFields.includes(number.role) || !isNumberDoubtful(number, source, entry)) continue;
-    warnings.push({
-      code: 'ambiguousNumbers',
-      field: number.role,
-      canSwap: number.canSwap === true,
-    });
+    warnings.push(createNumberWarning(number));
   }
 
   if (isReused && (draft.reps || !draft.repeatsReps)) {
@@ -84,8 +91,5 @@ export function listEntryWarnings(entry, source) {
   ) {
     warnings.push({ code: 'weightOutlier', field: 'weight' });
   }
-  if (draft.unknownWords.length > 0) {
-    warnings.push({ code: 'unknownWords', field: null, words: draft.unknownWords });
-  }
-  return warnings;
+  return [...warnings, ...listWordWarnings(draft)];
 }

@@ -1,10 +1,10 @@
 import { findInvalidFields } from '../../training/setValidation';
-import { findNearestRole } from '../sets/applySelfCorrections';
-import { listGroupNumbers } from '../sets/groupSets';
+import { findNearestRole, listGroupNumbers } from '../sets/numberGroups';
 import { startsCorrection } from '../sets/splitClauses';
 import { findLoneUnit, hasType, isNumber, skipTokens } from '../tokens';
-import { findRemarks } from '../words/removeRemarks';
-import { isWeightOutlier } from './listEntryWarnings';
+import { findRemarks } from '../remarks/removeRemarks';
+import { applyChange } from './applyChange';
+import { createNumberWarning, isWeightOutlier, listWordWarnings } from './listEntryWarnings';
 
 /** Tests whether the transcript changes the previous set: "make that seven", "8, not 10". */
 function isCorrection(tokens, draft, hasTarget) {
@@ -24,7 +24,7 @@ function completesEntry(draft, pendingEntry) {
   if (draft.name && exerciseId !== pendingEntry.exerciseId) return false;
   return numbers.some(
     (number) =>
-      pendingEntry[number.role] === null || (number.isLoose && pendingEntry.weight === null),
+      pendingEntry[number.role] === null || (number.isUnlinked && pendingEntry.weight === null),
   );
 }
 
@@ -43,11 +43,10 @@ function listChanges(draft, target, tokens) {
   const numbers = listGroupNumbers(draft);
   for (const number of numbers) {
     const role =
-      number.isLoose && numbers.length === 1 ? chooseRole(number, target, tokens) : number.role;
+      number.isUnlinked && numbers.length === 1 ? chooseRole(number, target, tokens) : number.role;
     // "Change 225 to 235" ends with the new value.
     const value = number.rangeEnd ?? number.value;
-    changes[role] =
-      number.direction && target?.[role] ? target[role] + number.direction * value : value;
+    changes[role] = number.direction && target?.[role] ? applyChange(target, number) : value;
     if (number.unit && !number.direction) changes.unit = number.unit;
   }
   const loneUnit = findLoneUnit(tokens);
@@ -67,22 +66,16 @@ function listWarnings(changes, draft, target, exercise) {
   const warnings = invalidFields.map((field) => ({ code: 'outOfRange', field }));
   if (draft.name?.isGuess) warnings.push({ code: 'fuzzyExercise', field: 'exerciseId' });
   for (const number of listGroupNumbers(draft)) {
-    if (number.isGuess && !number.rangeEnd) {
-      warnings.push({
-        code: 'ambiguousNumbers',
-        field: number.role,
-        canSwap: number.canSwap === true,
-      });
-    }
+    if (number.isGuess && !number.rangeEnd) warnings.push(createNumberWarning(number));
   }
   const hasNewWeight = 'weight' in changes && !invalidFields.includes('weight') && !draft.name;
   if (hasNewWeight && target?.weight && isWeightOutlier(changed, exercise, target)) {
     warnings.push({ code: 'weightOutlier', field: 'weight' });
   }
-  if (draft.unknownWords.length > 0) {
-    warnings.push({ code: 'unknownWords', field: null, words: draft.unknownWords });
-  }
-  return warnings.map((warning) => ({ ...warning, entryIndex: 0 }));
+  return [...warnings, ...listWordWarnings(draft)].map((warning) => ({
+    ...warning,
+    entryIndex: 0,
+  }));
 }
 
 /**

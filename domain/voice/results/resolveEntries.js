@@ -1,6 +1,8 @@
-import { convertWeight } from '../../training/weight';
-import { listGroupNumbers } from '../sets/groupSets';
+import { listGroupNumbers } from '../sets/numberGroups';
+import { applyChange } from './applyChange';
 import { listEntryWarnings } from './listEntryWarnings';
+
+const MAX_INCREMENT_RATIO = 0.5;
 
 function findNeighbourValue(drafts, index, role) {
   const isSameExercise = (draft) =>
@@ -15,17 +17,20 @@ function findSpokenUnit(drafts, index) {
   return (drafts.slice(0, index).reverse().find(hasUnit) ?? drafts.find(hasUnit))?.weight.unit;
 }
 
+/** After a set of 25 lb, "add 30 pounds for 10" logs 30 lb, because no increment is that large. */
+function isLoggedWeight({ weight, reps }, previousSet) {
+  return (
+    Boolean(reps && weight?.followsAdd) && weight.value >= previousSet.weight * MAX_INCREMENT_RATIO
+  );
+}
+
 function resolveWeight(drafts, index, previousSet, isFirstOfExercise, defaultUnit) {
   const number =
     drafts[index].weight ??
     (isFirstOfExercise ? findNeighbourValue(drafts, index, 'weight') : undefined);
   const hasPreviousWeight = previousSet !== undefined && previousSet.weight !== null;
-  if (number?.direction && hasPreviousWeight) {
-    const change = convertWeight(number.value, number.unit ?? previousSet.unit, previousSet.unit);
-    return {
-      weight: Math.round((previousSet.weight + number.direction * change) * 100) / 100,
-      unit: previousSet.unit,
-    };
+  if (number?.direction && hasPreviousWeight && !isLoggedWeight(drafts[index], previousSet)) {
+    return { weight: applyChange(previousSet, number), unit: previousSet.unit };
   }
   if (number) {
     return {
@@ -40,7 +45,7 @@ function resolveWeight(drafts, index, previousSet, isFirstOfExercise, defaultUni
 function resolveReps(drafts, index, previousSet, isFirstOfExercise) {
   const { reps, weight, repeatsReps } = drafts[index];
   if (reps?.direction && previousSet?.reps && !weight) {
-    return previousSet.reps + reps.direction * reps.value;
+    return applyChange(previousSet, reps);
   }
   if (reps) return reps.value;
   const keepsReps = !isFirstOfExercise || repeatsReps || weight?.direction;
@@ -92,7 +97,7 @@ export function resolveEntries(drafts, impliedExercise, { unit, lastSets }) {
     else entries.push(entry);
 
     const entryIndex = entries.length - 1;
-    const source = { draft, exercise, lastSet, isReused };
+    const source = { draft, exercise, lastSet, previousSet, isReused };
     for (const warning of listEntryWarnings(entries[entryIndex], source)) {
       // Joined drafts can raise the same warning twice.
       warningsByKey.set(`${entryIndex} ${warning.code} ${warning.field}`, {

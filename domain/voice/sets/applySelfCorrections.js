@@ -1,19 +1,12 @@
 import { findLoneUnit } from '../tokens';
-import { listGroupNumbers } from './groupSets';
+import { findNearestRole, listGroupNumbers } from './numberGroups';
 import { readDrafts } from './readDrafts';
 import { splitAtCorrections } from './splitClauses';
-
-/** Returns the role in `valuesByRole` whose value is nearest to `value`, by ratio. */
-export function findNearestRole(value, valuesByRole) {
-  const getDistance = (role) => Math.abs(Math.log((value + 1) / (valuesByRole[role] + 1)));
-  const roles = Object.keys(valuesByRole).filter((role) => Number.isFinite(valuesByRole[role]));
-  return roles.sort((a, b) => getDistance(a) - getDistance(b))[0];
-}
 
 /** A bare number, as in "25 for 10, I mean 30", replaces the value that it is nearest to. */
 function moveBareNumber(amendment, draft) {
   const number = amendment.reps;
-  if (!number?.isLoose || listGroupNumbers(amendment).length > 1) return amendment;
+  if (!number?.isUnlinked || listGroupNumbers(amendment).length > 1) return amendment;
   const numbers = listGroupNumbers(draft);
   const isSetCountLast = numbers[numbers.length - 1]?.role === 'setCount';
   const role = findNearestRole(number.value, {

@@ -120,7 +120,7 @@ function assignCounts(chain, numbers) {
   }
 }
 
-/** Sets the roles of the linked numbers in `chain`. A lone number is left to `assignLooseRoles`. */
+/** Sets the roles of the linked numbers in `chain`. A lone number is left to `assignUnlinkedRoles`. */
 export function assignChainRoles(chain, hints, numbers) {
   const isLone = chain.length === 1 && chain[0].link !== 'at' && chain[0].link !== 'of';
   if (isLone || listUnassigned(chain).length === 0) return;

@@ -1,10 +1,15 @@
 import { isWeightLike, MAX_EFFORT_RATING, MAX_USUAL_SETS, splitBefore } from '../tokens';
 import { assignChainRoles } from './assignChainRoles';
-import { assignLooseRoles } from './assignLooseRoles';
+import { assignUnlinkedRoles } from './assignUnlinkedRoles';
 
 /** A chain is a run of numbers that link words join, such as "3 sets of 10 at 225". */
 export function splitChains(numbers) {
-  return splitBefore(numbers, (number) => number.link === null || number.boundary === 'then');
+  // "At" and "for" reach across a pause, but the "of" in "135, and a set of 8" does not.
+  return splitBefore(
+    numbers,
+    ({ link, boundary }) =>
+      link === null || boundary === 'then' || (link === 'of' && boundary !== null),
+  );
 }
 
 function isCertainWeight(number) {
@@ -25,8 +30,17 @@ function isEffortRating(numbers, index) {
   return before.length >= 2 && (isSmallPair || before.some(isCertainWeight));
 }
 
-/** In "3 x 60 kg, 10 reps" the first number counts sets, or dumbbells if it is 2. */
-function resolveLeadingSetCount(numbers, isDumbbell) {
+/** In "2 x 25 kg for 10" the 2 counts dumbbells. It may count sets if no other number does. */
+function removePairCount(numbers) {
+  const [count, weight, ...others] = numbers;
+  const isPair =
+    count?.value === 2 && !count.role && weight?.link === 'by' && weight.role === 'weight';
+  if (!isPair || others.length === 0 || others.some(isCertainWeight)) return numbers;
+  return [{ ...weight, link: null, isGuess: weight.isGuess || others.length === 1 }, ...others];
+}
+
+/** In "3 x 60 kg, 10 reps" the first number counts sets. */
+function resolveLeadingSetCount(numbers) {
   const [first, weight, reps] = numbers;
   const hasShape =
     numbers.length === 3 &&
@@ -36,7 +50,6 @@ function resolveLeadingSetCount(numbers, isDumbbell) {
     reps.role === 'reps';
   if (!hasShape || first.isLabelled || first.value > MAX_USUAL_SETS) return;
   first.role = 'setCount';
-  first.isGuess ||= isDumbbell && first.value === 2;
 }
 
 /** "Four times" counts reps, unless another number does. */
@@ -52,10 +65,11 @@ function resolveTimes(numbers) {
  * A role that could be wrong has `isGuess`. `lastWeight` is in the spoken unit, or null.
  */
 export function assignRoles(spokenNumbers, { lastWeight, isDumbbell }) {
+  const setNumbers = spokenNumbers.filter((_, index) => !isEffortRating(spokenNumbers, index));
   // The rules below fill in these copies.
-  const numbers = spokenNumbers
-    .filter((_, index) => !isEffortRating(spokenNumbers, index))
-    .map((number) => ({ ...number }));
+  const numbers = (isDumbbell ? removePairCount(setNumbers) : setNumbers).map((number) => ({
+    ...number,
+  }));
   for (const number of numbers) {
     if (!number.role && number.direction && number.link !== 'for') number.role = 'weight';
   }
@@ -72,8 +86,8 @@ export function assignRoles(spokenNumbers, { lastWeight, isDumbbell }) {
     ),
   };
   for (const chain of chains) assignChainRoles(chain, hints, numbers);
-  assignLooseRoles(numbers, hints);
-  resolveLeadingSetCount(numbers, isDumbbell);
+  assignUnlinkedRoles(numbers, hints);
+  resolveLeadingSetCount(numbers);
   resolveTimes(numbers);
   return numbers;
 }

@@ -1,3 +1,4 @@
+import { EQUIPMENT_TYPES } from '../../../constants/training';
 import { getDisplayWeight } from '../../training/weight';
 import { chooseExercise } from '../exercises/chooseExercise';
 import { markExercises } from '../exercises/markExercises';
@@ -11,10 +12,11 @@ import {
   isNumber,
   splitBefore,
 } from '../tokens';
-import { findRemarks } from '../words/removeRemarks';
+import { findRemarks } from '../remarks/removeRemarks';
 import { assignRoles } from './assignRoles';
-import { groupSets, listGroupNumbers } from './groupSets';
+import { groupSets } from './groupSets';
 import { listNumbers } from './listNumbers';
+import { listGroupNumbers } from './numberGroups';
 import { splitByExercise } from './splitClauses';
 
 /**
@@ -38,11 +40,20 @@ function mayChangeMeaning(clause, index, lastNumberIndex, hasName) {
   return !hasName && hasType(findPrevious(clause, index), ['number', 'comma']);
 }
 
-function listUnknownWords(clause) {
+/** "Dumbbells, 50 for 10" does not continue a barbell exercise. */
+function namesOtherEquipment({ words }, exercise) {
+  return words.some((word) => EQUIPMENT_TYPES.includes(word) && word !== exercise.equipment);
+}
+
+function listUnknownWords(clause, exercise) {
   const lastNumberIndex = findLastIndex(clause, isNumber);
   const hasName = includesType(clause, ['exercise']);
   const isFlagged = (token, index) =>
-    token.type === 'doubt' ||
+    hasType(token, ['doubt', 'target']) ||
+    (token.type === 'fragment' &&
+      !hasName &&
+      exercise !== null &&
+      namesOtherEquipment(token, exercise)) ||
     (token.type === 'fragment' &&
       token.unknownWords.length > 0 &&
       mayChangeMeaning(clause, index, lastNumberIndex, hasName));
@@ -76,7 +87,7 @@ function readClause(clause, name, exercise, context) {
     name,
     repeatsReps,
     isWarmup: isOnlyWarmup || listGroupNumbers(group).some((number) => number.isWarmup),
-    unknownWords: index === 0 ? listUnknownWords(clause) : [],
+    unknownWords: index === 0 ? listUnknownWords(clause, exercise) : [],
   }));
 }
 

@@ -1,10 +1,12 @@
+import { ASSISTANT_NAMES } from './remarkWords';
 import { combineLists, splitList } from './splitList';
 
 /** Removed from a transcript before it is compared with the phrases below. */
 export const COMMAND_FILLERS = new Set([
   ',',
+  ...ASSISTANT_NAMES,
   ...splitList(`the, my, this, that, it, please, thanks, ok, okay, alright, oh, hey, so, now, just, and, can,
-    could, you, lets, repcall, actually, oops, wait, sorry`),
+    could, you, lets, actually, oops, wait, sorry`),
 ]);
 
 const LAST_SET = 'last, last set, last one, last entry, previous set, set';

@@ -1,3 +1,4 @@
+import { ASSISTANT_NAMES } from './remarkWords';
 import { combineLists, splitList } from './splitList';
 
 const ORDINALS = `first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth,
@@ -53,7 +54,7 @@ export const GRAMMAR_PHRASES = {
   // A number beside one of these is not part of a set.
   otherUnit:
     splitList(`second, seconds, sec, secs, s, minute, minutes, min, mins, hour, hours, day, days, week,
-    weeks, month, months, year, years, degree, degrees, inch, inches, cm, count, out of ten, out of 10, dollars,
+    weeks, month, months, year, years, degree, degrees, inch, inches, cm, count, dollars, liters, litres, ounces, oz,
     bucks, grams, calories, cals, bpm, more minutes, more seconds`),
   distance:
     splitList(`mile, miles, km, kilometer, kilometers, kilometre, kilometres, meter, meters, metre, metres,
@@ -68,7 +69,13 @@ export const GRAMMAR_PHRASES = {
     ...splitList('left, to go, remaining, to spare, shy, short'),
     ...combineLists('in, left in', 'reserve, the tank, me'),
   ],
-  not: splitList('not, instead of, rather than, from, up from, down from, out of, supposed to be'),
+  not: splitList('not, instead of, rather than, supposed to be'),
+  comparison: splitList('from, up from, down from, out of'),
+  target: [
+    ...combineLists('going, aimed, aiming, shooting, hoping, tried, trying', 'for'),
+    ...combineLists('supposed to, meant to, wanted to, planned to', 'do, get, hit'),
+    ...splitList('wanted, planned, target was, goal was, plan was'),
+  ],
 
   // Follow-ups refer to the previous set.
   repeat: [
@@ -95,10 +102,10 @@ export const GRAMMAR_PHRASES = {
   less: splitList('less, fewer, lighter'),
   add: splitList('add, added, adding'),
   increase: splitList(
-    'plus, up, up by, increase, increased, increase by, increased by, bump, bumped, bump it, bumped it',
+    'plus, up, up by, increase, increased, increase by, increased by, raised, raise the weight, raise weight, bump, bumped, bump it, bumped it',
   ),
   decrease:
-    splitList(`minus, down, down by, drop, dropped, drop by, decrease, decrease by, reduce, reduce by,
+    splitList(`minus, down, down by, drop, dropped, drop by, decrease, decrease by, decreased, reduce, reduce by, reduced, lowered, lower the weight, lower weight,
     take off, took off, subtract, strip`),
 
   // Corrections replace what was said before.
@@ -122,19 +129,33 @@ export const GRAMMAR_PHRASES = {
   ),
 
   // The rest of the clause is a question, a plan, or about another day or person.
-  aside: [
+  offTopic: [
     ...splitList(`how, what, whats, why, who, when is, should i, can i, could i, would i, he, she, they, hes, shes,
       want to, wanna, wish, hope, hoping, goal, plan to, planning, will, ill, i weigh, need to, have to, supposed to,
-      used to, remind me, tomorrow, someday, aiming for, target,
+      used to, remind me, tomorrow, someday, target, usually, normally, i can do,
       compared to, than, my friend, my buddy, this guy, that guy`),
     ...combineLists('are, do, did, can, could, have, will, would', 'you'),
+    ...splitList('is that, is it, is this, was that'),
     ...combineLists('last, next', 'time, week, session, month, year, workout'),
+  ],
+  // The rest of the transcript asks for something other than logging a set.
+  request: [
+    ...splitList(
+      'calculate, convert, estimate, suggest, recommend, generate, schedule, show me, give me a',
+    ),
+    ...combineLists('delete, remove, erase', 'the, my'),
+    ...combineLists(
+      'create a, build a, make a, build me a, make me a',
+      'plan, program, routine, template',
+    ),
   ],
   negation: splitList('dont, didnt, did not, do not, cant, cannot, couldnt, could not, never, if'),
   // The numbers may not describe a set that was completed in this workout.
   doubt:
     splitList(`yesterday, last night, gonna, going to, about to, ill do, will do, failed, fail, missed, miss, tried, try, trying,
-    attempt, attempted, total weight, combined, partial, partials, few sets, several sets, couple sets, couple of sets`),
+    attempt, attempted, total weight, half the weight, double the weight, doubled the weight, combined, partial, partials, few sets, several sets, ago,
+    max is, pr is, pb is, best is, record is, on monday, on tuesday, on wednesday, on thursday, on friday,
+    on saturday, on sunday`),
 
   // Words that lifters put around a set. Unlike common words, they do not suggest conversation.
   filler: [
@@ -147,7 +168,10 @@ export const GRAMMAR_PHRASES = {
       started, each, all, both, every, per, total, in, as, across, straight, working, work, top, back off, backoff,
       heavy, light, easy, hard, solid, new, pr, pb, max, amrap, failure, exercise, still, kept, keep, keeping, stayed, stay, staying, going, moved, moving, exact, exactly, pair of, each arm,
       per arm, each set, per set, every set, in a row, on the bar, that one, this one, like that, same exercise,
-      pm, p m, am, a m, oclock, o clock, repcall, siri, google, number, instead, set up, what i did`),
+      pm, p m, am, a m, oclock, o clock, number, instead, set up, what i did, could only, able to, ended up, barely, maxed out,
+      register, input, insert, create, submit, store, jot down, note down, write, including the bar, including bar,
+      bar included`),
+    ...ASSISTANT_NAMES,
     ...combineLists(
       'can you, could you, will you, would you, want to, wanna, need to, like to, going to, gonna',
       'log, add, record, track, save, put, please',
@@ -160,17 +184,11 @@ export const GRAMMAR_PHRASES = {
   ],
 };
 
-/** After "the last two", these start a comment on some reps, not another set. */
-export const COMMENT_VERBS = new Set(splitList('was, were, felt, got, moved'));
-
-export const RECORD_WORDS = new Set(splitList('pr, pb, record, increase'));
-
 /** These can interrupt a number, as in "one thirty, uh, five", so they are removed first. */
 export const HESITATIONS = new Set(splitList('um, umm, uh, uhh, uhm, er, erm, hmm, mm'));
 
-/** "Week 3" and "6 pm" say when a set was done. */
-export const SCHEDULE_PREFIXES = new Set(splitList('week, day'));
-export const SCHEDULE_SUFFIXES = new Set(splitList('am, a m, pm, p m'));
+/** These mean one dumbbell at a time. */
+export const PER_ARM_PHRASES = new Set(splitList('each arm, per arm'));
 
 /** These end a run of warm-up sets. */
 export const WORKING_SET_WORDS = new Set(

@@ -72,6 +72,15 @@ export const FRACTION_WORDS = {
 };
 
 /** Words that state both a number and its role. */
-export const REP_COUNT_WORDS = { single: 1, double: 2, triple: 3, 'a rep': 1, 'single rep': 1 };
+export const REP_COUNT_WORDS = {
+  single: 1,
+  double: 2,
+  doubled: 2,
+  triple: 3,
+  tripled: 3,
+  'a rep': 1,
+  'single rep': 1,
+};
 export const PLURAL_REP_COUNT_WORDS = { singles: 1, doubles: 2, triples: 3 };
+export const APPROXIMATE_SET_COUNT_WORDS = { 'couple sets': 2, 'couple of sets': 2 };
 export const REPETITION_WORDS = { once: 1, twice: 2, thrice: 3 };

@@ -12,6 +12,7 @@ import {
   VARIATION_WORDS,
 } from '../vocabulary/nameWords';
 import {
+  APPROXIMATE_SET_COUNT_WORDS,
   FRACTION_WORDS,
   MULTIPLIER_WORDS,
   NUMBER_WORDS,
@@ -38,6 +39,11 @@ const GRAMMAR_TABLE = createPhraseTable([
     type: 'number',
     role: 'reps',
     followsSetCount: true,
+  }),
+  ...listValueEntries(APPROXIMATE_SET_COUNT_WORDS, {
+    type: 'number',
+    role: 'setCount',
+    isGuess: true,
   }),
   ...listValueEntries(REPETITION_WORDS, { type: 'number', role: 'times' }),
 ]);

@@ -1,5 +1,5 @@
 import { listPhraseEntries } from '../../../utils/phraseTable';
-import { hasType, isNumber, LINK_TYPES } from '../tokens';
+import { hasType, includesType, isNumber, LINK_TYPES } from '../tokens';
 import {
   LABEL_SOUND_ALIKES,
   LINK_SOUND_ALIKES,
@@ -90,7 +90,16 @@ function readAsNumber(token, previous, next) {
     : null;
 }
 
-/** Replaces a word with the label, link or number that it sounds like, where its position needs one. */
+/** After a first set, the word in "135, second at 155" is an ordinal, not a duration. */
+function readAsOrdinal(token, next, precedingTokens) {
+  const isOrdinal =
+    token.text === 'second' &&
+    hasType(next, ['number', 'at', 'filler']) &&
+    includesType(precedingTokens, ['setMarker']);
+  return isOrdinal ? { type: 'setMarker', text: token.text } : null;
+}
+
+/** Replaces a word with the label, link, number or ordinal that it sounds like, where its position needs one. */
 export function resolveSoundAlikes(tokens) {
   const resolved = [];
   tokens.forEach((token, index) => {
@@ -100,6 +109,7 @@ export function resolveSoundAlikes(tokens) {
       readAsLabel(token, previous, next, tokens[index + 2]) ??
         readAsLink(token, previous, next) ??
         readAsNumber(token, previous, next) ??
+        readAsOrdinal(token, next, resolved) ??
         token,
     );
   });

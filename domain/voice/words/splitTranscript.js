@@ -3,6 +3,8 @@ import { HESITATIONS } from '../vocabulary/grammarPhrases';
 
 /** Notation around digits, rewritten in order so that the later stages see only plain words. */
 const NOTATION_RULES = [
+  // "2026-03-14" and "on 3/14" are dates.
+  { pattern: /\b\d{4}-\d\d-\d\d\b|\bon \d\d?\/\d\d?(\/\d+)?$/g, replacement: '' },
   // "1,025"
   { pattern: /\b1,([0-5]\d\d)\b/g, replacement: '1$1' },
   // "67,5" and "20,5 kg" have a decimal comma; "225,5" and "8,7,5" are lists.
@@ -15,6 +17,11 @@ const NOTATION_RULES = [
   { pattern: /(\d)( ?£|#)/g, replacement: '$1 lb ' },
   // "80kgx5"
   { pattern: /(kgs?|lbs?)x/g, replacement: '$1 x ' },
+  // "3s 5r", "5r 3s" and "s3 r5". Without an "r", "3s" is a weight or a duration.
+  { pattern: /\b(\d)s(?=[ ,x]*\d+r\b)/g, replacement: '$1 sets ' },
+  { pattern: /(\dr)[ ,x]*(\d)s\b/g, replacement: '$1 $2 sets' },
+  { pattern: /\bs(\d)(?=[ ,]*r\d)/g, replacement: 'sets $1 ' },
+  { pattern: /\br(?=\d)/g, replacement: 'reps ' },
   // "8-10"
   { pattern: /(\d)[-–](?=\d)/g, replacement: '$1 to ' },
 ];

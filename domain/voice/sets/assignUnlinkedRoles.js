@@ -59,13 +59,18 @@ function assignSetCount(numbers) {
   const [smaller, larger] = first.value <= second.value ? [first, second] : [second, first];
   const isSetCount =
     smaller.value < MAX_USUAL_SETS && (smaller === first || larger.value - smaller.value >= 3);
-  if (smaller.role || !isSetCount) return;
+  if (smaller.role) return;
+  if (!isSetCount) {
+    // "225 5 3" is read as two sets, but can be three sets of five.
+    smaller.isGuess ||= smaller.value < MAX_USUAL_SETS && second.boundary === null;
+    return;
+  }
   smaller.role = 'setCount';
   smaller.isGuess ||= smaller !== numbers[0] || larger.value - smaller.value < 2;
 }
 
 /** Sets the roles of the numbers that have neither a label nor a link, by their size. */
-export function assignLooseRoles(numbers, { knownWeight }) {
+export function assignUnlinkedRoles(numbers, { knownWeight }) {
   for (const number of listUnassigned(numbers)) {
     if (isWeightLike(number)) number.role = 'weight';
   }
@@ -75,6 +80,6 @@ export function assignLooseRoles(numbers, { knownWeight }) {
   assignSetCount(numbers);
   for (const number of listUnassigned(numbers)) {
     number.role = 'reps';
-    number.isLoose = true;
+    number.isUnlinked = true;
   }
 }

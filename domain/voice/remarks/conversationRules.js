@@ -1,0 +1,55 @@
+import { findNext, hasType, isNumber, skipTokens } from '../tokens';
+import { GREETINGS, INVOCATION_VERBS, LOG_VERBS, QUESTION_STARTS } from '../vocabulary/remarkWords';
+
+/** The name of an assistant or app: "hey Zorb", "ask gym buddy to", "Zorb, log" and "log it in Zorb". */
+function skipAddressee(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (INVOCATION_VERBS.has(token.text)) {
+    const nameIndex = skipTokens(tokens, index + 1, ['filler']);
+    const endIndex = skipTokens(tokens, nameIndex, ['unknown', 'common']);
+    // In "open zorb squat" the unknown word may be part of the exercise name.
+    return hasType(tokens[endIndex], ['to', 'filler', 'comma', 'add']) ? endIndex : null;
+  }
+  if (GREETINGS.has(token.text)) return next?.type === 'unknown' ? index + 2 : null;
+  if (token.type !== 'unknown') return null;
+  const isLogVerb = (other) => LOG_VERBS.has(other?.text);
+  const isAssistantName = index === 0 && isLogVerb(findNext(tokens, index, ['comma']));
+  const isAppName =
+    tokens[index - 1]?.text === 'in' &&
+    !hasType(next, ['name', 'unknown']) &&
+    tokens.slice(0, index).some(isLogVerb);
+  return isAssistantName || isAppName ? index + 1 : null;
+}
+
+function isYesNoQuestion([first, second]) {
+  return (
+    (first.text === 'is' && isNumber(second)) ||
+    QUESTION_STARTS.has(`${first.text} ${second?.text}`)
+  );
+}
+
+/** "Calculate my max for 225 for 5" and "is 225 for 5 good" log nothing, up to the end of the transcript. */
+function skipRequest(tokens, index) {
+  const isRequest = tokens[index].type === 'request' || (index === 0 && isYesNoQuestion(tokens));
+  return isRequest ? tokens.length : null;
+}
+
+/** "Next time I'll try 235" and "are you using this bench", up to the end of the clause. */
+function skipOffTopicClause(tokens, index) {
+  if (!hasType(tokens[index], ['offTopic', 'negation'])) return null;
+  // Without punctuation, "didn't sleep well bench 225 for 5" resumes at the name.
+  const resumesSet = (next) =>
+    tokens[index].type === 'negation' && next > index + 2 && tokens[next].type === 'name';
+  let endIndex = index + 1;
+  while (
+    endIndex < tokens.length &&
+    !hasType(tokens[endIndex], ['comma', 'then', 'correction']) &&
+    !resumesSet(endIndex)
+  ) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
+
+/** Rules for speech that is not about a completed set. See removeRemarks.js for their signature. */
+export const CONVERSATION_RULES = [skipAddressee, skipRequest, skipOffTopicClause];
