@@ -45,7 +45,7 @@ export function VoiceLogList({ header, lockedCount }) {
         <EmptyState
           icon="chatbubble-ellipses-outline"
           title="Nothing said lately"
-          message="Your next spoken set will show up here."
+          message="Say a set and it will show up here."
         />
       }
       footer={<OlderItemsRow count={lockedCount} itemName="voice log" />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
+import { preventLineBreaks } from '../../domain/history/preventLineBreaks';
 import { formatTotal } from '../../domain/training/formatTraining';
 import { getWorkoutDuration } from '../../domain/training/workoutStatus';
 import { selectUnit } from '../../store/settings/settingsSelectors';
@@ -26,9 +27,6 @@ function listFacts(workoutLog, unit, isActive) {
     formatCount(workoutLog.sets.length, 'set'),
   ].filter(Boolean);
 }
-
-// No-break spaces let the line wrap only between two facts.
-const joinFacts = (facts) => facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join('\u00A0· ');
 
 /** Opens Workout Detail, or Today for the workout that `isActive`. */
 export const WorkoutCard = memo(function WorkoutCard({ workoutLog, isActive = false }) {
@@ -59,7 +57,7 @@ export const WorkoutCard = memo(function WorkoutCard({ workoutLog, isActive = fa
           {recordCount > 0 && <Pill icon="trophy" label={formatCount(recordCount, 'PR')} />}
         </View>
         <Text variant="caption" color="muted">
-          {joinFacts(facts)}
+          {facts.map(preventLineBreaks).join(' · ')}
         </Text>
       </View>
       <View style={styles.exercises}>

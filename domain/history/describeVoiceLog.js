@@ -1,5 +1,6 @@
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 import { formatEntryNumbers } from '../dialogue/previewText';
+import { preventLineBreaks } from './preventLineBreaks';
 
 function describeChanges({ exerciseId, reps, weight, unit, isWarmup }, exercisesById) {
   const values = [
@@ -14,7 +15,8 @@ function describeChanges({ exerciseId, reps, weight, unit, isWarmup }, exercises
 
 function describeEntry(entry, exercisesById) {
   const name = exercisesById.get(entry.exerciseId)?.name ?? 'Unknown exercise';
-  return [name, formatEntryNumbers(entry), entry.isWarmup && 'warm-up'].filter(Boolean).join(' · ');
+  const numbers = preventLineBreaks(formatEntryNumbers(entry));
+  return [name, numbers, entry.isWarmup && 'warm-up'].filter(Boolean).join(' · ');
 }
 
 /** Returns one line of text for each thing that a voice log's `parsed` value holds. */
