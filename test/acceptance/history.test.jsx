@@ -48,7 +48,7 @@ test('Start in the empty History opens Today with a workout in progress', async 
 test('the empty History leads to Import', async () => {
   await renderHistory([]);
   await press('Import from another app');
-  expect(screen.getByRole('heading', { name: /^Import/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
 
 test('a card shows the title, date, volume, top set and records', async () => {
