@@ -16,6 +16,13 @@ const PRIVACY_SECTIONS = [
     ],
   },
   {
+    heading: 'Import and export',
+    paragraphs: [
+      'A file that you import is read on your phone and never uploaded. Its workouts are then stored and synced like any others. The file’s name and your exercise matches stay on your phone.',
+      'An export goes only where you send it. A copy stays in the app’s cache until your next export or the next time the app starts.',
+    ],
+  },
+  {
     heading: 'Your account and sync',
     paragraphs: [
       'An account is optional. If you create one, Google’s Firebase stores your email address for us and handles your sign-in. Sign-in codes go out through our email provider.',
