@@ -1,28 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchBrowser, openPreview } from '../../scripts/preview/browser.mjs';
-import { startPreviewServer } from '../../scripts/preview/previewServer.mjs';
 import { press, waitForText } from '../../scripts/screenshots/sceneSteps.mjs';
+import { setUpPreviewBrowser } from '../support/setUpPreviewBrowser.mjs';
 
 const HANDLE_CENTER_OFFSET = 28;
 
-let server;
-let browser;
-
-before(async () => {
-  server = await startPreviewServer();
-  browser = await launchBrowser();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
+const openApp = setUpPreviewBrowser();
 
 /** Opens a new install, taps Routines, and buys Premium on the paywall that follows. */
 async function buyPremiumForRoutines() {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openApp();
   for (const name of ['Continue', 'Continue', 'Routines', /^Buy/]) await press(preview.page, name);
   await waitForText(preview.page, 'No routines yet');
   return preview;

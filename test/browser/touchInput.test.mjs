@@ -1,15 +1,13 @@
 // Covers what Jest cannot: hit testing, gesture recognition and layout.
 import assert from 'node:assert/strict';
-import { after, afterEach, before, beforeEach, test } from 'node:test';
+import { afterEach, beforeEach, test } from 'node:test';
 
-import { launchBrowser, openPreview } from '../../scripts/preview/browser.mjs';
-import { startPreviewServer } from '../../scripts/preview/previewServer.mjs';
 import { press } from '../../scripts/screenshots/sceneSteps.mjs';
+import { setUpPreviewBrowser } from '../support/setUpPreviewBrowser.mjs';
 
 const SEEDED_SET_COUNT = 12;
 
-let server;
-let browser;
+const openApp = setUpPreviewBrowser();
 let page;
 
 const getButton = (name) => page.getByRole('button', { name, exact: true });
@@ -24,18 +22,8 @@ async function dragFrom(locator, deltaX) {
   await page.mouse.up();
 }
 
-before(async () => {
-  server = await startPreviewServer();
-  browser = await launchBrowser();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
-
 beforeEach(async () => {
-  ({ page } = await openPreview(browser, server.url));
+  ({ page } = await openApp());
   await page.evaluate(
     (setCount) =>
       window.repcallPreview.seed(async ({ actions }, { createEntry }) => {
