@@ -3,6 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useActions } from '../../context/StoreContext';
 import { formatTimer } from '../../utils/formatDate';
 import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { ChoiceRow } from './ChoiceRow';
@@ -13,8 +14,11 @@ const REST_SECONDS = [30, 60, 90, 120, 150, 180, 240, 300];
 export function RestSettingsSection() {
   const [settings, saveSettings] = useSettings();
   const { enableRestAlert } = useActions();
-  const { links } = useServices();
+  const { device, links } = useServices();
   const { showDialog } = useOverlay();
+
+  // From Android 14 the exact-alarm permission starts off denied, and only the user can grant it.
+  const canAlertBeLate = device.platform === 'android' && settings.restTimer && settings.restAlert;
 
   const [turnOnAlert] = useAsyncAction(async () => {
     if (await enableRestAlert()) return;
@@ -54,6 +58,14 @@ export function RestSettingsSection() {
           subtitle="Also while your phone is locked"
           value={settings.restAlert}
           onChange={(isOn) => (isOn ? turnOnAlert() : saveSettings({ restAlert: false }))}
+        />
+      )}
+      {canAlertBeLate && (
+        <ListRow
+          icon="alarm-outline"
+          title="Alert arriving late?"
+          subtitle="Allow “Alarms & reminders” for Repcall"
+          onPress={() => links.openSettings()}
         />
       )}
     </ListGroup>

@@ -90,3 +90,11 @@ test('a refused permission leaves the alert off and links to the system settings
   expect(links.controls.opened).toEqual(['settings']);
   expect(screen.getByRole('switch', { name: ALERT_SWITCH_NAME })).not.toBeChecked();
 });
+
+test('on Android, the alert setting links to the exact-alarm permission', async () => {
+  const device = { platform: 'android', defaultUnit: 'lb', appVersion: '1.0.0' };
+  const { links } = await renderApp({ settings: { restAlert: true }, services: { device } });
+  await press('Settings');
+  await press(/^Alert arriving late/);
+  expect(links.controls.opened).toEqual(['settings']);
+});
