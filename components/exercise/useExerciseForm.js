@@ -38,6 +38,7 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
 
   return {
     draft,
+    completeDraft,
     aliasText,
     errors: isErrorShown ? findDraftErrors(completeDraft, exercises) : NO_ERRORS,
     hasChanges: JSON.stringify(completeDraft) !== JSON.stringify(initialDraft),

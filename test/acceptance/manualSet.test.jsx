@@ -158,3 +158,15 @@ test('a dumbbell weight is labelled as the weight of one dumbbell', async () => 
   });
   expect(screen.getByText('lb each')).toBeOnTheScreen();
 });
+
+test('closing a half-filled new exercise asks first and keeps its fields', async () => {
+  await renderApp();
+  await press('Add set');
+  await press('Change exercise');
+  await press('New exercise');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Viking Twist');
+
+  await press('Close sheet');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Viking Twist');
+});
