@@ -9,10 +9,12 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 
 import { App } from './app/App';
 import { createBilling } from './services/billing/createBilling';
+import { createAppearance } from './services/createAppearance';
 import { createAppState } from './services/createAppState';
 import { createHaptics } from './services/createHaptics';
 import { createNetwork } from './services/createNetwork';
 import { createNotifications } from './services/createNotifications';
+import { createScreenReader } from './services/createScreenReader';
 import { createFiles } from './services/files/createFiles';
 import { createProductionCloud } from './services/firebase/createProductionCloud';
 import { getDevice } from './services/getDevice';
@@ -32,6 +34,8 @@ const services = {
   links: { openSettings, openUrl: openURL },
   notifications: createNotifications(),
   splashScreen: { hide: hideSplashScreen },
+  appearance: createAppearance(),
+  screenReader: createScreenReader(),
   device: getDevice(),
   ...createVoiceServices({ network, clock }),
   billing: createBilling({ network, clock }),

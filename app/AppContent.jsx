@@ -9,8 +9,20 @@ import { ThemeProvider, useTheme } from '../context/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageFailureScreen } from './StorageFailureScreen';
 
-function ThemedStatusBar() {
-  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
+/** Applies the theme to what the operating system draws. */
+function NativeTheme({ preference }) {
+  const { appearance } = useServices();
+  const { colors, isDark } = useTheme();
+
+  useEffect(() => {
+    appearance.setThemePreference(preference);
+  }, [appearance, preference]);
+
+  useEffect(() => {
+    appearance.setBackgroundColor(colors.background);
+  }, [appearance, colors.background]);
+
+  return <StatusBar style={isDark ? 'light' : 'dark'} />;
 }
 
 /** Keeps the splash screen up until the fonts, the settings and recent workouts have loaded. */
@@ -28,7 +40,7 @@ export function AppContent({ onRelaunch }) {
   if (isLoading) return null;
   return (
     <ThemeProvider preference={themePreference}>
-      <ThemedStatusBar />
+      <NativeTheme preference={themePreference} />
       {storageStatus === 'ready' ? (
         <RootNavigator />
       ) : (

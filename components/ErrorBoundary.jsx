@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,7 @@ export class ErrorBoundary extends Component {
     if (!this.state.hasError) return this.props.children;
     return (
       <View style={styles.screen}>
+        <StatusBar style="light" />
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"

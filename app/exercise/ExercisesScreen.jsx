@@ -10,6 +10,7 @@ import { Screen, useListContentStyle } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionLabel } from '../../components/ui/SectionLabel';
+import { useIsKeyboardVisible } from '../../components/ui/useIsKeyboardVisible';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
@@ -26,13 +27,15 @@ export function ExercisesScreen({ navigation }) {
   const [muscleGroup, setMuscleGroup] = useState(null);
   const exerciseCount = useAppState(selectExercises).length;
   const rows = useAppState(selectExerciseRows, query, muscleGroup);
+  // On a small phone, the title would leave no room for results above the keyboard.
+  const isTitleHidden = useIsKeyboardVisible();
   const openForm = () => navigation.navigate('ExerciseForm', { name: query.trim() });
 
   const header = (
     <View style={styles.header}>
       <ScreenHeader
         overline={`${exerciseCount} in your library`}
-        title="Exercises"
+        title={isTitleHidden ? null : 'Exercises'}
         onBack={navigation.goBack}
         actions={<IconButton icon="add" label="New exercise" onPress={openForm} />}
       />

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountHost } from '../../components/account/AccountHost';
 import { OverlayHost } from '../../components/ui/OverlayHost';
@@ -35,6 +36,8 @@ function createNavigationTheme({ isDark, colors }) {
 
 function RootStack() {
   const isOnboarded = useAppState((state) => state.settings.onboarded);
+  // Only the platform's default transition follows this setting by itself.
+  const modalAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -44,7 +47,12 @@ function RootStack() {
           <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
           <Stack.Screen name="VoiceLog" component={VoiceLogScreen} />
           <Stack.Screen name="Exercises" component={ExercisesScreen} />
-          <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+          {/* From iOS 26 a swipe anywhere goes back, which would compete with scrubbing the chart. */}
+          <Stack.Screen
+            name="ExerciseDetail"
+            component={ExerciseDetailScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="ExerciseForm" component={ExerciseFormScreen} />
           <Stack.Screen name="Routines" component={RoutinesScreen} />
           <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
@@ -54,7 +62,7 @@ function RootStack() {
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
           {/* These are not native modals, which would cover the sheets and toasts at the root. */}
-          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Group screenOptions={{ animation: modalAnimation }}>
             <Stack.Screen name="WorkoutSummary" component={WorkoutSummaryScreen} />
             <Stack.Screen name="HandsFree" component={HandsFreeScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -12,7 +12,7 @@ import { selectActiveWorkoutLog } from '../../store/workouts/workoutSelectors';
 
 export function TodayScreen() {
   const workoutLog = useAppState(selectActiveWorkoutLog);
-  const { scrollProps, scrollIntoView } = useScrollIntoView(workoutLog?.workout.id);
+  const { screenProps, scrollIntoView } = useScrollIntoView(workoutLog?.workout.id);
 
   const header = (
     <>
@@ -22,13 +22,9 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen header={header} footer={<LoggingDock />} scrollProps={scrollProps}>
+    <Screen header={header} footer={<LoggingDock />} {...screenProps}>
       <TodayNotices />
-      {workoutLog ? (
-        <ActiveContent key={workoutLog.workout.id} onSetAdded={scrollIntoView} />
-      ) : (
-        <IdleContent />
-      )}
+      {workoutLog ? <ActiveContent onSetAdded={scrollIntoView} /> : <IdleContent />}
     </Screen>
   );
 }

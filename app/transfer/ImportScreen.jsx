@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
+import { usePreviousStep } from '../../components/navigation/usePreviousStep';
 import { ImportFailure } from '../../components/transfer/ImportFailure';
 import { ImportPreview } from '../../components/transfer/ImportPreview';
 import { ImportProgress } from '../../components/transfer/ImportProgress';
 import { ImportQuestion } from '../../components/transfer/ImportQuestion';
 import { ImportResult } from '../../components/transfer/ImportResult';
 import { ImportStart } from '../../components/transfer/ImportStart';
-import { useBackButton } from '../../components/ui/useBackButton';
 import { useActions, useAppState } from '../../context/StoreContext';
 import { selectImportFlow } from '../../store/transfer/transferSelectors';
 
@@ -31,7 +31,7 @@ export function ImportScreen({ navigation }) {
   const isDiscardable = DISCARDABLE_STEPS.includes(flow.step);
   const leave = () => navigation.goBack();
 
-  useBackButton(isDiscardable, resetImport);
+  usePreviousStep(isDiscardable, resetImport);
   useEffect(() => resetImport, [resetImport]);
 
   return <Step flow={flow} onBack={isDiscardable ? resetImport : leave} onDone={leave} />;

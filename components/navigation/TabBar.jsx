@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
@@ -12,6 +12,9 @@ import { ElapsedTime } from '../workout/ElapsedTime';
 import { useTabBarOffset } from './useBottomInset';
 
 const TAB_ICONS = { Today: 'barbell', History: 'calendar', Progress: 'stats-chart' };
+
+// iOS has no trait for `tablist`, and Android throws on `tabbar`.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function Tab({ name, isSelected, onPress }) {
   const styles = useStyles(createStyles);
@@ -63,7 +66,7 @@ export function TabBar({ state, navigation }) {
       <View style={styles.backdrop}>
         <BottomFade />
       </View>
-      <View role="tablist" style={styles.bar}>
+      <View accessibilityRole={BAR_ROLE} style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useOverlay } from '../../context/OverlayContext';
 
@@ -17,7 +16,6 @@ export function useDiscardGuard(hasChanges, message) {
     const continueClosing = () => navigation.dispatch(data.action);
     if (isClosingRef.current) return continueClosing();
 
-    Keyboard.dismiss();
     showDialog({
       title: 'Discard your changes?',
       message,

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/tokens';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useScreenReaderFocus } from '../ui/useScreenReaderFocus';
 import { Waveform } from '../ui/Waveform';
 
 const EXAMPLES = {
@@ -13,6 +14,7 @@ const EXAMPLES = {
 
 export function PermissionStep({ unit }) {
   const { phrase, result } = EXAMPLES[unit];
+  const headingRef = useScreenReaderFocus();
 
   return (
     <View style={styles.step}>
@@ -29,7 +31,7 @@ export function PermissionStep({ unit }) {
         </Card>
       </View>
       <View style={styles.group}>
-        <Text role="heading" variant="largeTitle">
+        <Text ref={headingRef} accessible role="heading" variant="largeTitle">
           Say it. It’s logged.
         </Text>
         <Text color="muted">

@@ -51,7 +51,8 @@ export function LineChart({ label, series, selectedIndex, valueText, onSelect })
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // With role="slider", iOS does not set the trait that enables the actions.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import { MAX_ROUTINE_ITEM_COUNT } from '../../constants/limits';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAppState } from '../../context/StoreContext';
@@ -22,7 +20,6 @@ export function AddExerciseButton({ items, onAdd }) {
   }
 
   function openPicker() {
-    Keyboard.dismiss();
     openSheet(ExercisePickerSheet, { title: 'Add exercise', onSelect: addExercise });
   }
 

@@ -42,7 +42,13 @@ export function RoutineItemRow({ item, moves, onPress }) {
           </Text>
         </View>
       </Touchable>
-      <Pressable aria-hidden tabIndex={-1} onPressIn={startDragging} style={styles.handle}>
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPressIn={startDragging}
+        style={styles.handle}
+      >
         <Icon name="reorder-three" size={24} color="muted" />
       </Pressable>
     </Card>

@@ -1,4 +1,5 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { DURATIONS, RADII, SPACING } from '../../constants/tokens';
@@ -6,8 +7,8 @@ import { useStyles } from '../../context/ThemeContext';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 /**
  * Rendered by `showDialog`. `actions` is `[{ label, variant, onPress }]`. The cancel button, the
@@ -32,11 +33,22 @@ export function Dialog({
 
   const cancelDialog = () => closeAndCall(onCancel);
   useBackButton(true, cancelDialog);
-  useAnnouncement(title);
+  const titleRef = useScreenReaderFocus(title);
+
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Animated.View entering={FadeIn.duration(DURATIONS.fast)} style={styles.container}>
-      <Pressable aria-hidden tabIndex={-1} onPress={cancelDialog} style={styles.backdrop} />
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={cancelDialog}
+        style={styles.backdrop}
+      />
       <View
         role="alertdialog"
         aria-label={title}
@@ -46,7 +58,7 @@ export function Dialog({
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.texts}>
             {icon && <IconBadge icon={icon} tone={tone} size={52} />}
-            <Text role="heading" variant="heading" align="center">
+            <Text ref={titleRef} accessible role="heading" variant="heading" align="center">
               {title}
             </Text>
             {Boolean(message) && (

@@ -3,11 +3,14 @@ import { BackHandler, Keyboard, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayProvider, useOverlay } from '../../context/OverlayContext';
+import { ServicesContext } from '../../context/ServicesContext';
 import { Button } from './Button';
 import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 
 const CLOSE_ANIMATION_MS = 300;
+
+const services = { screenReader: { moveFocus: jest.fn() } };
 
 function SecondSheet() {
   return <Sheet title="Second" />;
@@ -37,11 +40,13 @@ function renderHome() {
   const onDismiss = jest.fn();
   render(
     <GestureHandlerRootView>
-      <OverlayProvider>
-        <OverlayHost>
-          <Home onDismiss={onDismiss} />
-        </OverlayHost>
-      </OverlayProvider>
+      <ServicesContext value={services}>
+        <OverlayProvider>
+          <OverlayHost>
+            <Home onDismiss={onDismiss} />
+          </OverlayHost>
+        </OverlayProvider>
+      </ServicesContext>
     </GestureHandlerRootView>,
   );
   return onDismiss;
@@ -67,6 +72,23 @@ test('a sheet hides the screen below it from screen readers', async () => {
   renderHome();
   await pressButton('Open first');
   expect(screen.queryByRole('button', { name: 'Open first' })).toBeNull();
+});
+
+test.each([
+  ['Open first', 'First'],
+  ['Ask', 'Sure?'],
+])('after "%s", the screen reader moves to the title', async (buttonName, expectedTitle) => {
+  renderHome();
+  await pressButton(buttonName);
+  const [focusedView] = services.screenReader.moveFocus.mock.lastCall;
+  expect(focusedView.props.children).toBe(expectedTitle);
+});
+
+test('a dialog closes the keyboard', async () => {
+  renderHome();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressButton('Ask');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap opens one sheet', async () => {

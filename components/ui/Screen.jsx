@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -5,6 +6,7 @@ import { SIZES, SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeContext';
 import { useBottomInset } from '../navigation/useBottomInset';
 import { BottomFade } from './BottomFade';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** Returns the `contentContainerStyle` of a list in a Screen with `isScrollable={false}`. */
 export function useListContentStyle() {
@@ -13,13 +15,14 @@ export function useListContentStyle() {
 
 /**
  * `header` and `footer` stay pinned while `children` scroll. With `isScrollable={false}`,
- * `children` fill the remaining space without padding.
+ * `children` fill the remaining space without padding. A new `contentKey` starts at the top.
  */
 export function Screen({
   header,
   footer,
   isScrollable = true,
-  scrollRef,
+  contentKey,
+  scrollRef: outerScrollRef,
   scrollProps,
   contentStyle,
   children,
@@ -28,13 +31,22 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const paddingBottom = SPACING.lg + (footer ? 0 : bottomInset);
+  const innerScrollRef = useRef(null);
+  const scrollRef = outerScrollRef ?? innerScrollRef;
+  useFocusedInputScroll(scrollRef);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so it may also cover the space that the footer leaves for it.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
           <ScrollView
+            key={contentKey}
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}

@@ -1,11 +1,12 @@
-import { use, useImperativeHandle } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
 import { SPACING } from '../../constants/tokens';
 import { SheetDismissContext } from './SheetFrame';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 /**
  * The layout of a component that is passed to `openSheet`: a title row, scrolling `children` and
@@ -15,14 +16,16 @@ import { useAnnouncement } from './useAnnouncement';
 export function Sheet({ title, subtitle, action, footer, isFullHeight, onDismiss, children }) {
   const { height } = useWindowDimensions();
   useImperativeHandle(use(SheetDismissContext), () => onDismiss, [onDismiss]);
-  useAnnouncement(title);
+  const titleRef = useScreenReaderFocus(title);
+  const scrollRef = useRef(null);
+  useFocusedInputScroll(scrollRef);
 
   return (
     <View role="dialog" aria-label={title} style={[styles.sheet, isFullHeight && { height }]}>
       {Boolean(title) && (
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={2}>
+            <Text ref={titleRef} accessible role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -37,7 +40,11 @@ export function Sheet({ title, subtitle, action, footer, isFullHeight, onDismiss
       {isFullHeight ? (
         <View style={styles.fullHeightContent}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       )}

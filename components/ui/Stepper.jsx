@@ -3,12 +3,13 @@ import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
-import { useStyles, useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../context/ThemeContext';
 import { parseDecimal } from '../../utils/parseDecimal';
 import { Card } from './Card';
 import { FieldError } from './FieldError';
 import { StepperButton } from './StepperButton';
 import { Text } from './Text';
+import { useInputColorProps } from './useInputColorProps';
 
 // Longer numbers shrink to fit between the buttons on a narrow phone.
 function getFontSize(text) {
@@ -38,7 +39,7 @@ export function Stepper({
   error,
 }) {
   const styles = useStyles(createStyles);
-  const { colors, isDark } = useTheme();
+  const colorProps = useInputColorProps();
   const { haptics } = useServices();
   // Keeps partial input such as "62," on screen while the number is already reported.
   const [typedText, setTypedText] = useState(null);
@@ -92,11 +93,10 @@ export function Stepper({
             onBlur={endTyping}
             inputMode={isDecimal ? 'decimal' : 'numeric'}
             returnKeyType="done"
-            keyboardAppearance={isDark ? 'dark' : 'light'}
             maxLength={7}
             maxFontSizeMultiplier={1}
             placeholder="–"
-            placeholderTextColor={colors.muted}
+            {...colorProps}
             selectTextOnFocus
             style={[styles.input, { fontSize: getFontSize(text) }]}
           />

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { FONTS, RADII, SPACING, TYPOGRAPHY } from '../../constants/tokens';
-import { useStyles, useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../context/ThemeContext';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useInputColorProps } from './useInputColorProps';
 
 /** Other props, `ref` included, go to the TextInput. `trailing` renders inside the box. */
 export function TextField({
@@ -21,7 +22,7 @@ export function TextField({
   ...props
 }) {
   const styles = useStyles(createStyles);
-  const { colors, isDark } = useTheme();
+  const colorProps = useInputColorProps();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {
@@ -45,9 +46,8 @@ export function TextField({
         {icon && <Icon name={icon} size={18} color="muted" style={styles.icon} />}
         <TextInput
           aria-label={label}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...colorProps}
           maxFontSizeMultiplier={1.6}
-          placeholderTextColor={colors.muted}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, props.multiline && styles.multiline]}

@@ -6,8 +6,8 @@ import { SPACING } from '../../constants/tokens';
 const MIN_VISIBLE_HEIGHT = 120;
 
 /**
- * Returns `scrollProps` for a Screen, and `scrollIntoView(layout)`, which reveals the bottom edge
- * of one of its children unless that is already visible. A new `contentKey` scrolls to the top.
+ * Returns `screenProps` for a Screen, and `scrollIntoView(layout)`, which reveals the bottom edge
+ * of one of its children unless that is already visible. A new `contentKey` starts at the top.
  */
 export function useScrollIntoView(contentKey) {
   const scrollRef = useRef(null);
@@ -15,7 +15,7 @@ export function useScrollIntoView(contentKey) {
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    viewportRef.current.top = 0;
   }, [contentKey]);
 
   function scrollIntoView({ y, height }) {
@@ -32,7 +32,6 @@ export function useScrollIntoView(contentKey) {
   }
 
   const scrollProps = {
-    ref: scrollRef,
     scrollEventThrottle: 100,
     onScroll: ({ nativeEvent }) => {
       viewportRef.current.top = nativeEvent.contentOffset.y;
@@ -41,5 +40,5 @@ export function useScrollIntoView(contentKey) {
       viewportRef.current.height = nativeEvent.layout.height;
     },
   };
-  return { scrollProps, scrollIntoView };
+  return { screenProps: { contentKey, scrollRef, scrollProps }, scrollIntoView };
 }
