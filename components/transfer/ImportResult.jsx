@@ -1,3 +1,4 @@
+import { FREE_HISTORY_DAY_COUNT } from '../../constants/premium';
 import { useAppState } from '../../context/StoreContext';
 import { selectFirstVisibleDay } from '../../store/premium/premiumSelectors';
 import { selectLastImport } from '../../store/transfer/transferSelectors';
@@ -40,7 +41,7 @@ export function ImportResult({ flow: { preview }, onDone }) {
       {firstVisibleDay !== null && firstDay < firstVisibleDay && (
         <Notice
           icon="lock-closed"
-          message="Everything is saved. On the free plan, History lists the last 14 days; Premium shows it all."
+          message={`Everything is saved. On the free plan, History lists the last ${FREE_HISTORY_DAY_COUNT} days; Premium shows it all.`}
         />
       )}
     </Screen>

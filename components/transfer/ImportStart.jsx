@@ -8,7 +8,7 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { LastImportGroup } from './LastImportGroup';
 
 const SOURCES = [
-  { app: 'Strong', icon: 'barbell-outline', steps: 'Profile › Settings › Export Workouts' },
+  { app: 'Strong', icon: 'barbell-outline', steps: 'Profile › Settings › Export Strong Data' },
   { app: 'Hevy', icon: 'fitness-outline', steps: 'Profile › Settings › Export & Import Data' },
   { app: 'FitNotes', icon: 'clipboard-outline', steps: 'Settings › Spreadsheet Export' },
   { app: 'Repcall', icon: 'mic-outline', steps: 'History › Export › CSV' },

@@ -60,6 +60,7 @@ const EXERCISE_REASONS = {
 };
 
 const ROW_REASONS = {
+  partialReps: 'Reps aren’t a whole number',
   noWeight: 'No weight',
   unknownUnit: 'No lb or kg',
   outOfRange: `Outside ${REPS_RANGE.min}–${REPS_RANGE.max} reps or 0–${formatNumber(WEIGHT_RANGES.lb.max)} lb (${WEIGHT_RANGES.kg.max} kg)`,

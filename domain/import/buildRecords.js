@@ -1,5 +1,4 @@
 import { MAX_NOTE_LENGTH, WORKOUT_IDLE_TIMEOUT_MS } from '../../constants/limits';
-import { toLocalTime } from '../../utils/calendar';
 import { forEachInChunks } from '../../utils/forEachInChunks';
 import { findInvalidFields } from '../training/setValidation';
 import { createValueReader, memoizeByText } from './createValueReader';
@@ -10,8 +9,9 @@ import {
   MAX_WORKOUTS_PER_FILE,
   assertRecordCount,
 } from './importLimits';
+import { toSourceKey } from './nameKeys';
 import { parseDuration } from './parseDuration';
-import { resolveExercises, toSourceKey } from './resolveExercises';
+import { resolveExercises } from './resolveExercises';
 import { truncateText } from './truncateText';
 
 const ROWS_PER_CHUNK = 1500;
@@ -32,7 +32,7 @@ function listSourceExercises(rows, getSourceKey) {
 
 /** Returns why a row is not imported, or null. */
 function findSkipReason(row, resolution, values, now) {
-  const { startedAt, reps, weight, unit } = values;
+  const { start, reps, weight, unit } = values;
   if (row.isMalformed || !resolution) return 'malformed';
   if (row.exerciseName.includes(REPLACEMENT_CHARACTER)) return 'invalidEncoding';
   if (Number.isNaN(reps) || Number.isNaN(weight)) return 'malformed';
@@ -41,11 +41,12 @@ function findSkipReason(row, resolution, values, now) {
     if (!weight) return 'bodyweight';
   }
   if (resolution.status === 'skipped') return resolution.reason;
-  if (startedAt === null) {
+  if (start === null) {
     return row.date.includes(REPLACEMENT_CHARACTER) ? 'invalidEncoding' : 'invalidDate';
   }
-  if (startedAt > now + MAX_TIME_ZONE_OFFSET_MS) return 'futureDate';
+  if (start.timestamp > now + MAX_TIME_ZONE_OFFSET_MS) return 'futureDate';
   if (!reps) return 'noReps';
+  if (!Number.isInteger(reps)) return 'partialReps';
   if (!weight && !resolution.allowsZeroWeight) return 'bodyweight';
   if (weight === null) return 'noWeight';
   if (unit === null) return 'unknownUnit';
@@ -54,13 +55,13 @@ function findSkipReason(row, resolution, values, now) {
 
 /** Returns null if the file has no duration, or one so long that the lifter forgot to finish. */
 function findEndedAt(row, startedAt, reader) {
-  const endDate = row.endDate === '' ? null : reader.readDate(row.endDate);
-  const durationMs = endDate === null ? parseDuration(row.duration) : endDate - startedAt;
+  const end = reader.readDate(row.endDate);
+  const durationMs = end ? end.timestamp - startedAt : parseDuration(row.duration);
   return durationMs > 0 && durationMs <= WORKOUT_IDLE_TIMEOUT_MS ? startedAt + durationMs : null;
 }
 
-function createWorkout(row, startedAt, { reader, notesByDate }) {
-  const localStartTime = toLocalTime(startedAt);
+function createWorkout(row, { reader, notesByDate }) {
+  const { timestamp: startedAt, localTime: localStartTime } = reader.readDate(row.date);
   // Hevy writes a line break in a note as a backslash and an "n".
   const note = notesByDate.get(row.date)?.replace(/\\n/g, '\n');
   return {
@@ -90,16 +91,17 @@ export async function buildRecords(file, options) {
     exerciseChoices,
     isVerbatim: layout.isVerbatim === true,
   });
-  const groupsByMinute = new Map();
+  const groupsByLocalTime = new Map();
   const skippedRows = [];
 
-  function getGroup(startedAt) {
-    const minute = Math.floor(startedAt / 60_000);
-    if (!groupsByMinute.has(minute)) {
-      assertRecordCount(groupsByMinute.size + 1, MAX_WORKOUTS_PER_FILE, 'workouts');
-      groupsByMinute.set(minute, { workout: null, sets: [], rowCount: 0, rowCounts: new Map() });
+  function getGroup(localTime) {
+    let group = groupsByLocalTime.get(localTime);
+    if (!group) {
+      group = { workout: null, sets: [], rowCount: 0, rowCountsBySource: new Map() };
+      groupsByLocalTime.set(localTime, group);
+      assertRecordCount(groupsByLocalTime.size, MAX_WORKOUTS_PER_FILE, 'workouts');
     }
-    return groupsByMinute.get(minute);
+    return group;
   }
 
   function addRow(row) {
@@ -107,16 +109,16 @@ export async function buildRecords(file, options) {
     const sourceKey = getSourceKey(exerciseName);
     const resolution = resolutions.get(sourceKey);
     const values = {
-      startedAt: reader.readDate(row.date),
+      start: reader.readDate(row.date),
       reps: reader.readReps(row.reps),
       weight: reader.readWeight(row.weight),
       unit: reader.readUnit(row.unit),
     };
     // Skipped rows are counted too, so that no choice of unit or mapping changes an id or an order.
-    const group = getGroup(values.startedAt);
-    const setIndex = group.rowCounts.get(sourceKey) ?? 0;
+    const group = getGroup(values.start?.localTime);
+    const setIndex = group.rowCountsBySource.get(sourceKey) ?? 0;
     const order = group.rowCount;
-    group.rowCounts.set(sourceKey, setIndex + 1);
+    group.rowCountsBySource.set(sourceKey, setIndex + 1);
     group.rowCount += 1;
 
     const reason =
@@ -126,7 +128,7 @@ export async function buildRecords(file, options) {
       skippedRows.push({ rowNumber, exerciseName, reason, sourceKey });
       return;
     }
-    group.workout ??= createWorkout(row, values.startedAt, { reader, notesByDate });
+    group.workout ??= createWorkout(row, { reader, notesByDate });
     group.sets.push({
       id: deriveSetId(group.workout.id, resolution.derivedId, setIndex),
       workoutId: group.workout.id,
@@ -147,7 +149,7 @@ export async function buildRecords(file, options) {
 
   await forEachInChunks(rows, addRow, { chunkSize: ROWS_PER_CHUNK, onProgress });
 
-  const groups = [...groupsByMinute.values()]
+  const groups = [...groupsByLocalTime.values()]
     .filter(({ workout }) => workout)
     .sort((first, second) => first.workout.startedAt - second.workout.startedAt);
   const sourceExercises = [...resolutions.values()];

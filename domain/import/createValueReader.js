@@ -2,7 +2,7 @@ import { ImportError } from './ImportError';
 import { UNITS_BY_NAME, WARMUP_SET_TYPES } from './layouts';
 import { detectDateOrder, parseDate } from './parseDates';
 import { detectDecimalSeparator, parseNumber } from './parseNumbers';
-import { toLookupKey } from './toLookupKey';
+import { toLookupKey } from './nameKeys';
 
 /** A log repeats few distinct dates, numbers and names, so each text is parsed once. */
 export function memoizeByText(parseText) {

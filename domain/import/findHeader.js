@@ -1,6 +1,6 @@
 import { ImportError } from './ImportError';
-import { toLookupKey } from './toLookupKey';
 import { LAYOUTS, UNITS_BY_NAME } from './layouts';
+import { toLookupKey } from './nameKeys';
 import { parseCsvLine } from './readCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -30,10 +30,10 @@ function matchByName(layout, headers) {
 }
 
 function matchByPosition(layout, headers, firstRowCells) {
-  if (headers.length !== layout.translatedHeader?.columnCount || /^\d/.test(headers[0]))
-    return null;
-  const { indexes, patterns } = layout.translatedHeader;
-  const isMatch = Object.entries(patterns).every(([field, pattern]) =>
+  const indexes = layout.translatedHeader?.indexesByColumnCount[headers.length];
+  const isDataRow = /^\d/.test(headers[0]);
+  if (!indexes || isDataRow) return null;
+  const isMatch = Object.entries(layout.translatedHeader.patterns).every(([field, pattern]) =>
     pattern.test(firstRowCells[indexes[field]]?.trim() ?? ''),
   );
   const weightColumns = [{ index: indexes.weight, unit: splitUnit(headers[indexes.weight]).unit }];

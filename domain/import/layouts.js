@@ -1,4 +1,5 @@
 const SET_FIELDS = ['date', 'exercise', 'weight', 'reps'];
+const STRONG_INDEXES = { date: 0, duration: 2, exercise: 3, setType: 4, weight: 5, reps: 6 };
 
 /**
  * The export layouts. `columns` lists the header spellings of each field, as `toLookupKey` returns
@@ -13,17 +14,21 @@ export const LAYOUTS = [
       date: ['date', 'datum'],
       duration: ['duration', 'duration sec', 'workout duration', 'dauer', 'duree'],
       exercise: ['exercise name', 'name der ubung', 'nom de lexercice'],
-      setType: ['set order', 'reihenfolge festlegen', 'ordre de la serie'],
+      setType: ['set order', 'reihenfolge festlegen', 'ordre de la serie', 'ordre des series'],
       weight: ['weight', 'gewicht', 'poids'],
       unit: ['weight unit'],
       reps: ['reps', 'wiederh', 'wiederholungen', 'repetitions'],
+      setNote: ['notes', 'notizen'],
       note: ['workout notes', 'workout notizen', 'notes dentrainement', 'notes de lentrainement'],
     },
     // Strong translates its header and keeps the column order, so a header in any other language
     // is recognised by the cells of the first row below it.
     translatedHeader: {
-      columnCount: 12,
-      indexes: { date: 0, duration: 2, exercise: 3, setType: 4, weight: 5, reps: 6, note: 10 },
+      indexesByColumnCount: {
+        10: STRONG_INDEXES,
+        11: STRONG_INDEXES,
+        12: { ...STRONG_INDEXES, setNote: 9, note: 10 },
+      },
       patterns: {
         date: /^\d{4}-\d\d-\d\d \d\d?:\d\d/,
         duration: /^\d+\s*[^\d\s.,]/,
@@ -57,6 +62,7 @@ export const LAYOUTS = [
       weight: ['weight'],
       unit: ['weight unit'],
       reps: ['reps'],
+      setNote: ['comment', 'notes'],
     },
   },
   {

@@ -1,5 +1,6 @@
-import { toLookupKey } from './toLookupKey';
+import { toLocalTime } from '../../utils/calendar';
 import { findMonth } from './monthNames';
+import { toLookupKey } from './nameKeys';
 
 const YEAR_RANGE = { min: 1970, max: 2099 };
 const TIME =
@@ -62,8 +63,8 @@ function expandYear(year) {
 }
 
 /**
- * Returns the epoch milliseconds of `text`, or null if it is not a valid date. A time without a
- * zone is local, and a date without a time starts at midnight.
+ * Returns `{ timestamp, localTime }`, or null if `text` is not a valid date. A time without a zone
+ * is local, and a date without a time starts at midnight.
  */
 export function parseDate(text, dateOrder) {
   const spelling = SERIAL_DATE.test(text)
@@ -83,9 +84,15 @@ export function parseDate(text, dateOrder) {
     utcDate.getUTCDate() !== day ||
     utcDate.getUTCMinutes() !== minute;
   if (hasOverflow || year < YEAR_RANGE.min || year > YEAR_RANGE.max) return null;
-  return utcOffsetMinutes === null
-    ? new Date(year, month - 1, day, hour, minute, second).getTime()
-    : utcDate.getTime() - utcOffsetMinutes * 60_000;
+  if (utcOffsetMinutes !== null) {
+    const timestamp = utcDate.getTime() - utcOffsetMinutes * 60_000;
+    return { timestamp, localTime: toLocalTime(timestamp) };
+  }
+  return {
+    timestamp: new Date(year, month - 1, day, hour, minute, second).getTime(),
+    // As written, also if this device's zone skips that hour for daylight saving: ids depend on it.
+    localTime: utcDate.toISOString().slice(0, 16).replace('T', ' '),
+  };
 }
 
 /**
@@ -102,10 +109,7 @@ export function detectDateOrder(dateTexts) {
     else if (second > 12 && first <= 12) examples.monthFirst ??= text;
     else if (first !== second) examples.either ??= text;
   }
-  if (examples.dayFirst && !examples.monthFirst)
-    return { dateOrder: 'dayFirst', ambiguousText: null };
-  if (examples.monthFirst && !examples.dayFirst) {
-    return { dateOrder: 'monthFirst', ambiguousText: null };
-  }
+  const provenOrders = ['dayFirst', 'monthFirst'].filter((dateOrder) => examples[dateOrder]);
+  if (provenOrders.length === 1) return { dateOrder: provenOrders[0], ambiguousText: null };
   return { dateOrder: null, ambiguousText: examples.either ?? examples.dayFirst };
 }

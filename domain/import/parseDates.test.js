@@ -1,4 +1,3 @@
-import { toLocalTime } from '../../utils/calendar';
 import { detectDateOrder, parseDate } from './parseDates';
 
 test.each([
@@ -21,7 +20,7 @@ test.each([
   '3.8.26 18:20',
   '46237.763888889',
 ])('"%s" is 3 August 2026 at 18:20', (text) => {
-  expect(toLocalTime(parseDate(text, null))).toBe('2026-08-03 18:20');
+  expect(parseDate(text, null).localTime).toBe('2026-08-03 18:20');
 });
 
 test.each([
@@ -33,11 +32,11 @@ test.each([
   ['1 Jun 2026, 12:05 AM', '2026-06-01 00:05'],
   ['1 Jun 2026, 12:05 PM', '2026-06-01 12:05'],
 ])('"%s" is %s', (text, expected) => {
-  expect(toLocalTime(parseDate(text, null))).toBe(expected);
+  expect(parseDate(text, null).localTime).toBe(expected);
 });
 
 test('a time with a zone is that instant', () => {
-  expect(parseDate('2026-08-03T18:20:00+02:00', null)).toBe(Date.UTC(2026, 7, 3, 16, 20));
+  expect(parseDate('2026-08-03T18:20:00+02:00', null).timestamp).toBe(Date.UTC(2026, 7, 3, 16, 20));
 });
 
 test.each(['', 'Total', '2026-02-30', '2026-03-02 25:00', '3 Foo 2026', '1900-01-01', '2026-03'])(

@@ -63,6 +63,15 @@ describe('layouts', () => {
     expect((await parseText(text)).setTexts).toEqual(['Squat 5 × 100 lb']);
   });
 
+  test('a translated Strong header without note columns is read by position', async () => {
+    const text = [
+      'Fecha,Nombre,Duración,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,RPE',
+      '2026-03-02 17:05:10,"A",1h 2min,"Squat (Barbell)",1,100,5,0,0,',
+    ].join('\n');
+
+    expect((await parseText(text)).setTexts).toEqual(['Squat 5 × 100 lb']);
+  });
+
   test.each([
     ['100.0,220.46', 'Squat 5 × 100 kg'],
     ['102.06,225.0', 'Squat 5 × 225 lb'],
@@ -106,13 +115,14 @@ describe('units', () => {
 describe('rows', () => {
   test.each([
     [{ reps: 101 }, 'outOfRange'],
-    [{ reps: 7.5 }, 'outOfRange'],
+    [{ reps: 7.5 }, 'partialReps'],
     [{ weight: 1501 }, 'outOfRange'],
     [{ weight: -20 }, 'outOfRange'],
     [{ reps: 0 }, 'noReps'],
     [{ weight: '' }, 'noWeight'],
     [{ weight: '#N/A' }, 'malformed'],
     [{ weight: '82,5' }, 'malformed'],
+    [{ weight: '82,5', setNote: 'slow' }, 'malformed'],
     [{ name: '' }, 'malformed'],
     [{ date: '2026-02-30 10:00:00' }, 'invalidDate'],
     [{ name: 'Squat (Halt\ufffdre)' }, 'invalidEncoding'],
@@ -148,6 +158,20 @@ describe('rows', () => {
     },
   );
 
+  test('two stray quotes that balance each other hide no row between them', async () => {
+    const rows = ['"low box', '', 'box 6"'].map((note) => `2026-03-02,Squat,Legs,100,5,${note}`);
+    const text = ['Date,Exercise,Category,Weight (kgs),Reps,Comment', ...rows].join('\n');
+
+    expect((await parseText(text)).sets).toHaveLength(3);
+  });
+
+  test.each(['slow, strict', '"felt "good", no pain"'])(
+    'the note %s, whose comma splits it, leaves the set readable',
+    async (setNote) => {
+      expect((await parseRows({ setNote })).setTexts).toEqual(['Squat 5 × 225 lb']);
+    },
+  );
+
   test('sets beyond the limit of a workout are listed', async () => {
     const { sets, skipReasons } = await parseRows(...Array(MAX_SETS_PER_WORKOUT + 1).fill({}));
 
@@ -176,6 +200,14 @@ describe('workouts', () => {
     const { workouts } = await parseRows({ note: 'x'.repeat(MAX_NOTE_LENGTH + 1) });
 
     expect(workouts[0].note).toHaveLength(MAX_NOTE_LENGTH);
+  });
+
+  test('a start time that daylight saving skips on this device stays as written', async () => {
+    setTimeZone('America/New_York');
+    const dates = ['2026-03-08 02:30:00', '2026-03-08 03:30:00'];
+    const { workouts } = await parseRows(...dates.map((date) => ({ date })));
+
+    expect(workouts.map(({ localStartTime }) => `${localStartTime}:00`)).toEqual(dates);
   });
 
   test('a workout with no tracked set is not created', async () => {

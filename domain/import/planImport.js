@@ -1,12 +1,22 @@
 import { groupBy } from '../../utils/collections';
 import { forEachInChunks } from '../../utils/forEachInChunks';
 import { findMissingSets } from './findMissingSets';
+import { isEditedByLifter } from './importStamp';
 
 const WORKOUTS_PER_CHUNK = 200;
 
-/** An undo deletes a workout with its sets; the lifter's deletion marks only the workout. */
-function isDeletedByLifter(fileSets, getRecord) {
-  return fileSets.some((set) => getRecord('sets', set)?.deleted === false);
+/** An undo deletes a workout with its sets. The lifter deletes only the workout, or set by set. */
+function isDeletedByLifter(workout, fileSets, getRecord) {
+  const storedWorkout = getRecord('workouts', workout);
+  if (!storedWorkout || !isEditedByLifter(storedWorkout)) return false;
+  const storedSets = fileSets.map((set) => getRecord('sets', set)).filter(Boolean);
+  return storedSets.some(({ deleted }) => !deleted) || storedSets.every(isEditedByLifter);
+}
+
+/** A deleted workout returns as it last was, or whole if the lifter had emptied it. */
+function listSetsToRestore(fileSets, getRecord) {
+  const sets = fileSets.filter((set) => !getRecord('sets', set)?.deleted);
+  return sets.length > 0 ? sets : fileSets;
 }
 
 /**
@@ -36,10 +46,13 @@ export async function planImport(parsedFile, { timeline, getRecord, restoresDele
       existingCounts.logged += 1;
       return;
     }
-    const isDeleted = getRecord('workouts', workout) && isDeletedByLifter(fileSets, getRecord);
-    if (isDeleted) existingCounts.deleted += 1;
-    if (!isDeleted || restoresDeletedWorkouts) {
+    if (!isDeletedByLifter(workout, fileSets, getRecord)) {
       additions.push({ workout, sets: fileSets, isNewWorkout: true });
+      return;
+    }
+    existingCounts.deleted += 1;
+    if (restoresDeletedWorkouts) {
+      additions.push({ workout, sets: listSetsToRestore(fileSets, getRecord), isNewWorkout: true });
     }
   }
 

@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 const CHUNK_LENGTH = 65_536;
+const MIN_CELLS_PER_ROW = 6;
+const DATE = /\d+[-/.]\d+[-/.]\d+|\d{4}/;
 
 // Without `newline`, Papa guesses it with a regular expression that takes minutes on Hermes.
 const NEWLINE = '\n';
@@ -11,26 +13,33 @@ export function parseCsvLine(line, delimiter) {
   return Papa.parse(line, { delimiter, newline: NEWLINE }).data[0] ?? [];
 }
 
+/** Tells whether an unbalanced quote made a multi-line row swallow the following lines. */
+function hasRunawayQuote({ data: cells, errors }, { delimiter, columnCount }) {
+  if (errors.length > 0 || cells.length > columnCount) return true;
+  // A second stray quote, some rows later, balances the first.
+  const isRow = (line) => DATE.test(line) && line.split(delimiter).length >= MIN_CELLS_PER_ROW;
+  return cells.some((cell) => cell.split(NEWLINE).slice(1).some(isRow));
+}
+
 /**
  * Calls `onRow` for the complete rows of `chunk` and returns the length that they cover. Stops
  * before a row in which an unbalanced quote swallowed the following lines.
  */
-function readChunk(chunk, { delimiter, columnCount }, onRow) {
+function readChunk(chunk, header, onRow) {
   let readLength = 0;
   Papa.parse(chunk, {
-    delimiter,
+    delimiter: header.delimiter,
     newline: NEWLINE,
-    step: ({ data: cells, errors, meta }, parser) => {
-      const isTruncated = meta.cursor >= chunk.length;
-      const hasRunawayQuote =
-        (errors.length > 0 || cells.length > columnCount) &&
-        cells.some((cell) => cell.includes(NEWLINE));
-      if (isTruncated || hasRunawayQuote) {
+    step: (result, parser) => {
+      const { cursor } = result.meta;
+      const isTruncated = cursor >= chunk.length;
+      const isMultiline = chunk.indexOf(NEWLINE, readLength) < cursor - 1;
+      if (isTruncated || (isMultiline && hasRunawayQuote(result, header))) {
         parser.abort();
         return;
       }
-      readLength = meta.cursor;
-      onRow(cells);
+      readLength = cursor;
+      onRow(result.data);
     },
   });
   return readLength;

@@ -10,6 +10,7 @@ const UTF16_TEXT = /^[^]{0,3}([ -~]\0){4}/;
 const VALUE_FIELDS = ['date', 'exercise', 'weight', 'reps', 'unit'];
 const WEIGHT_WITH_UNIT = /^(.*\d)\s*(kgs?|lbs?)$/i;
 const DIGIT = /[\d\u0660-\u0669\uff10-\uff19]/;
+const NUMBER_OR_TIME = /^[\d.,:]+$/;
 const ZERO_OR_BLANK = /^[0.,]*$/;
 // Set orders are numbers or single letters; "Rest Timer" and "Note" are translated with the app.
 const ANNOTATION_LABEL = /^\D{2,}$/;
@@ -41,9 +42,18 @@ function chooseWeightColumn(cells, weightColumns) {
 /** Returns a function that tells whether the values of a row may be cut off or in the wrong column. */
 function createMalformedCheck({ indexes, columnCount }) {
   const lastIndex = Math.max(...VALUE_FIELDS.map((field) => indexes[field] ?? 0));
+  const noteIndexes = [indexes.setNote, indexes.note].filter((index) => index > lastIndex);
+
+  /** Had an earlier cell been split, the first note would hold the number before it. */
+  function hasTextInFirstNote(cells) {
+    const firstNote = noteIndexes.map((index) => getCell(cells, index)).find(Boolean);
+    return firstNote !== undefined && !NUMBER_OR_TIME.test(firstNote);
+  }
+
   return (cells) => {
-    // An unquoted delimiter shifts the later values right.
-    if (cells.length >= columnCount) return cells.length > columnCount;
+    if (cells.length === columnCount) return false;
+    // An unquoted delimiter shifts the later cells right, which is harmless after the values.
+    if (cells.length > columnCount) return !hasTextInFirstNote(cells);
     // A row may omit its trailing cells, but an unbalanced quote shifts the later values left.
     const valueCells = cells.slice(0, lastIndex + 1);
     return cells.length === valueCells.length || valueCells.some((cell) => cell.includes('"'));

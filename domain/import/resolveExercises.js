@@ -1,98 +1,12 @@
-import { MAX_NAME_LENGTH } from '../../constants/limits';
-import { groupBy, indexById } from '../../utils/collections';
-import { capitalize } from '../../utils/formatText';
-import { createExerciseIndex } from '../exercise/createExerciseIndex';
-import { findUntrackedKind } from '../exercise/findUntrackedKind';
-import { getNameKey, normalizeName } from '../exercise/normalizeName';
+import { indexById } from '../../utils/collections';
+import { createExerciseNamer } from './createExerciseNamer';
 import { guessMuscleGroup } from './guessMuscleGroup';
 import { deriveExerciseId } from './importIds';
 import { interpretName } from './interpretName';
-import { truncateText } from './truncateText';
+import { matchExercises, matchExercisesVerbatim } from './matchExercises';
 
 const DEFAULT_EQUIPMENT = 'barbell';
 const DEFAULT_MUSCLE_GROUP = 'back';
-
-function getKey(name) {
-  return getNameKey(normalizeName(name));
-}
-
-// Catalog aliases that other apps use, without a suffix, for a machine or a cable exercise.
-const MACHINE_NAME_KEYS = new Set(
-  [
-    'chest fly',
-    'pec fly',
-    'chest press',
-    'incline chest press',
-    'decline chest press',
-    'reverse fly',
-    'triceps extension',
-    'triceps press',
-    'seated calf raise',
-    'standing calf raise',
-  ].map(getKey),
-);
-
-/** "Squat" is a barbell lift, but "Curl" or "Chest Press" alone does not say what was lifted. */
-function impliesEquipment(name, matches) {
-  const key = getKey(name);
-  if (matches.length === 0 || MACHINE_NAME_KEYS.has(key)) return false;
-  const [{ name: firstName, equipment }] = matches;
-  return getKey(firstName) === key || matches.every((match) => match.equipment === equipment);
-}
-
-function createMatcher(exercises, isVerbatim) {
-  const candidates = [
-    ...exercises.filter((exercise) => !exercise.deleted),
-    ...exercises.filter((exercise) => exercise.deleted && !exercise.isCustom),
-  ];
-  if (isVerbatim) {
-    const exercisesByKey = groupBy(candidates, (exercise) => toSourceKey(exercise.name));
-    return ({ key }) => exercisesByKey.get(key)?.[0];
-  }
-  const { findExercise, findCandidates } = createExerciseIndex(candidates);
-  return ({ name, englishName, equipment, untrackedKind }) => {
-    const ownExercise = findExercise(name);
-    if (ownExercise?.isCustom) return ownExercise;
-    if (untrackedKind) return null;
-    const matches = findCandidates(normalizeName(englishName));
-    return equipment || impliesEquipment(englishName, matches) ? matches[0] : null;
-  };
-}
-
-/**
- * Returns a function that names each new exercise. It drops the equipment suffix only where the
- * short name can mean nothing else, in the catalog or in this file.
- */
-function createNamer(sources, exercises) {
-  const takenNames = new Set(
-    exercises.filter(({ deleted }) => !deleted).map(({ name }) => toSourceKey(name)),
-  );
-  const catalogKeys = new Set(
-    exercises
-      .filter(({ deleted, isCustom }) => !deleted || !isCustom)
-      .flatMap(({ name, aliases }) => [name, ...aliases].map(getKey)),
-  );
-  const sourcesByKey = groupBy(sources, ({ baseName }) => getKey(baseName));
-
-  return ({ name, baseName, equipment }) => {
-    const key = getKey(baseName);
-    const isAmbiguous =
-      baseName !== name &&
-      (catalogKeys.has(key) || sourcesByKey.get(key).length > 1 || findUntrackedKind(baseName));
-    const prefix = isAmbiguous ? `${capitalize(equipment)} ` : '';
-    let uniqueName = truncateText(prefix + baseName, MAX_NAME_LENGTH);
-    for (let count = 2; takenNames.has(toSourceKey(uniqueName)); count += 1) {
-      uniqueName = `${truncateText(prefix + baseName, MAX_NAME_LENGTH - 6)} ${count}`;
-    }
-    takenNames.add(toSourceKey(uniqueName));
-    return uniqueName;
-  };
-}
-
-/** Returns the key under which the spellings of one name in a file are one exercise. */
-export function toSourceKey(name) {
-  return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').trim();
-}
 
 /**
  * Decides what each exercise name of a file means. Returns a map from its key to a resolution with
@@ -104,32 +18,19 @@ export function resolveExercises(sourceExercises, { exercises, exerciseChoices, 
   const sources = sourceExercises.map((source) => ({
     ...source,
     ...interpretName(source.name),
-    ...(isVerbatim && { baseName: source.name, untrackedKind: null }),
+    ...(isVerbatim && { baseName: source.name }),
+    derivedId: deriveExerciseId(source.key),
   }));
-  const matchExercise = createMatcher(exercises, isVerbatim);
-  const chooseName = createNamer(sources, exercises);
+  const matches = (isVerbatim ? matchExercisesVerbatim : matchExercises)(sources, exercises);
+  const chooseName = createExerciseNamer(sources, exercises);
 
-  function resolve(source, derivedId) {
-    const choice = exerciseChoices.get(source.key) ?? {};
-    if (choice.isExcluded) return { status: 'skipped', reason: 'excluded' };
-    const chosenExercise = exercisesById.get(choice.exerciseId);
-    if (chosenExercise?.deleted === false) return { status: 'mapped', exercise: chosenExercise };
-
-    const earlierImport = exercisesById.get(derivedId);
-    if (earlierImport && !earlierImport.deleted)
-      return { status: 'matched', exercise: earlierImport };
-    const match = choice.equipment ? null : matchExercise(source);
-    if (match) return { status: 'matched', exercise: match };
-
-    if (!choice.equipment && !isVerbatim && (source.untrackedKind || !source.equipment)) {
-      return { status: 'skipped', reason: source.untrackedKind ?? 'unknownEquipment' };
-    }
-    const muscleGroup = choice.muscleGroup ?? guessMuscleGroup(source.englishName, source.category);
+  function resolveAsNew(source, equipment, chosenMuscleGroup) {
+    const muscleGroup = chosenMuscleGroup ?? guessMuscleGroup(source.words, source.category);
     const exercise = {
-      id: derivedId,
+      id: source.derivedId,
       name: chooseName(source),
       muscleGroup: muscleGroup ?? DEFAULT_MUSCLE_GROUP,
-      equipment: choice.equipment ?? source.equipment ?? DEFAULT_EQUIPMENT,
+      equipment,
       aliases: [],
       isCustom: true,
       updatedAt: 0,
@@ -138,13 +39,37 @@ export function resolveExercises(sourceExercises, { exercises, exerciseChoices, 
     return { status: 'new', exercise, needsReview: muscleGroup === null };
   }
 
+  function resolveByName(source) {
+    const match = matches.get(source.key);
+    if (match?.isVariation) {
+      return resolveAsNew(source, match.exercise.equipment, match.exercise.muscleGroup);
+    }
+    if (match) return { status: 'matched', exercise: match.exercise };
+
+    const equipment = source.statedEquipment ?? source.impliedEquipment;
+    if (isVerbatim) return resolveAsNew(source, equipment ?? DEFAULT_EQUIPMENT);
+    if (source.untrackedKind) return { status: 'skipped', reason: source.untrackedKind };
+    if (!equipment) return { status: 'skipped', reason: 'unknownEquipment' };
+    return resolveAsNew(source, equipment);
+  }
+
+  function resolveSource(source) {
+    const choice = exerciseChoices.get(source.key) ?? {};
+    if (choice.isExcluded) return { status: 'skipped', reason: 'excluded' };
+    const chosenExercise = exercisesById.get(choice.exerciseId);
+    if (chosenExercise?.deleted === false) return { status: 'mapped', exercise: chosenExercise };
+    const earlierImport = exercisesById.get(source.derivedId);
+    if (earlierImport?.deleted === false) return { status: 'matched', exercise: earlierImport };
+    if (choice.equipment) return resolveAsNew(source, choice.equipment, choice.muscleGroup);
+    return resolveByName(source);
+  }
+
   return new Map(
     sources.map((source) => {
-      const { key, name, equipment } = source;
-      const derivedId = deriveExerciseId(key);
+      const { key, name, derivedId, statedEquipment } = source;
       // "Lunge" with no weight is bodyweight work; "Lunge (Dumbbell)" with 0 is what was logged.
-      const allowsZeroWeight = isVerbatim || equipment !== null;
-      const resolution = resolve(source, derivedId);
+      const allowsZeroWeight = isVerbatim || statedEquipment !== null;
+      const resolution = resolveSource(source);
       return [key, { key, name, derivedId, allowsZeroWeight, setCount: 0, ...resolution }];
     }),
   );

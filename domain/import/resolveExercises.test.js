@@ -20,6 +20,11 @@ test.each([
   ['Rowing (Barre)', 'Barbell Row'],
   ['Kreuzheben (Langhantel)', 'Deadlift'],
   ['Remo con Mancuerna', 'Dumbbell Row'],
+  ['Press de Banca - Agarre Cerrado (Barra)', 'Close-Grip Bench Press'],
+  ['Peso Muerto (Barra Hexagonal)', 'Trap Bar Deadlift'],
+  ['Relevé de Bassin (Barre)', 'Hip Thrust'],
+  ['Langhantel Rudern', 'Barbell Row'],
+  ['卧推（杠铃）', 'Bench Press'],
 ])('"%s" is %s', async (name, expectedName) => {
   expect((await parseNames([name])).sets[0].exerciseId).toBe(getExerciseId(expectedName));
 });
@@ -32,6 +37,12 @@ test.each([
   ['Goblet Squat (Kettlebell)', 'otherEquipment'],
   ['Squat (Bodyweight)', 'bodyweight'],
   ['Rowing', 'cardio'],
+  ['Squat (Barre Guidée)', 'machine'],
+  ['Tríceps na Polia (Barra)', 'cable'],
+  ['Barra Fixa', 'bodyweight'],
+  ['Russian Twist (Weighted)', 'bodyweight'],
+  ['Calf Raise', 'unknownEquipment'],
+  ['V Squat', 'unknownEquipment'],
   ['Chest Fly', 'unknownEquipment'],
   ['Seated Calf Raise', 'unknownEquipment'],
   ['Bicep Curl', 'unknownEquipment'],
@@ -46,8 +57,47 @@ test('an unknown dumbbell exercise becomes a custom one', async () => {
   ]);
 });
 
-test('a variation is not merged into the lift that it varies', async () => {
-  expect(listNewNames(await parseNames(['Banded Squat (Barbell)']))).toEqual(['Banded Squat']);
+test.each([
+  ['Banded Squat (Barbell)', 'Banded Squat'],
+  ['Barbell Band Squat', 'Barbell Band Squat'],
+  ['DE Bench Press (Barbell)', 'DE Bench Press'],
+  ['Sentadilla Lenta (Barra)', 'Sentadilla Lenta'],
+])('the variation "%s" is not merged into the lift that it varies', async (name, expectedName) => {
+  expect(listNewNames(await parseNames([name]))).toEqual([expectedName]);
+});
+
+test.each([
+  ['Tempo Squat', 'barbell', 'quads'],
+  ['Competition Bench', 'barbell', 'chest'],
+  ['Snatch Grip RDL', 'barbell', 'hamstrings'],
+  ['Seated Hammer Curl', 'dumbbell', 'biceps'],
+])('"%s" is evidently a %s exercise', async (name, equipment, muscleGroup) => {
+  expect((await parseNames([name])).newExercises).toMatchObject([{ name, equipment, muscleGroup }]);
+});
+
+test.each([
+  ['Lunge (Dumbbell)', 'Walking Lunge (Dumbbell)'],
+  ['Overhead Press (Dumbbell)', 'Seated Overhead Press (Dumbbell)'],
+  ['Skullcrusher (Barbell)', 'Triceps Extension (Barbell)'],
+  ['T Bar Row', 'Landmine Row'],
+])('a file with both "%s" and "%s" keeps them apart', async (...names) => {
+  const { sourceExercises } = await parseNames(names);
+
+  expect(sourceExercises.map(({ status }) => status)).toEqual(['matched', 'new']);
+});
+
+test('two spellings of one lift in a file are one exercise', async () => {
+  const { setTexts } = await parseNames(['Bench Press', 'Flat Barbell Bench Press']);
+
+  expect(setTexts).toEqual(['Bench Press 5 × 225 lb', 'Bench Press 5 × 225 lb']);
+});
+
+test('a second import does not merge a left-out name into an exercise of the first', async () => {
+  const names = ['Single Leg Hip Thrust (Dumbbell)', 'Single Leg Hip Thrust'];
+  const { newExercises } = await parseNames(names);
+  const exercises = [...EXERCISE_CATALOG, ...newExercises];
+
+  expect((await parseNames(names, { exercises })).skipReasons).toEqual(['unknownEquipment']);
 });
 
 test('new exercises that differ only in equipment are named with it', async () => {

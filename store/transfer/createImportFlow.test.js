@@ -208,6 +208,25 @@ describe('importing again', () => {
     },
   );
 
+  test('a workout that the lifter emptied and then deleted stays deleted', async () => {
+    const appStore = await startWithImport(CUSTOM_FILE);
+    const [{ workoutId }] = listSets(appStore);
+    await editFirstSet(appStore, { deleted: true });
+    await appStore.actions.deleteWorkout(workoutId);
+    await runImport(appStore, CUSTOM_FILE);
+
+    expect(listSets(appStore)).toEqual([]);
+  });
+
+  test('a restored workout lacks the set that the lifter had deleted', async () => {
+    const appStore = await startWithImport();
+    await editFirstSet(appStore, { deleted: true });
+    await appStore.actions.deleteWorkout(listSets(appStore)[0].workoutId);
+    await runImport(appStore, FILE, { unit: 'lb', restoresDeletedWorkouts: true });
+
+    expect(listWeights(appStore)).toEqual([235]);
+  });
+
   test('a mapping is remembered for the next export', async () => {
     const appStore = await startTestStore();
     const exerciseId = getExerciseId('Arnold Press');
