@@ -83,7 +83,7 @@ function handleDisable(state, event, environment) {
 
 function handleFinishUtterance(state, event, environment) {
   if (state.status === 'capturing') return finishUtterance(state);
-  if (state.mode === null || state.utterance) return keepStatus(state);
+  if (state.mode !== 'tap' || state.utterance) return keepStatus(state);
   return reconcile({ ...state, utterance: createUtterance(environment.now) }, environment);
 }
 
@@ -121,6 +121,7 @@ function handleTimeout(state, event, environment) {
       return prependEffect({ type: 'stopSpeaking' }, advance(state, environment));
     case 'restarting':
     case 'suspended':
+    case 'blocked':
       return startIfPossible(state, environment);
     default:
       return keepStatus(state);

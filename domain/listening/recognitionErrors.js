@@ -28,7 +28,7 @@ export function handleFailure(state, { isOnline }, minDelayMs = 0) {
 /** Ends a request in which nothing was said. Tap-to-talk reports it; hands-free restarts. */
 export function handleSilence(state, { now }) {
   const utterance = state.mode === 'tap' ? createUtterance(now) : null;
-  return stopRequest({ ...state, utterance, failureCount: 0 });
+  return stopRequest({ ...state, utterance, failureCount: 0, blockReason: null });
 }
 
 /** Handles a request that the recogniser ended by itself, without a fault. */

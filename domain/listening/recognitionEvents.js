@@ -3,6 +3,7 @@ import {
   COMPLETE_UTTERANCE_PAUSE_MS,
   INCOMPLETE_UTTERANCE_PAUSE_MS,
   MAX_UTTERANCE_DURATIONS_MS,
+  PROBE_DURATION_MS,
   SILENCE_TIMEOUTS_MS,
 } from './timeouts';
 import { advance, enterStatus, isStopRequired, keepStatus, stopRequest } from './transitions';
@@ -19,7 +20,8 @@ function handleStarted(state, event, environment) {
 
   const startedState = { ...state, isInterrupted: false, listeningSince: environment.now };
   if (isStopRequired(startedState, environment)) return stopRequest(startedState);
-  return enterStatus(startedState, 'listening', { timeoutMs: SILENCE_TIMEOUTS_MS[state.mode] });
+  const timeoutMs = state.blockReason ? PROBE_DURATION_MS : SILENCE_TIMEOUTS_MS[state.mode];
+  return enterStatus(startedState, 'listening', { timeoutMs });
 }
 
 /** Returns the time left until `state.utterance` ends, if it ends after a pause of `pauseMs`. */
@@ -49,7 +51,7 @@ function handleResult(state, event, { now, isUtteranceComplete }) {
   if (!isMicrophoneOpen(state)) return keepStatus(state);
 
   const utterance = addResult(state.utterance ?? createUtterance(now), event, now);
-  const capturingState = { ...state, utterance, failureCount: 0 };
+  const capturingState = { ...state, utterance, failureCount: 0, blockReason: null };
   if (event.isFinal && isUtteranceComplete(getTranscripts(utterance))) {
     return stopRequest(capturingState);
   }

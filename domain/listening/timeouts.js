@@ -16,6 +16,10 @@ export const MAX_UTTERANCE_DURATIONS_MS = { tap: 30_000, handsFree: 12_000 };
 export const BACKOFF_DELAYS_MS = { tap: [500, 1000], handsFree: [500, 1000, 2000, 4000, 8000] };
 export const RATE_LIMIT_DELAY_MS = 30_000;
 
+/** A blocked machine tries a request this often, and recovers if it lasts for the duration. */
+export const PROBE_INTERVAL_MS = 20_000;
+export const PROBE_DURATION_MS = 3000;
+
 /** iOS sends no event when a call ends, so the machine polls. */
 export const INTERRUPTION_RETRY_DELAY_MS = 5000;
 

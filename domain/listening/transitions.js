@@ -3,11 +3,15 @@ import {
   END_TIMEOUT_MS,
   getSpeakingTimeout,
   INTERRUPTION_RETRY_DELAY_MS,
+  PROBE_INTERVAL_MS,
   PROCESSING_TIMEOUT_MS,
   RESTART_DELAY_MS,
   START_TIMEOUT_MS,
 } from './timeouts';
 import { getTranscripts } from './utterance';
+
+// No event reports the end of these, so the machine probes.
+const TRANSIENT_BLOCK_REASONS = ['failing', 'rateLimited'];
 
 /** Builds a transition to `status`. It replaces the machine's only timer with `timeoutMs`. */
 export function enterStatus(state, status, { timeoutMs = null, effects = [] } = {}) {
@@ -75,7 +79,12 @@ function enterIdleStatus(state, { isAppActive }) {
   if (state.mode === null) {
     return enterStatus(state, 'off', { effects: [releaseAudio, { type: 'releaseWakeLock' }] });
   }
-  if (state.blockReason) return enterStatus(state, 'blocked', { effects: [releaseAudio] });
+  if (state.blockReason) {
+    const timeoutMs = TRANSIENT_BLOCK_REASONS.includes(state.blockReason)
+      ? PROBE_INTERVAL_MS
+      : null;
+    return enterStatus(state, 'blocked', { timeoutMs, effects: [releaseAudio] });
+  }
   if (!isAppActive) return enterStatus(state, 'suspended', { effects: [releaseAudio] });
   if (state.isPaused) return enterStatus(state, 'paused');
   if (state.isInterrupted) {

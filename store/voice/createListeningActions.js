@@ -62,6 +62,13 @@ export function createListeningActions(session) {
     setVoice({ mode: null, isSheetOpen: getVoice().preview !== null, isFinishPending: false });
   }
 
+  /** The sheet returns to its preview, or closes. */
+  function closeVoiceNotice() {
+    if (getVoice().notice === null) return;
+    cancelTapToTalk();
+    setVoice({ notice: null, isFinishPending: false, isSheetOpen: getVoice().preview !== null });
+  }
+
   /** Resolves to what hands-free needs before it starts: 'support', 'introduction' or null. */
   async function findHandsFreeRequirement() {
     const { supportsHandsFree } = await refreshSpeechCapabilities();
@@ -73,7 +80,7 @@ export function createListeningActions(session) {
 
   /** Resolves to whether listening has started. */
   async function startHandsFree() {
-    if (getVoice().mode !== null) return false;
+    if (getVoice().mode !== null || getVoice().isSheetOpen) return false;
     actions.refreshTime();
     setVoice({ ...NO_DIALOGUE, mode: 'handsFree' });
     return enableListening('handsFree');
@@ -110,10 +117,14 @@ export function createListeningActions(session) {
     showNotice(blockReason);
   }
 
+  function announceRecovery() {
+    reply({ text: 'Listening again.', isEssential: true });
+  }
+
   async function handleConnection() {
     if (getVoice().blockReason !== 'offline') return;
     await retryHandsFree();
-    if (getVoice().blockReason === null) reply({ text: 'Listening again.', isEssential: true });
+    if (getVoice().blockReason === null) announceRecovery();
   }
 
   // The lifter may be returning from the system's settings.
@@ -143,6 +154,7 @@ export function createListeningActions(session) {
       requestSpeechPermission,
       startTapToTalk,
       cancelTapToTalk,
+      closeVoiceNotice,
       finishUtterance: () => dispatch({ type: 'finishUtterance' }),
       findHandsFreeRequirement,
       startHandsFree,
@@ -152,6 +164,7 @@ export function createListeningActions(session) {
       downloadOfflineModel,
     },
     handleBlocked,
+    announceRecovery,
     start,
   };
 }

@@ -7,9 +7,13 @@ import { parseUtterance, selectContextualStrings } from './parserSelectors';
 
 /**
  * Runs the listening machine: feeds it events, performs its effects and publishes its status.
- * It calls `onUtterance(transcripts)`, which returns a promise, and `onBlocked(blockReason)`.
+ * It calls `onUtterance(transcripts)`, which returns a promise, `onBlocked(blockReason)`, and
+ * `onRecovered()` when a probe has ended a block.
  */
-export function createListeningRunner({ store, services, setVoice }, { onUtterance, onBlocked }) {
+export function createListeningRunner(
+  { store, services, setVoice },
+  { onUtterance, onBlocked, onRecovered },
+) {
   const { appState, clock, haptics, keepAwake, network, speech, speechOutput } = services;
   const eventQueue = [];
   let state = INITIAL_LISTENING_STATE;
@@ -90,8 +94,9 @@ export function createListeningRunner({ store, services, setVoice }, { onUtteran
     state = transition.state;
     publishState();
     for (const effect of transition.effects) effectHandlers[effect.type](effect);
-    const { blockReason } = state;
-    if (blockReason && blockReason !== previousState.blockReason) onBlocked(blockReason);
+    if (state.blockReason === previousState.blockReason) return;
+    if (state.blockReason) onBlocked(state.blockReason);
+    else if (state.mode !== null && isMicrophoneOpen(previousState)) onRecovered();
   }
 
   /** An event that an effect causes waits until the effects of the current event are done. */

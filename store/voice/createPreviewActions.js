@@ -91,7 +91,9 @@ export function createPreviewActions({
 
   function closePreview(preview) {
     // A newer preview can arrive in hands-free mode while the write is in progress.
-    if (getVoice().preview === preview) setVoice({ ...NO_DIALOGUE, isSheetOpen: false });
+    if (getVoice().preview !== preview) return;
+    setVoice({ ...NO_DIALOGUE, isSheetOpen: false });
+    actions.cancelTapToTalk();
   }
 
   async function confirmPreview() {

@@ -43,6 +43,7 @@ export function createVoiceSlice(dependencies) {
     { store, services, setVoice },
     {
       onUtterance: (transcripts) => handleUtterance(transcripts),
+      onRecovered: () => listening.announceRecovery(),
       onBlocked: (blockReason) => listening.handleBlocked(blockReason),
     },
   );
@@ -78,12 +79,6 @@ export function createVoiceSlice(dependencies) {
       ...createPreviewActions(session),
       confirmSpokenFinish: commandHandlers.finishWorkout,
       clearVoiceOutcome: () => setVoice({ outcome: null }),
-      closeVoiceNotice: () =>
-        setVoice({
-          notice: null,
-          isFinishPending: false,
-          isSheetOpen: getVoice().preview !== null,
-        }),
     },
     start,
   };

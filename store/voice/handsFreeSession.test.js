@@ -94,3 +94,15 @@ test('withdrawing the consent stops listening over the network', async () => {
   await advanceTime(1000);
   expect(getVoice()).toMatchObject({ status: 'blocked', blockReason: 'networkNotAllowed' });
 });
+
+test('a recogniser that works again is found without a touch, and reported once', async () => {
+  const { speech, getSpokenTexts } = await startHandsFreeStore();
+  speech.setFault('busy', true);
+  speech.emitError('audio-capture');
+  await advanceTime(180_000);
+  speech.setFault('busy', false);
+  await advanceTime(30_000);
+
+  expect(getSpokenTexts().slice(1)).toEqual(['Listening again.']);
+  expect(speech.isListening()).toBe(true);
+});

@@ -57,6 +57,13 @@ export const SCENES = [
   }),
   createScene('answer', { transcripts: ['what did I do last time'] }),
   createScene('finish', { transcripts: ['finish workout'] }),
+  createScene('finished', {
+    transcripts: ['finish workout'],
+    finish: async (page) => {
+      await say(page, 'yes');
+      await waitForText(page, 'Workout complete');
+    },
+  }),
   createScene('call', { finish: (page) => controlSpeech(page, 'setInCall', true) }),
   createScene('blocked', {
     finish: async (page) => {
