@@ -1,27 +1,15 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchBrowser, openPreview } from '../../scripts/preview/browser.mjs';
-import { startPreviewServer } from '../../scripts/preview/previewServer.mjs';
 import { press } from '../../scripts/screenshots/sceneSteps.mjs';
+import { setUpPreviewBrowser } from '../support/setUpPreviewBrowser.mjs';
 
 const VIEWPORTS = {
   'beside the dev panel': { width: 1280, height: 900 },
   'on a phone-sized screen': { width: 390, height: 844 },
 };
 
-let server;
-let browser;
-
-before(async () => {
-  server = await startPreviewServer();
-  browser = await launchBrowser();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
+const openApp = setUpPreviewBrowser();
 
 async function countVoiceSets(page) {
   const setRows = page.getByRole('button', { name: /10 × 225 lb, logged by voice/ });
@@ -31,7 +19,7 @@ async function countVoiceSets(page) {
 
 for (const [description, viewport] of Object.entries(VIEWPORTS)) {
   test(`acceptance check 1: a spoken set is saved and survives a reload, ${description}`, async () => {
-    const { page, errors } = await openPreview(browser, server.url, { viewport });
+    const { page, errors } = await openApp({ viewport });
     await press(page, 'Continue');
     await press(page, 'Continue');
 
