@@ -60,6 +60,13 @@ describe('import', () => {
     expect(await screen.findByText('Your history is here')).toBeOnTheScreen();
   });
 
+  test('on the free plan, the result says that older workouts are saved but not listed', async () => {
+    await chooseFile(readImportFixture('hevy-lb.csv'));
+    await press('Import 1 workout');
+
+    expect(await screen.findByText(/^Everything is saved.*last 14 days/)).toBeOnTheScreen();
+  });
+
   test('the lifter sets the muscle group of a new exercise', async () => {
     await chooseFile(CUSTOM_FILE);
     await press(/^Pounds/);
