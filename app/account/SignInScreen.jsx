@@ -12,11 +12,11 @@ import {
   ResetStep,
 } from '../../components/account/SignInSteps';
 import { useLocalLogOverline } from '../../components/account/useLocalLogOverline';
+import { usePreviousStep } from '../../components/navigation/usePreviousStep';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
-import { useBackButton } from '../../components/ui/useBackButton';
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
 import { selectAccountUser, selectIsAccountAvailable } from '../../store/account/accountSelectors';
@@ -70,7 +70,7 @@ export function SignInScreen({ navigation }) {
   const shouldClose = Boolean(user) && isFocused;
 
   const goBack = () => (previousStep ? setStep(previousStep) : navigation.goBack());
-  useBackButton(Boolean(previousStep), goBack);
+  usePreviousStep(Boolean(previousStep), goBack);
 
   useEffect(() => {
     if (shouldClose) navigation.goBack();
