@@ -1,4 +1,5 @@
-// Answers to the lifter's questions, worded to be heard as well as read.
+// Answers to the lifter's questions, worded to be heard as well as read. None ends in a set's
+// numbers; see isEcho.
 import { formatCount } from '../../utils/formatNumber';
 import { speakNumbersInUnit } from './readBack';
 
@@ -22,15 +23,15 @@ export function answerPreviousSets(exerciseName, exerciseLog, unit) {
   const groups = groupEqualSets(workingSets.length > 0 ? workingSets : exerciseLog.sets);
   if (groups.length > MAX_SPOKEN_GROUP_COUNT) {
     const topSet = speakNumbersInUnit(exerciseLog.topSet, unit);
-    return `${exerciseName} last time: ${formatCount(exerciseLog.sets.length, 'set')}, up to ${topSet}.`;
+    return `${exerciseName}: ${formatCount(exerciseLog.sets.length, 'set')}, up to ${topSet} last time.`;
   }
   const sets = groups.map((group) => speakNumbersInUnit(group, unit)).join(', then ');
-  return `${exerciseName} last time: ${sets}.`;
+  return `${exerciseName}: ${sets} last time.`;
 }
 
 export function answerPersonalRecord(exerciseName, heaviestSet, unit) {
   if (!heaviestSet) return `You have no ${exerciseName} record yet.`;
-  return `Your ${exerciseName} record is ${speakNumbersInUnit(heaviestSet, unit)}.`;
+  return `${speakNumbersInUnit(heaviestSet, unit)} is your ${exerciseName} record.`;
 }
 
 /** `nextItem` is an item of the workout's `plan` with an open target, or null. */
@@ -41,5 +42,5 @@ export function answerNextExercise(plan, nextItem, getExerciseName) {
   }
   const { exerciseId, target, workingSetCount } = nextItem;
   const position = `set ${workingSetCount + 1} of ${target.sets}`;
-  return `Next is ${getExerciseName(exerciseId)}, ${position}, ${formatCount(target.reps, 'rep')}.`;
+  return `Next is ${getExerciseName(exerciseId)}, ${formatCount(target.reps, 'rep')}, ${position}.`;
 }

@@ -1,33 +1,43 @@
 import { isDeliberateSpeech } from '../voice/isDeliberateSpeech';
+import { isPending } from './preview';
 
-function chooseCommandIntent(command, { preview, isFinishPending }) {
+// "Wait" and "no, that's not what I said" are not commands, and they are not consent either.
+const OBJECTION_PATTERN = /^(no|nope|not|wait|stop|wrong|hold on|hang on)\b/i;
+
+function chooseFinishAnswer(command) {
+  if (command === 'confirm' || command === 'finishWorkout') return 'finishWorkout';
+  return ['discard', 'undo', 'deleteLastSet'].includes(command) ? 'continueWorkout' : command;
+}
+
+function chooseCommandIntent(command, { isHandsFree, preview }) {
   // A bystander's "yes" must not save a preview that the lifter left unanswered.
-  const isPreviewPending = preview !== null && !preview.isExpired;
+  const acceptsAnswer = isHandsFree ? isPending(preview) : preview !== null;
+  const unexpectedAnswerIntent = isHandsFree ? null : 'reportNothingPending';
 
   switch (command) {
     case 'confirm':
-      if (isFinishPending) return 'finishWorkout';
-      return isPreviewPending ? 'confirmPreview' : null;
+      return acceptsAnswer ? 'confirmPreview' : unexpectedAnswerIntent;
     case 'discard':
-      if (isFinishPending) return 'continueWorkout';
-      return isPreviewPending ? 'discardPreview' : null;
+      return acceptsAnswer ? 'discardPreview' : unexpectedAnswerIntent;
     case 'undo':
     case 'deleteLastSet':
-      if (isFinishPending) return 'continueWorkout';
-      return isPreviewPending ? 'discardPreview' : command;
+      // An unsaved set on screen is the last one that the lifter said.
+      return preview ? 'discardPreview' : command;
     case 'finishWorkout':
-      return isFinishPending ? 'finishWorkout' : 'askToFinish';
+      return 'askToFinish';
     default:
       return command;
   }
 }
 
 /**
- * Names what to do with the parser's `result`, given what the app is waiting for.
+ * Names what to do with the parser's `result` for `transcript`, given what the app is waiting for.
  * Returns null for speech that must cause no sound, no message and no stored transcript.
  */
-export function chooseIntent(result, { isHandsFree, preview, isFinishPending }) {
-  if (isHandsFree && !isDeliberateSpeech(result)) return null;
+export function chooseIntent({ transcript, result }, { isHandsFree, preview, isFinishPending }) {
+  if (isHandsFree && !isDeliberateSpeech(result)) {
+    return isPending(preview) && OBJECTION_PATTERN.test(transcript) ? 'cancelAutoConfirm' : null;
+  }
 
   switch (result.type) {
     case 'sets':
@@ -35,10 +45,9 @@ export function chooseIntent(result, { isHandsFree, preview, isFinishPending }) 
     case 'correction':
       return preview ? 'correctPreview' : 'correctLastSet';
     case 'command':
-      return (
-        chooseCommandIntent(result.command, { preview, isFinishPending }) ??
-        (isHandsFree ? null : 'reportNothingPending')
-      );
+      return isFinishPending
+        ? chooseFinishAnswer(result.command)
+        : chooseCommandIntent(result.command, { isHandsFree, preview });
     default:
       return 'reportRejection';
   }

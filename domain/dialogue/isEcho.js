@@ -2,14 +2,20 @@
 // to end.
 const ECHO_WINDOW_MS = 4000;
 
+// Recognisers abbreviate the unit names that the app speaks in full.
 function normalizeText(text) {
-  return ` ${text
+  const words = text
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
-    .trim()}`;
+    .replace(/\b(pounds?|lbs)\b/g, 'lb')
+    .replace(/\b(kilos?|kgs)\b/g, 'kg');
+  return ` ${words.trim()}`;
 }
 
-/** Whether `transcript` is the end of `lastAnnouncement`, `{ text, endedAt }`, heard again. */
+/**
+ * Whether `transcript` is the end of `lastAnnouncement`, `{ text, endedAt }`, heard again. Only the
+ * read-back of the pending set ends like a spoken set, so no other set is taken for an echo.
+ */
 export function isEcho(transcript, lastAnnouncement, now) {
   if (!lastAnnouncement || now - lastAnnouncement.endedAt > ECHO_WINDOW_MS) return false;
   return normalizeText(lastAnnouncement.text).endsWith(normalizeText(transcript));

@@ -1,7 +1,9 @@
 // A preview is what the app understood and has not saved yet:
-// { transcript, entries, guesses, targetSet, voiceLog, allowsAutoConfirm, isExpired }
+// { transcript, entries, guesses, targetSet, voiceLog, isRepeat, allowsAutoConfirm, isExpired }
 // `guesses` are the parser's warnings about values that are valid but uncertain. `targetSet` is the
 // saved set that a correction changes, and `voiceLog` the stored log that was reopened; else null.
+// `isRepeat` marks "same again".
+import { sumBy } from '../../utils/collections';
 import { findInvalidFields } from '../training/setValidation';
 import { isBlockingWarning } from '../voice/isBlockingWarning';
 
@@ -15,17 +17,18 @@ const MISSING_VALUE_CODES = {
 // These follow from the entries, so they are derived again after every edit.
 const DERIVED_CODES = [...Object.values(MISSING_VALUE_CODES), 'outOfRange'];
 
-function selectGuesses(warnings) {
+function filterGuesses(warnings) {
   return warnings.filter(({ code }) => !DERIVED_CODES.includes(code));
 }
 
-export function createPreview({ transcript, entries, warnings = [], ...fields }) {
+export function createPreview({ transcript, entries, warnings = [], isRepeat = false, ...fields }) {
   return {
     transcript,
     entries,
-    guesses: selectGuesses(warnings),
+    guesses: filterGuesses(warnings),
     targetSet: null,
     voiceLog: null,
+    isRepeat,
     allowsAutoConfirm: true,
     isExpired: false,
     ...fields,
@@ -57,6 +60,30 @@ export function listWarnings(preview) {
 
 export function canSave(preview) {
   return listErrors(preview).length === 0;
+}
+
+/** Whether `preview`, which may be null, still waits for the lifter's answer. */
+export function isPending(preview) {
+  return preview !== null && !preview.isExpired;
+}
+
+export function countSets({ entries }) {
+  return sumBy(entries, ({ setCount }) => setCount ?? 1);
+}
+
+export function hasBlockingWarning(preview, entryIndex) {
+  return listWarnings(preview).some(
+    (warning) => warning.entryIndex === entryIndex && isBlockingWarning(warning),
+  );
+}
+
+/** Whether the parser accounted for the whole transcript. Otherwise it may be a bystander's. */
+export function isFullyUnderstood(preview) {
+  return canSave(preview) && !preview.guesses.some(({ code }) => code === 'unknownWords');
+}
+
+export function joinTranscripts(transcript, nextTranscript) {
+  return `${transcript} … ${nextTranscript}`;
 }
 
 export function canAutoConfirm(preview) {
@@ -102,7 +129,7 @@ function applyChanges(preview, entryIndex, changes) {
 }
 
 function addGuesses(preview, entryIndex, warnings) {
-  const guesses = selectGuesses(warnings).map((warning) => ({ ...warning, entryIndex }));
+  const guesses = filterGuesses(warnings).map((warning) => ({ ...warning, entryIndex }));
   return { ...preview, guesses: [...preview.guesses, ...guesses] };
 }
 
@@ -148,7 +175,7 @@ export function correctPreview(preview, transcript, { changes, warnings = [] }, 
   const edited = editEntry(preview, entryIndex, allowedChanges, lastSets);
   return {
     ...addGuesses(edited, entryIndex, warnings),
-    transcript: `${preview.transcript} … ${transcript}`,
+    transcript: joinTranscripts(preview.transcript, transcript),
     allowsAutoConfirm: true,
     isExpired: false,
   };

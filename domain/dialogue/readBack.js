@@ -1,5 +1,5 @@
 // What the app says aloud. No sentence contains "yes", "cancel" or "undo", so that an echo is
-// never a command.
+// never a command. Only the read-back of a preview ends in a set's numbers; see isEcho.
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 import { getDisplayWeight } from '../training/weight';
 import { listErrors } from './preview';
@@ -21,14 +21,10 @@ const CAUTIONS = {
   unknownWords: 'I missed some words.',
 };
 
-export function speakWeight({ weight, unit }) {
-  return formatCount(weight, UNIT_NAMES[unit]);
-}
-
 /** "5 reps at 275 pounds" or "3 sets of 10 at 225 pounds" */
-export function speakNumbers({ setCount = 1, reps, weight, unit }) {
+function speakNumbers({ setCount = 1, reps, weight, unit }) {
   const count = setCount > 1 ? `${setCount} sets of ${reps}` : formatCount(reps, 'rep');
-  return `${count} at ${speakWeight({ weight, unit })}`;
+  return `${count} at ${formatCount(weight, UNIT_NAMES[unit])}`;
 }
 
 /** Like `speakNumbers`, with the weight converted to `unit`. */
@@ -38,7 +34,7 @@ export function speakNumbersInUnit(set, unit) {
 
 export function speakEntry(entry, getExerciseName) {
   const warmup = entry.isWarmup ? ' warm-up' : '';
-  return `${getExerciseName(entry.exerciseId)}${warmup}, ${speakNumbers(entry)}.`;
+  return `${getExerciseName(entry.exerciseId)}${warmup}, ${speakNumbers(entry)}`;
 }
 
 function askForValue({ code, field }, entry, getExerciseName) {
@@ -52,7 +48,9 @@ export function speakPreview(preview, getExerciseName) {
   const [error] = listErrors(preview);
   if (error) return askForValue(error, preview.entries[error.entryIndex], getExerciseName);
 
-  const entries = preview.entries.map((entry) => speakEntry(entry, getExerciseName)).join(' ');
+  const entries = preview.entries
+    .map((entry) => `${speakEntry(entry, getExerciseName)}.`)
+    .join(' ');
   const cautions = new Set(preview.guesses.map(({ code }) => CAUTIONS[code]));
   return [preview.targetSet ? `Change to ${entries}` : entries, ...cautions].join(' ');
 }
@@ -60,6 +58,14 @@ export function speakPreview(preview, getExerciseName) {
 export function speakSaved(record) {
   if (!record) return 'Saved.';
   return `Saved. New record: ${record.kind === 'weight' ? 'your heaviest' : 'your strongest set'} yet.`;
+}
+
+export function speakDiscarded(setCount) {
+  return setCount > 1 ? `${setCount} sets discarded.` : 'Discarded.';
+}
+
+export function speakRejection(reason) {
+  return reason === 'plates' ? 'Say the weight, not the plates.' : 'I can’t log that.';
 }
 
 const BLOCK_REASONS = {

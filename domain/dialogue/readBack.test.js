@@ -28,12 +28,13 @@ test('a guess is pointed out after the set', () => {
 test('a long previous workout is summarised by its top set', () => {
   const sets = [60, 70, 80, 90, 100].map((weight) => ({ ...SET, weight }));
   expect(answerPreviousSets('Squat', { sets, topSet: sets[4] }, 'kg')).toBe(
-    'Squat last time: 5 sets, up to 5 reps at 100 kilos.',
+    'Squat: 5 sets, up to 5 reps at 100 kilos last time.',
   );
 });
 
 test.each([
   ['At 100 kilos', 1000, true],
+  ['at 100 kg', 1000, true],
   ['at 100 kilos', 60_000, false],
   ['0 kilos', 1000, false],
   ['make that 100', 1000, false],

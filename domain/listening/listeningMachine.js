@@ -150,7 +150,7 @@ const EVENT_HANDLERS = {
  * The state machine that owns the microphone and the voice, for tap-to-talk and hands-free alike.
  * docs/hands-free.md has the table of statuses.
  *
- * `environment` is `{ now, isOnline, isAppActive, isUtteranceComplete(transcripts) }`.
+ * `environment` is `{ now, isOnline, isAppActive, isUtteranceComplete(recognizedText) }`.
  * Returns `{ state, effects }`; the caller performs the effects in order.
  */
 export function reduceListening(state, event, environment) {

@@ -7,7 +7,7 @@ import {
   SILENCE_TIMEOUTS_MS,
 } from './timeouts';
 import { advance, enterStatus, isStopRequired, keepStatus, stopRequest } from './transitions';
-import { addResult, createUtterance, getTranscripts } from './utterance';
+import { addResult, createUtterance, getRecognizedText } from './utterance';
 
 export function isMicrophoneOpen({ status }) {
   return status === 'listening' || status === 'capturing';
@@ -40,7 +40,7 @@ export function finishUtterance(state) {
 /** Parsing waits for a pause, so that continuous talk or lyrics cost no parse per word. */
 export function handlePause(state, { now, isUtteranceComplete }) {
   const timeoutMs = getRemainingTime(state, INCOMPLETE_UTTERANCE_PAUSE_MS, now);
-  const isFinished = timeoutMs === 0 || isUtteranceComplete(getTranscripts(state.utterance));
+  const isFinished = timeoutMs === 0 || isUtteranceComplete(getRecognizedText(state.utterance));
   return isFinished ? finishUtterance(state) : enterStatus(state, 'capturing', { timeoutMs });
 }
 
@@ -52,7 +52,7 @@ function handleResult(state, event, { now, isUtteranceComplete }) {
 
   const utterance = addResult(state.utterance ?? createUtterance(now), event, now);
   const capturingState = { ...state, utterance, failureCount: 0, blockReason: null };
-  if (event.isFinal && isUtteranceComplete(getTranscripts(utterance))) {
+  if (event.isFinal && isUtteranceComplete(getRecognizedText(utterance))) {
     return stopRequest(capturingState);
   }
   const timeoutMs = getRemainingTime(capturingState, COMPLETE_UTTERANCE_PAUSE_MS, now);

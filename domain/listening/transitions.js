@@ -8,7 +8,7 @@ import {
   RESTART_DELAY_MS,
   START_TIMEOUT_MS,
 } from './timeouts';
-import { getTranscripts } from './utterance';
+import { getRecognizedText } from './utterance';
 
 // No event reports the end of these, so the machine probes.
 const TRANSIENT_BLOCK_REASONS = ['failing', 'rateLimited'];
@@ -62,7 +62,7 @@ function deliverUtterance(state) {
   const mode = state.mode === 'tap' ? null : state.mode;
   return enterStatus({ ...state, mode, utterance: null }, 'processing', {
     timeoutMs: PROCESSING_TIMEOUT_MS,
-    effects: [{ type: 'deliverUtterance', transcripts: getTranscripts(state.utterance) }],
+    effects: [{ type: 'deliverUtterance', ...getRecognizedText(state.utterance) }],
   });
 }
 

@@ -10,6 +10,11 @@ export function getTranscripts({ prefix, segment }) {
   return segment.map((alternative) => `${prefix} ${alternative}`.trim());
 }
 
+/** Returns `{ transcripts, segmentTranscripts }`; the latter covers what followed the last pause. */
+export function getRecognizedText(utterance) {
+  return { transcripts: getTranscripts(utterance), segmentTranscripts: utterance.segment };
+}
+
 function splitWords(text) {
   return text.toLowerCase().split(/\s+/);
 }

@@ -1,3 +1,4 @@
+import { isPending } from '../../domain/dialogue/preview';
 import { speakBlockReason } from '../../domain/dialogue/readBack';
 import { selectHasHandsFreeEngine } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
@@ -86,12 +87,22 @@ export function createListeningActions(session) {
     return enableListening('handsFree');
   }
 
-  /** `farewell` tells a lifter who is not looking at the phone that listening has ended. */
-  function stopHandsFree(farewell) {
-    if (getVoice().mode !== 'handsFree') return;
+  /**
+   * `announcement` tells a lifter who is not looking at the phone that listening has ended. A set
+   * that is still pending moves to the sheet, where a tap can save it.
+   */
+  function stopHandsFree(announcement) {
+    const { mode, preview, isSaving } = getVoice();
+    if (mode !== 'handsFree') return;
+
+    const unsavedPreview = isPending(preview) && !isSaving ? { ...preview, isExpired: true } : null;
     dispatch({ type: 'disable' });
-    if (farewell) reply({ text: farewell, isEssential: true });
-    setVoice({ ...NO_DIALOGUE, mode: null, isSheetOpen: false });
+    if (announcement) {
+      const text = unsavedPreview ? `${announcement} Your last set isn’t saved.` : announcement;
+      reply({ text, isEssential: true });
+    }
+    const isSheetOpen = unsavedPreview !== null;
+    setVoice({ ...NO_DIALOGUE, mode: null, preview: unsavedPreview, isSheetOpen });
   }
 
   async function retryHandsFree() {

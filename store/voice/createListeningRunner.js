@@ -7,7 +7,7 @@ import { parseUtterance, selectContextualStrings } from './parserSelectors';
 
 /**
  * Runs the listening machine: feeds it events, performs its effects and publishes its status.
- * It calls `onUtterance(transcripts)`, which returns a promise, `onBlocked(blockReason)`, and
+ * It calls `onUtterance(recognizedText)`, which returns a promise, `onBlocked(blockReason)`, and
  * `onRecovered()` when a probe has ended a block.
  */
 export function createListeningRunner(
@@ -29,12 +29,12 @@ export function createListeningRunner(
     if (timer === waitTimer) dispatch({ type });
   }
 
-  async function deliverUtterance({ transcripts }) {
+  async function deliverUtterance({ transcripts, segmentTranscripts }) {
     const waitTimer = timer;
     const isOwnVoice =
       state.mode === 'handsFree' && isEcho(transcripts[0], lastAnnouncement, clock.now());
     try {
-      if (!isOwnVoice) await onUtterance(transcripts);
+      if (!isOwnVoice) await onUtterance({ transcripts, segmentTranscripts });
     } finally {
       dispatchIfStillWaiting(waitTimer, 'utteranceProcessed');
     }
@@ -88,8 +88,8 @@ export function createListeningRunner(
       now: clock.now(),
       isOnline: network.isOnline(),
       isAppActive: appState.isActive(),
-      isUtteranceComplete: (transcripts) =>
-        isCompleteResult(parseUtterance(store.getState(), transcripts).result),
+      isUtteranceComplete: (recognizedText) =>
+        isCompleteResult(parseUtterance(store.getState(), recognizedText).result),
     });
     state = transition.state;
     publishState();

@@ -2,6 +2,7 @@ import {
   canSave,
   createPreview,
   editEntry,
+  isFullyUnderstood,
   removeEntry,
   swapNumbers,
   toParsed,
@@ -9,7 +10,7 @@ import {
 import { speakSaved } from '../../domain/dialogue/readBack';
 import { selectLastSets } from '../workouts/exerciseLogSelectors';
 import { selectWorkoutLog } from '../workouts/workoutSelectors';
-import { parseUtterance } from './parserSelectors';
+import { parseTranscripts } from './parserSelectors';
 import { selectRecordAmongSets } from './voiceSelectors';
 import { NO_DIALOGUE } from './voiceState';
 
@@ -20,6 +21,7 @@ export function createPreviewActions({
   getVoice,
   setVoice,
   reply,
+  showMessage,
   rememberChange,
 }) {
   /** A lifter who touches the preview is checking it, so it no longer saves itself. */
@@ -89,11 +91,22 @@ export function createPreviewActions({
     return { type: 'added', sets };
   }
 
-  function closePreview(preview) {
-    // A newer preview can arrive in hands-free mode while the write is in progress.
-    if (getVoice().preview !== preview) return;
-    setVoice({ ...NO_DIALOGUE, isSheetOpen: false });
+  function closePreview() {
+    setVoice({ ...NO_DIALOGUE, isSheetOpen: false, isSaving: false });
     actions.cancelTapToTalk();
+  }
+
+  // The sheet may have been dismissed during the write, so it opens again with the input.
+  function reportSaveFailure(preview) {
+    const { mode, isSheetOpen } = getVoice();
+    setVoice({
+      isSaving: false,
+      hasSaveFailed: true,
+      preview: { ...preview, allowsAutoConfirm: false },
+      isSheetOpen: isSheetOpen || mode !== 'handsFree',
+    });
+    const text = 'Not saved. Your phone may be out of space.';
+    reply({ text, haptic: 'playWarning', isEssential: true });
   }
 
   async function confirmPreview() {
@@ -101,31 +114,23 @@ export function createPreviewActions({
     if (!preview || isSaving || !canSave(preview)) return;
 
     setVoice({ isSaving: true, hasSaveFailed: false });
-    try {
-      const change = await savePreview(preview);
-      closePreview(preview);
-      rememberChange(change);
-      setVoice({ isSaving: false });
-      const record = selectRecordAmongSets(store.getState(), change.sets);
-      reply({ text: speakSaved(record), haptic: 'playSuccess' });
-    } catch {
-      const current = getVoice().preview;
-      setVoice({
-        isSaving: false,
-        hasSaveFailed: current === preview,
-        preview: current && { ...current, allowsAutoConfirm: false },
-      });
-      const text = 'Not saved. Your phone may be out of space.';
-      reply({ text, haptic: 'playWarning', isEssential: true });
-    }
+    const change = await savePreview(preview).catch(() => null);
+    if (!change) return reportSaveFailure(preview);
+
+    rememberChange(change);
+    closePreview();
+    const record = selectRecordAmongSets(store.getState(), change.sets);
+    reply({ text: speakSaved(record), haptic: 'playSuccess' });
   }
 
   async function discardPreview() {
-    const { preview, isSaving } = getVoice();
+    const { mode, preview, isSaving } = getVoice();
     if (!preview || isSaving) return;
 
-    closePreview(preview);
-    if (preview.isExpired || preview.voiceLog) return;
+    closePreview();
+    const mayBeBystander =
+      preview.isExpired || (mode === 'handsFree' && !isFullyUnderstood(preview));
+    if (mayBeBystander || preview.voiceLog) return;
     const voiceLog = { transcript: preview.transcript, parsed: toParsed(preview) };
     // The lifter asked to drop these words, so a failed write loses nothing.
     await actions.saveVoiceLog({ ...voiceLog, status: 'discarded' }).catch(() => {});
@@ -135,13 +140,18 @@ export function createPreviewActions({
   function dismissVoiceSheet() {
     actions.cancelTapToTalk();
     setVoice({ isSheetOpen: false, notice: null });
-    if (getVoice().mode === 'handsFree') return;
+    const { mode, preview, isSaving } = getVoice();
+    if (mode === 'handsFree') return;
+
     setVoice({ isFinishPending: false });
+    if (!preview || isSaving) return;
     discardPreview();
+    // A stray touch on the backdrop must not look like a save.
+    showMessage('Not saved.');
   }
 
   function readStoredEntries({ transcript, parsed }) {
-    const { result } = parseUtterance(store.getState(), [transcript]);
+    const { result } = parseTranscripts(store.getState(), [transcript]);
     const hasEveryExercise = parsed?.entries?.every(({ exerciseId }) => exerciseId);
     if (hasEveryExercise) return { entries: parsed.entries };
     if (result.type === 'sets') return { entries: result.entries, warnings: result.warnings };

@@ -1,26 +1,54 @@
 import { chooseIntent } from '../../domain/dialogue/chooseIntent';
+import { countRestatedEntries, mergePreviews } from '../../domain/dialogue/mergePreviews';
 import {
   canSave,
   correctPreview,
+  countSets,
   createCorrectionPreview,
   createPreview,
+  isPending,
 } from '../../domain/dialogue/preview';
-import { speakPreview } from '../../domain/dialogue/readBack';
+import { speakDiscarded, speakPreview, speakRejection } from '../../domain/dialogue/readBack';
 import { selectLastSets } from '../workouts/exerciseLogSelectors';
 import { selectLatestSet } from '../workouts/workoutSelectors';
 import { parseUtterance } from './parserSelectors';
+import { selectAutoConfirmPreview } from './voiceSelectors';
+import { waitForState } from './watchState';
 
 /** Returns the function that acts on one finished utterance. */
 export function createUtteranceHandler(session, commandHandlers) {
   const { store, services, database, actions, getVoice, setVoice, reply, showMessage } = session;
 
-  function showPreview(preview) {
+  function showPreview(preview, introduction = '') {
     setVoice({ preview, hasSaveFailed: false });
-    const text = speakPreview(preview, session.getExerciseName);
+    const text = `${introduction}${speakPreview(preview, session.getExerciseName)}`;
     reply({ text, haptic: 'playImpact', isEssential: !canSave(preview) });
   }
 
-  async function reportRejection({ reason }, transcript) {
+  // A copy restarts the wait for an answer.
+  const repeatPreview = (introduction) => showPreview({ ...getVoice().preview }, introduction);
+
+  async function previewSets({ transcript, result, followsOtherSpeech }) {
+    const { entries, warnings, isRepeat } = result;
+    const allowsAutoConfirm = !followsOtherSpeech;
+    const next = createPreview({ transcript, entries, warnings, isRepeat, allowsAutoConfirm });
+    if (getVoice().mode !== 'handsFree') return showPreview(next);
+
+    // Going on to another set is no objection to the one that is counting down.
+    const duePreview = selectAutoConfirmPreview(store.getState());
+    if (duePreview && countRestatedEntries(duePreview, next) === 0) await actions.confirmPreview();
+
+    const pending = getVoice().preview;
+    if (!isPending(pending)) return showPreview(next);
+    const { preview, isReplacement } = mergePreviews(pending, next);
+    showPreview(preview, isReplacement ? 'Instead: ' : '');
+  }
+
+  async function reportRejection({ transcript, result: { reason } }) {
+    if (getVoice().mode === 'handsFree') {
+      const text = speakRejection(reason);
+      return reply({ text, haptic: 'playWarning', isEssential: true, isCaptioned: true });
+    }
     services.haptics.playWarning();
     setVoice({ notice: { code: reason, transcript } });
     if (reason !== 'unrecognized') return;
@@ -30,52 +58,55 @@ export function createUtteranceHandler(session, commandHandlers) {
 
   const intentHandlers = {
     ...commandHandlers,
+    previewSets,
     reportRejection,
     reportNothingPending: () => showMessage('No set is waiting to be saved.'),
-    previewSets: ({ entries, warnings }, transcript) =>
-      showPreview(createPreview({ transcript, entries, warnings })),
-    correctPreview(result, transcript) {
+    cancelAutoConfirm: () => actions.cancelAutoConfirm(),
+    correctPreview({ transcript, result }) {
       const lastSets = selectLastSets(store.getState());
       showPreview(correctPreview(getVoice().preview, transcript, result, lastSets));
     },
-    correctLastSet(result, transcript) {
+    correctLastSet({ transcript, result, followsOtherSpeech }) {
       const lastSet = selectLatestSet(store.getState());
-      if (lastSet) showPreview(createCorrectionPreview(transcript, lastSet, result));
-      else showMessage('This workout has no set to change yet.');
+      if (!lastSet) return showMessage('This workout has no set to change yet.');
+      const preview = createCorrectionPreview(transcript, lastSet, result);
+      showPreview({ ...preview, allowsAutoConfirm: !followsOtherSpeech });
     },
-    confirmPreview() {
-      const { preview } = getVoice();
-      return canSave(preview) ? actions.confirmPreview() : showPreview({ ...preview });
+    confirmPreview: () =>
+      canSave(getVoice().preview) ? actions.confirmPreview() : repeatPreview(),
+    async discardPreview() {
+      const text = speakDiscarded(countSets(getVoice().preview));
+      await actions.discardPreview();
+      reply({ text, haptic: 'playImpact' });
     },
-    discardPreview() {
-      const discarding = actions.discardPreview();
-      reply({ text: 'Discarded.' });
-      return discarding;
-    },
+    continueWorkout: () =>
+      isPending(getVoice().preview) ? repeatPreview('Carrying on. ') : showMessage('Carrying on.'),
   };
 
-  async function actOnUtterance(transcripts) {
+  async function actOnUtterance(recognizedText) {
     // Reused weights and records depend on all history.
     await database.waitForHistory();
+    // A correction of a preview that is being written would save its sets a second time.
+    await waitForState(store, ({ voice }) => !voice.isSaving);
     actions.refreshTime();
     const { mode, preview, isFinishPending } = getVoice();
     if (mode === null) return;
 
-    const { transcript, result } = parseUtterance(store.getState(), transcripts);
+    const parsedUtterance = parseUtterance(store.getState(), recognizedText);
     const isHandsFree = mode === 'handsFree';
-    const intent = chooseIntent(result, { isHandsFree, preview, isFinishPending });
+    const intent = chooseIntent(parsedUtterance, { isHandsFree, preview, isFinishPending });
     if (intent === null) return;
 
     setVoice({ isFinishPending: false });
-    await intentHandlers[intent](result, transcript);
+    await intentHandlers[intent](parsedUtterance);
   }
 
-  return async function handleUtterance(transcripts) {
+  return async function handleUtterance(recognizedText) {
     try {
-      await actOnUtterance(transcripts);
+      await actOnUtterance(recognizedText);
     } catch (error) {
       if (error.code !== 'writeFailed') throw error;
-      showMessage('That didn’t work. Your phone may be out of space.');
+      showMessage('That didn’t work. Your phone may be out of space.', { isEssential: true });
     } finally {
       // The machine is enabled if the lifter has cancelled and tapped again in the meantime.
       if (getVoice().mode === 'tap' && !session.isListeningEnabled()) setVoice({ mode: null });

@@ -28,9 +28,9 @@ export function createVoiceSlice(dependencies) {
   }
 
   /** Reports the result of a command: aloud in hands-free mode, otherwise as a toast. */
-  function showMessage(text, onUndo) {
+  function showMessage(text, { onUndo, isEssential } = {}) {
     const { mode, preview } = getVoice();
-    if (mode === 'handsFree') reply({ text, haptic: 'playImpact', isCaptioned: true });
+    if (mode === 'handsFree') reply({ text, haptic: 'playImpact', isEssential, isCaptioned: true });
     else setVoice({ outcome: { type: 'message', text, onUndo }, isSheetOpen: preview !== null });
   }
 
@@ -42,7 +42,7 @@ export function createVoiceSlice(dependencies) {
   const runner = createListeningRunner(
     { store, services, setVoice },
     {
-      onUtterance: (transcripts) => handleUtterance(transcripts),
+      onUtterance: (recognizedText) => handleUtterance(recognizedText),
       onRecovered: () => listening.announceRecovery(),
       onBlocked: (blockReason) => listening.handleBlocked(blockReason),
     },

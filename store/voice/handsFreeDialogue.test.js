@@ -46,11 +46,19 @@ describe('a spoken set', () => {
     expect(listSets()).toEqual(['Front Squat 5 × 195']);
   });
 
-  test('is not replaced by the echo of an answer', async () => {
+  test('is not created by the echo of an answer', async () => {
     const { say, getVoice } = await startHandsFreeStore({ seed: seedSquats });
     await say('what’s my squat record');
-    await say('5 reps at 265 pounds');
+    await say('5 reps at 265 lbs is your squat record');
     expect(getVoice().preview).toBeNull();
+  });
+
+  test('is not taken for the echo of an answer with the same numbers', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore({ seed: seedSquats });
+    await logSet('squat 135 for 5');
+    await say('what’s my record');
+    await logSet('5 reps at 265 pounds');
+    expect(listSets()).toEqual(['Squat 5 × 135', 'Squat 5 × 265']);
   });
 
   test('stays pending when the disk is full, and the app says so', async () => {
@@ -125,8 +133,8 @@ describe('corrections', () => {
 
 describe('questions', () => {
   test.each([
-    ['what did I do last time', 'Squat last time: 3 sets of 5 at 265 pounds.'],
-    ['what’s my record', 'Your Squat record is 5 reps at 265 pounds.'],
+    ['what did I do last time', 'Squat: 3 sets of 5 at 265 pounds last time.'],
+    ['what’s my record', '5 reps at 265 pounds is your Squat record.'],
     ['what’s next', 'This workout has no routine.'],
   ])('"%s" is answered', async (question, expectedAnswer) => {
     const { say, logSet, getLastSpokenText } = await startHandsFreeStore({ seed: seedSquats });
@@ -140,7 +148,7 @@ describe('questions', () => {
     const items = [{ exerciseId: getExerciseId('Deadlift'), targetSets: 3, targetReps: 5 }];
     await actions.startWorkout({ routineId: await actions.saveRoutine({ name: 'Pull', items }) });
     await say('what’s next');
-    expect(getLastSpokenText()).toBe('Next is Deadlift, set 1 of 3, 5 reps.');
+    expect(getLastSpokenText()).toBe('Next is Deadlift, 5 reps, set 1 of 3.');
   });
 });
 

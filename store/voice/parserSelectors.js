@@ -1,6 +1,12 @@
 import { createSelector } from 'reselect';
 
-import { getPendingEntry } from '../../domain/dialogue/preview';
+import { dropEarlierSpeech } from '../../domain/dialogue/dropEarlierSpeech';
+import {
+  getFocusedEntryIndex,
+  getPendingEntry,
+  hasBlockingWarning,
+  isPending,
+} from '../../domain/dialogue/preview';
 import { createTranscriptParser } from '../../domain/voice/createTranscriptParser';
 import { parseAlternatives } from '../../domain/voice/parseAlternatives';
 import {
@@ -15,22 +21,43 @@ const GRAMMAR_WORDS = ['reps', 'sets', 'pounds', 'kilos', 'same again', 'warm-up
 
 const selectTranscriptParser = createSelector([selectExercises], createTranscriptParser);
 
+function selectPendingEntry({ voice: { preview } }) {
+  return isPending(preview) ? getPendingEntry(preview) : null;
+}
+
 /** The exercise that speech without a name refers to: the previewed one, or the current one. */
 export function selectSpokenExerciseId(state) {
+  const pendingEntry = selectPendingEntry(state);
+  return pendingEntry ? pendingEntry.exerciseId : selectCurrentExerciseId(state);
+}
+
+// "Same again" after a set that is still pending refers to that set.
+function selectLastSpokenSets(state) {
   const { preview } = state.voice;
-  const isPending = preview !== null && !preview.isExpired;
-  return isPending ? getPendingEntry(preview).exerciseId : selectCurrentExerciseId(state);
+  const lastSets = selectLastSets(state);
+  if (!isPending(preview) || hasBlockingWarning(preview, getFocusedEntryIndex(preview))) {
+    return lastSets;
+  }
+  const entry = getPendingEntry(preview);
+  return [entry, ...lastSets.filter(({ exerciseId }) => exerciseId !== entry.exerciseId)];
 }
 
 /** Parses the recogniser's alternatives in the context of `state`; returns `{ transcript, result }`. */
-export function parseUtterance(state, transcripts) {
-  const { preview } = state.voice;
+export function parseTranscripts(state, transcripts) {
   return parseAlternatives(selectTranscriptParser(state), transcripts, {
     unit: state.settings.unit,
     currentExerciseId: selectSpokenExerciseId(state),
-    lastSets: selectLastSets(state),
-    pendingEntry: preview && !preview.isExpired ? getPendingEntry(preview) : undefined,
+    lastSets: selectLastSpokenSets(state),
+    pendingEntry: selectPendingEntry(state),
   });
+}
+
+/** Like `parseTranscripts`, for the result of `getRecognizedText`. */
+export function parseUtterance(state, { transcripts, segmentTranscripts }) {
+  const whole = parseTranscripts(state, transcripts);
+  const hasEarlierSegment = transcripts[0] !== segmentTranscripts[0];
+  if (state.voice.mode !== 'handsFree' || !hasEarlierSegment) return whole;
+  return dropEarlierSpeech(whole, parseTranscripts(state, segmentTranscripts));
 }
 
 /** The phrases that the recogniser should favour, most likely first. */

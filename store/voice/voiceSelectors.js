@@ -1,6 +1,12 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
-import { canSave, getFocusedEntryIndex, listWarnings } from '../../domain/dialogue/preview';
+import {
+  canAutoConfirm,
+  canSave,
+  getFocusedEntryIndex,
+  isPending,
+  listWarnings,
+} from '../../domain/dialogue/preview';
 import {
   describePreviousSets,
   describeWarning,
@@ -18,6 +24,11 @@ export const selectIsHandsFreeOn = (state) => state.voice.mode === 'handsFree';
 
 /** Selects one field of the voice state, so that a level update renders only what shows it. */
 export const selectVoiceField = (state, fieldName) => state.voice[fieldName];
+
+/** The preview that auto-confirm will save unless the lifter objects, or null. */
+export function selectAutoConfirmPreview({ settings, voice: { preview, isSaving } }) {
+  return settings.autoConfirm && preview && !isSaving && canAutoConfirm(preview) ? preview : null;
+}
 
 /** The active workout's record, if one of `sets` holds it. */
 export function selectRecordAmongSets(state, sets) {
@@ -93,16 +104,16 @@ export const selectPreviewView = createSelector(
   (state, preview) => preview && buildPreviewView(state, preview),
 );
 
-/** What the voice sheet shows, or null once it should close. */
+/** What the voice sheet shows, or null while it keeps its last view: when saving or closing. */
 export const selectVoiceSheetView = createSelector(
   [
-    (state) => state.voice.isSheetOpen,
+    (state) => state.voice.isSheetOpen && !state.voice.isSaving,
     (state) => state.voice.mode === 'tap',
     (state) => state.voice.notice,
     selectPreviewView,
   ],
-  (isSheetOpen, isListening, notice, preview) => {
-    if (!isSheetOpen) return null;
+  (isLive, isListening, notice, preview) => {
+    if (!isLive) return null;
     if (notice) return { notice };
     return isListening || !preview ? { isListening: true } : { preview };
   },
@@ -159,6 +170,6 @@ const HINTS = {
 export function selectHandsFreeHints(state) {
   const { preview, isFinishPending } = state.voice;
   if (isFinishPending) return HINTS.finish;
-  if (preview && !preview.isExpired) return canSave(preview) ? HINTS.pending : HINTS.question;
+  if (isPending(preview)) return canSave(preview) ? HINTS.pending : HINTS.question;
   return selectLatestSet(state) ? HINTS[state.settings.unit] : HINTS.first;
 }

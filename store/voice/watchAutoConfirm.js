@@ -1,16 +1,11 @@
 import { AUTO_CONFIRM_DELAY_MS } from '../../constants/limits';
-import { canAutoConfirm } from '../../domain/dialogue/preview';
+import { selectAutoConfirmPreview } from './voiceSelectors';
 import { startTimer, watchState } from './watchState';
 
 // The lifter can object only while the sheet shows the preview, or while hands-free listens.
 function canLifterObject({ mode, status, isSheetOpen, notice }) {
   if (mode === 'handsFree') return status === 'listening';
   return mode === null && isSheetOpen && notice === null;
-}
-
-function selectDuePreview({ settings, voice }) {
-  const { preview, isSaving } = voice;
-  return settings.autoConfirm && preview && !isSaving && canAutoConfirm(preview) ? preview : null;
 }
 
 /** Confirms a preview after 3 s in which the lifter could have objected. */
@@ -35,7 +30,7 @@ export function watchAutoConfirm({ store, services, actions, setVoice }) {
   const cleanups = [
     watchState(
       store,
-      (state) => (canLifterObject(state.voice) ? selectDuePreview(state) : null),
+      (state) => (canLifterObject(state.voice) ? selectAutoConfirmPreview(state) : null),
       (preview) => (preview ? runCountdown(preview) : undefined),
     ),
     // After a call or the background, the lifter's attention is elsewhere.

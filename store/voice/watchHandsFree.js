@@ -1,3 +1,4 @@
+import { isPending } from '../../domain/dialogue/preview';
 import { selectRestEndsAt } from '../rest/restSelectors';
 import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
 import { selectIsHandsFreeOn } from './voiceSelectors';
@@ -7,11 +8,11 @@ const ANSWER_TIMEOUT_MS = 20_000;
 const CAPTION_TIMEOUT_MS = 12_000;
 const IDLE_TIMEOUT_MS = 20 * 60 * 1000;
 
-// A timer that the background has delayed by more than this reports old news.
+// A timer that the background has delayed by more than this is out of date.
 const MAX_REST_ANNOUNCEMENT_DELAY_MS = 15_000;
 
 // In these statuses an answer may be on its way.
-const HEARING_STATUSES = ['capturing', 'stopping', 'processing'];
+const UTTERANCE_STATUSES = ['capturing', 'stopping', 'processing'];
 
 /** Runs the timers of hands-free mode while it is on. */
 export function watchHandsFree({ store, services, actions, getVoice, setVoice, reply }) {
@@ -23,7 +24,7 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
     let cancelTimer;
 
     function checkTimeout() {
-      if (isOverdue && !HEARING_STATUSES.includes(getVoice().status)) onTimeout();
+      if (isOverdue && !UTTERANCE_STATUSES.includes(getVoice().status)) onTimeout();
     }
 
     function restartTimer() {
@@ -54,19 +55,29 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
     reply({ text: 'Not saved.', haptic: 'playWarning', isEssential: true });
   }
 
+  // A late "yes" to the question must not save the set that it warned about.
+  function expireFinishQuestion() {
+    setVoice({ isFinishPending: false });
+    if (isPending(getVoice().preview)) expirePreview();
+  }
+
   function scheduleRestAnnouncement(endsAt) {
     if (endsAt === null || endsAt <= clock.now()) return undefined;
     return startTimer(() => {
       const isTimely = clock.now() - endsAt <= MAX_REST_ANNOUNCEMENT_DELAY_MS;
-      if (isTimely) reply({ text: 'Rest is over.', haptic: 'playImpact' });
+      if (isTimely) reply({ text: 'Rest is over.', haptic: 'playImpact', isEssential: true });
     }, endsAt - clock.now());
   }
 
   function stopWhenWorkoutEnds() {
     let hadWorkout = false;
     return watchState(store, selectHasActiveWorkout, (hasWorkout) => {
-      if (hadWorkout && !hasWorkout) actions.stopHandsFree('Workout ended. Hands-free is off.');
+      const hasEnded = hadWorkout && !hasWorkout;
       hadWorkout = hasWorkout;
+      if (!hasEnded) return;
+      // Saving a leftover preview would start another workout.
+      setVoice({ preview: null });
+      actions.stopHandsFree('Workout ended. Hands-free is off.');
     });
   }
 
@@ -77,8 +88,8 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
       watchState(store, selectAwaitedPreview, (preview) =>
         preview ? waitForAnswer(expirePreview) : undefined,
       ),
-      watchState(store, selectIsFinishPending, (isPending) =>
-        isPending ? waitForAnswer(() => setVoice({ isFinishPending: false })) : undefined,
+      watchState(store, selectIsFinishPending, (isFinishPending) =>
+        isFinishPending ? waitForAnswer(expireFinishQuestion) : undefined,
       ),
       watchState(store, selectRestEndsAt, scheduleRestAnnouncement),
       watchState(store, selectLatestSet, () => startTimer(stopAfterIdleTimeout, IDLE_TIMEOUT_MS)),
@@ -105,7 +116,7 @@ function selectIsFinishPending({ voice }) {
   return voice.isFinishPending;
 }
 
-// A preview that is being edited in the sheet, or saved, needs no answer.
-function selectAwaitedPreview({ voice: { preview, isSheetOpen, isSaving } }) {
-  return preview && !preview.isExpired && !isSheetOpen && !isSaving ? preview : null;
+// A preview needs no answer while it is edited or saved, or while another question is open.
+function selectAwaitedPreview({ voice: { preview, isSheetOpen, isSaving, isFinishPending } }) {
+  return isPending(preview) && !isSheetOpen && !isSaving && !isFinishPending ? preview : null;
 }

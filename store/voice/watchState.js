@@ -21,6 +21,20 @@ export function watchState(store, selector, effect) {
   };
 }
 
+/** Resolves as soon as `predicate(state)` is true. */
+export function waitForState(store, predicate) {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(checkState);
+    checkState();
+
+    function checkState() {
+      if (!predicate(store.getState())) return;
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
 /** Calls `callback` after `delayMs`, and returns the function that cancels it. */
 export function startTimer(callback, delayMs) {
   const timer = setTimeout(callback, delayMs);

@@ -92,7 +92,7 @@ describe('commands', () => {
   test('a question is answered on screen', async () => {
     const services = await renderApp({ seed: seedSquat });
     await tapAndSay(services, 'what’s my record');
-    expect(screen.getByText('Your Squat record is 5 reps at 225 pounds.')).toBeOnTheScreen();
+    expect(screen.getByText('5 reps at 225 pounds is your Squat record.')).toBeOnTheScreen();
   });
 
   test('"finish workout" asks, then shows the summary', async () => {

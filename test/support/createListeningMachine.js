@@ -29,7 +29,7 @@ export function createMachine(...initialEvents) {
       now: 0,
       isOnline: true,
       isAppActive: true,
-      isUtteranceComplete: ([transcript]) => transcript.endsWith(' 5'),
+      isUtteranceComplete: ({ transcripts }) => transcripts[0].endsWith(' 5'),
     },
     send(...events) {
       for (const event of events) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING, RADII } from '../../../constants/tokens';
@@ -16,7 +16,7 @@ import { EntryRow } from './EntryRow';
 import { SingleEntry } from './SingleEntry';
 import { usePickExercise } from './usePickExercise';
 
-export function PreviewView({ preview }) {
+export const PreviewView = memo(function PreviewView({ preview }) {
   const { cancelAutoConfirm, discardPreview, dismissVoiceSheet, startTapToTalk } = useActions();
   const isHandsFreeOn = useAppState(selectIsHandsFreeOn);
   const pickExercise = usePickExercise();
@@ -94,7 +94,7 @@ export function PreviewView({ preview }) {
       )}
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.md },

@@ -9,7 +9,7 @@ import { PreviewView } from './PreviewView';
 /** Opened and closed by VoiceHost, following the voice state. */
 export function VoiceSheet() {
   const currentView = useAppState(selectVoiceSheetView);
-  // The last view stays while the sheet slides out.
+  // The last view stays while the sheet saves and slides out.
   const [view, setView] = useState(currentView);
   if (currentView && currentView !== view) setView(currentView);
 
