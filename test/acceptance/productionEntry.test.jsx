@@ -4,7 +4,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { randomBytes } from 'node:crypto';
+import { Appearance, NativeModules } from 'react-native';
 
 import { App } from '../../app/App';
 import { THEMES } from '../../constants/tokens';
@@ -57,7 +58,22 @@ async function completeOnboarding() {
   await press('Continue');
 }
 
+function simulatePhoneRuntime() {
+  // jest-expo has no mocks of these two Android modules.
+  globalThis.expo.modules.ExpoNotificationChannelManager = {};
+  globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
+
+  // Hermes has no `crypto`, so record ids depend on the polyfill and its native module. Without
+  // the hook, the polyfill assumes a remote debugger and falls back to Math.random.
+  delete globalThis.crypto;
+  globalThis.nativeCallSyncHook = () => {};
+  NativeModules.RNGetRandomValues = {
+    getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64'),
+  };
+}
+
 beforeAll(() => {
+  simulatePhoneRuntime();
   process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'test-key';
   process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = 'demo-repcall';
   process.env.EXPO_PUBLIC_FIREBASE_APP_ID = 'test-app';
