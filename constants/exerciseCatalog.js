@@ -64,7 +64,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Barbell Row',
     muscleGroup: 'back',
     equipment: 'barbell',
-    aliases: ['row', 'bent-over row', 'bent row', 'back row', 'BOR'],
+    aliases: ['row', 'bent-over row', 'bent row', 'back row', 'barbell rowing', 'BOR'],
   },
   {
     id: 'b8b2207c-4be9-4a7d-b5af-c77989994e5c',
@@ -91,6 +91,7 @@ const BUILT_IN_EXERCISES = [
       'lateral shoulder raise',
       'side shoulder raise',
       'side delts',
+      'lateral arm raise',
       'lateral fly',
       'side fly',
     ],
@@ -176,7 +177,7 @@ const BUILT_IN_EXERCISES = [
     name: 'Front Raise',
     muscleGroup: 'shoulders',
     equipment: 'dumbbell',
-    aliases: ['front delt raise', 'front shoulder raise'],
+    aliases: ['front delt raise', 'front shoulder raise', 'front lateral raise', 'front arm raise'],
   },
   {
     id: '27a2c791-c2b6-4532-adae-9643933df71a',
@@ -308,6 +309,11 @@ const BUILT_IN_EXERCISES = [
       'bent-over lateral raise',
       'bent-over fly',
       'rear delt reverse fly',
+      'rear laterals',
+      'bent-over raise',
+      'bent-over reverse fly',
+      'bent-over rear delt fly',
+      'bent-over rear delt raise',
     ],
   },
   {

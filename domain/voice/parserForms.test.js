@@ -52,6 +52,15 @@ describe('without history', () => {
     ['rows 50 for 10 each arm', 'Dumbbell Row 1x10 50 lb'],
     ['bar curls 65 for 10', 'Barbell Curl 1x10 65 lb'],
     ['C&J 80 kg x 1', 'Clean and Jerk 1x1 80 kg'],
+    ['1. bench 135 for 10 2. squat 225 for 5', 'Bench Press 1x10 135 lb; Squat 1x5 225 lb'],
+    ['bench: 1) 135 for 2. 2) 155 for 8', 'Bench Press 1x2 135 lb; Bench Press 1x8 155 lb'],
+    ['number one squat 225 for 5', 'Squat 1x5 225 lb'],
+    ['curls 30 pounds 10 reps hammer', 'Hammer Curl 1x10 30 lb'],
+    ['squat 95 for 5 overhead', 'Overhead Squat 1x5 95 lb'],
+    ['curls 25 for 10 times', 'Dumbbell Curl 1x10 25 lb'],
+    ['curls 10 reps, 3 sets of 25', 'Dumbbell Curl 3x10 25 lb'],
+    ['squat 8 reps 3 times 185', 'Squat 3x8 185 lb'],
+    ['squat 185 at 3x8', 'Squat 3x8 185 lb'],
   ])('"%s" is %s', (transcript, expectedEntries) => {
     expectPlainEntries(parsePhrase(transcript), expectedEntries);
   });
@@ -72,7 +81,9 @@ describe('after a squat of 5 × 225 lb', () => {
     ['got 8 out of 10', 'Squat 1x8 225 lb'],
     ['8 reps, up from 6', 'Squat 1x8 225 lb'],
     ['Alexa ask gym buddy to log 5 reps at 200 pounds', 'Squat 1x5 200 lb'],
-    ['log a set in Zorb, 8 reps at 185', 'Squat 1x8 185 lb'],
+    ['3 out of 5 sets of 10 at 185', 'Squat 3x10 185 lb'],
+    ['185 for 8, calves', 'Calf Raise 1x8 185 lb'],
+    ['bench 225 for 5, incline next', 'Bench Press 1x5 225 lb'],
     ['Zorb, log 185 for 8', 'Squat 1x8 185 lb'],
     ['235 for 3 and again', 'Squat 2x3 235 lb'],
     ['warm-up, the bar for 10', 'Squat 1x10 45 lb warm-up'],
@@ -101,6 +112,9 @@ describe('after a squat of 5 × 225 lb', () => {
     'bodyweight 180',
     'for exercise 2',
     'on 3/14',
+    'sluggish',
+    'with wraps',
+    'in the squat rack',
   ])('the remark "%s" changes nothing', (remark) => {
     expectPlainEntries(parsePhrase(`235 for 4 ${remark}`, context), 'Squat 1x4 235 lb');
   });
@@ -115,6 +129,12 @@ describe('after a squat of 5 × 225 lb', () => {
     'seated row 200 for 10',
     'chest press 200 for 10',
     'chest 200 for 10',
+    'log 200 for 10 in zorbs',
+    '200 for 10 for zorbs',
+    '200 for 10 doing zorbs',
+    'zorbs, log 200 for 10',
+    '200 for 10 with cables',
+    '200 for 10, front',
   ])('"%s" is not logged as another exercise', (transcript) => {
     expect(formatEntries(parsePhrase(transcript, context))).toBe('? 1x10 200 lb');
   });
@@ -126,6 +146,8 @@ describe('after a squat of 5 × 225 lb', () => {
     'I usually do 225 for 5',
     'give me a workout with 3 sets of 10',
     'calculate my 1RM for 225 for 5',
+    '3 out of 5 sets done',
+    '3 of 5 sets done',
   ])('"%s" is not a set', (transcript) => {
     expect(parsePhrase(transcript, context)).toEqual({ type: 'rejected', reason: 'unrecognized' });
   });

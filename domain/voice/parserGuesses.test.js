@@ -35,6 +35,27 @@ describe('without history', () => {
     ['two days ago I squatted 225 for 5', 'Squat 1x5 225 lb', 'unknownWords'],
     ['going for 225 for 5 on squat', 'Squat 1x5 225 lb', 'unknownWords'],
     ['squat 3x10 at 8', 'Squat 3x10 8 lb', 'weightOutlier'],
+    ['squat 5x5 from 135 to 185', 'Squat 5x5 185 lb', 'unknownWords'],
+    ['create a workout with squat 3x5 at 185', 'Squat 3x5 185 lb', 'unknownWords'],
+    ['squat 100 and 35 pounds for 8', 'Squat 1x8 135 lb', 'ambiguousNumbers'],
+    ['squat eighty three sets of ten', 'Squat 3x10 80 lb', 'ambiguousNumbers'],
+    ['squat 60 at 8', 'Squat 1x8 60 lb', 'ambiguousNumbers'],
+    ['2 squat 185 for 8', 'Squat 2x8 185 lb', 'ambiguousNumbers'],
+    ['7 squat 3 sets of 8 at 185', 'Squat 1x7 185 lb; Squat 3x8 185 lb', 'ambiguousNumbers'],
+    ['squat 3 sets of 8 7 at 185', 'Squat 3x8 185 lb; Squat 1x7 185 lb', 'ambiguousNumbers'],
+    [
+      'curls 10 12 15 kg for 12',
+      'Dumbbell Curl 1x10 15 kg; Dumbbell Curl 2x12 15 kg',
+      'ambiguousNumbers',
+    ],
+    ['squat 135 for 5, hack', 'Squat 1x5 135 lb', 'fuzzyExercise'],
+    ['squat 135 for 5 zorb', 'Squat 1x5 135 lb', 'unknownWords'],
+    ['squat 135 for 5 on the zorb', 'Squat 1x5 135 lb', 'unknownWords'],
+    [
+      'squat 135 for 5 then 50 for 10 on zorbs',
+      'Squat 1x5 135 lb; ? 1x10 50 lb',
+      'exerciseMissing',
+    ],
   ])('"%s" is %s with %s', (transcript, expectedEntries, expectedCode) => {
     expectGuess(parsePhrase(transcript), expectedEntries, expectedCode);
   });
@@ -60,6 +81,22 @@ describe('after a dumbbell bench press of 10 × 40 lb', () => {
       parsePhrase('barbell 65 for 8', context),
       'Dumbbell Bench Press 1x8 65 lb',
       'unknownWords',
+    );
+  });
+
+  test('an unknown word after "with" is flagged', () => {
+    expectGuess(
+      parsePhrase('45 for 8 with zorbs', context),
+      'Dumbbell Bench Press 1x8 45 lb',
+      'unknownWords',
+    );
+  });
+
+  test('a weight after "add" is compared with the last one in the same unit', () => {
+    expectGuess(
+      parsePhrase('add 18 kg for 8', context),
+      'Dumbbell Bench Press 1x8 18 kg',
+      'ambiguousNumbers',
     );
   });
 

@@ -63,6 +63,12 @@ export function findNext(tokens, index, skippedTypes = ['filler']) {
   return tokens[skipTokens(tokens, index + 1, skippedTypes)];
 }
 
+/** Tests whether the token at `index` is a tag on the numbers ("135 for 5, front"), not part of a sentence. */
+export function isTrailingTag(tokens, index) {
+  const endsPhrase = index === tokens.length - 1 || hasType(tokens[index + 1], BOUNDARY_TYPES);
+  return endsPhrase && isNumber(findPrevious(tokens, index, ['comma']));
+}
+
 /** Returns the last index from `startIndex` to before `endIndex` that passes `predicate`, or -1. */
 export function findLastIndex(tokens, predicate, startIndex = 0, endIndex = tokens.length) {
   for (let index = endIndex - 1; index >= startIndex; index -= 1) {

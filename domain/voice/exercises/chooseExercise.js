@@ -1,9 +1,8 @@
 import { EQUIPMENT_TYPES } from '../../../constants/training';
 import { getWeightInPounds } from '../../training/weight';
-import { hasType, isNumber, isWeightLike } from '../tokens';
+import { hasType, includesType, isNumber, isTrailingTag, isWeightLike } from '../tokens';
 import { PER_ARM_PHRASES } from '../vocabulary/grammarPhrases';
-import { BODY_PARTS } from '../vocabulary/nameWords';
-import { isStyleOnly } from './createNameMatcher';
+import { isBodyPartOnly, isStyleOnly } from './createNameMatcher';
 
 const MIN_BARBELL_TIE_LB = 95;
 const SIMILAR_WEIGHT_TOLERANCE = 0.2;
@@ -43,27 +42,31 @@ function listQualifiers(clause, mainName) {
   return clause.filter((token, index) => {
     if (token === mainName || !hasType(token, ['exercise', 'fragment'])) return false;
     const between = clause.slice(Math.min(index, mainIndex), Math.max(index, mainIndex));
-    const isRemark =
-      token.unknownWords.length > 0 || token.words.every((word) => BODY_PARTS.has(word));
+    const isRemark = token.unknownWords.length > 0 || isBodyPartOnly(token.words);
     const isTrailingStyle =
       between.some(isNumber) &&
       index > mainIndex &&
       isStyleOnly(token.words) &&
       !namesEquipment(token);
-    return !isRemark && !isTrailingStyle && !between.some((other) => other.type === 'then');
+    // "Then incline" and "incline next" announce another exercise.
+    const isAnnouncement =
+      includesType(between, ['then']) || (index > mainIndex && clause[index + 1]?.text === 'next');
+    return !isRemark && !isTrailingStyle && !isAnnouncement;
   });
 }
 
-function applyQualifier(name, qualifier, matcher) {
+function applyQualifier(name, qualifier, clause, matcher) {
   const words = [...name.words, ...qualifier.words];
   const candidates = matcher.findCandidates(words);
   const isEquipment = qualifier.type === 'fragment' && namesEquipment(qualifier);
   if (candidates.length > 0 || isEquipment) {
     return { ...name, words, candidates, text: `${name.text} ${qualifier.text}` };
   }
-  // "Bench and squat 3 by 5" names two exercises for one set.
+  // "Bench and squat 3 by 5" names two exercises, and "squat 135 for 5, hack" an unknown variation.
   const isConflicting =
-    qualifier.type === 'exercise' && qualifier.candidates[0] !== name.candidates[0];
+    qualifier.type === 'exercise'
+      ? qualifier.candidates[0] !== name.candidates[0]
+      : isTrailingTag(clause, clause.indexOf(qualifier));
   return isConflicting ? { ...name, isGuess: true } : name;
 }
 
@@ -150,7 +153,7 @@ export function chooseExercise(clause, impliedExercise, matcher, context) {
   if (!mainName) return null;
   let name = mainName;
   for (const qualifier of listQualifiers(clause, mainName)) {
-    name = applyQualifier(name, qualifier, matcher);
+    name = applyQualifier(name, qualifier, clause, matcher);
   }
   name = preferCurrentEquipment(name, clause, impliedExercise, matcher, context);
   name = preferDumbbells(name, clause, matcher);

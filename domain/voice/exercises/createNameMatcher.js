@@ -3,7 +3,7 @@ import Fuse from 'fuse.js';
 import { createExerciseIndex } from '../../exercise/createExerciseIndex';
 import { findUntrackedKindOfWords } from '../../exercise/findUntrackedKind';
 import { normalizeName } from '../../exercise/normalizeName';
-import { BARBELL_PHRASES, STYLE_PHRASES } from '../vocabulary/nameWords';
+import { BARBELL_PHRASES, BODY_PARTS, STYLE_PHRASES } from '../vocabulary/nameWords';
 import { getSoundKey } from '../words/getSoundKey';
 
 const FUSE_OPTIONS = { threshold: 0.34, ignoreLocation: true };
@@ -27,6 +27,10 @@ function removePhrases(words, phrases) {
 /** Tests whether `words` only describe how a lift was done, or with which free weight. */
 export function isStyleOnly(words) {
   return removePhrases(words, [...STYLES, ...BARS, ['barbell'], ['dumbbell']]).length === 0;
+}
+
+export function isBodyPartOnly(words) {
+  return words.every((word) => BODY_PARTS.has(word));
 }
 
 /** Lists `words` without one style, without all styles, and with a special bar as "barbell". */

@@ -1,18 +1,27 @@
 import { findUntrackedKindOfWords } from '../../exercise/findUntrackedKind';
 import { UNTRACKED_EQUIPMENT } from '../../exercise/untrackedNames';
+import { ROLES } from '../sets/numberGroups';
 import {
   countNumbers,
+  findLastIndex,
   findNext,
   findPrevious,
   hasType,
   includesType,
   isNumber,
+  isTrailingTag,
   LINK_TYPES,
   skipTokens,
   splitBefore,
 } from '../tokens';
-import { BODY_PARTS, EVERYDAY_NAMES, MOVEMENT_WORDS } from '../vocabulary/nameWords';
-import { isStyleOnly } from './createNameMatcher';
+import {
+  ADJECTIVE_NAMES,
+  BODY_PARTS,
+  EVERYDAY_NAMES,
+  MOVEMENT_WORDS,
+  NAME_PREFIXES,
+} from '../vocabulary/nameWords';
+import { isBodyPartOnly, isStyleOnly } from './createNameMatcher';
 
 /** Bounds the time spent in Fuse on a transcript with many unknown words. */
 const MAX_GUESS_COUNT = 2;
@@ -88,11 +97,20 @@ function countNumbersUntilExercise(tokens, index, step) {
   return count;
 }
 
+function followsNamePrefix(tokens, index) {
+  return (
+    hasType(findPrevious(tokens, index), ['on', 'of', 'for']) ||
+    NAME_PREFIXES.has(tokens[index - 1]?.text)
+  );
+}
+
 /** Tests whether the words at `index` stand where a lifter puts the name of an exercise. */
 function isInNamePosition(tokens, index) {
-  const followsNumber =
-    isNumber(tokens[index - 1]) || hasType(findPrevious(tokens, index), ['on', 'of']);
-  return followsNumber || hasType(findNext(tokens, index, NAME_GAP_TYPES), SET_START_TYPES);
+  return (
+    isNumber(tokens[index - 1]) ||
+    followsNamePrefix(tokens, index) ||
+    hasType(findNext(tokens, index, NAME_GAP_TYPES), SET_START_TYPES)
+  );
 }
 
 /** With no other name in the transcript, a fragment is the name unless it reads as a remark. */
@@ -100,11 +118,14 @@ function isOnlyName(tokens, index) {
   if (countNumbersUntilExercise(tokens, index, -1) === 0) {
     return isInNamePosition(tokens, index) || tokens[index - 1]?.type !== 'common';
   }
+  const { words, unknownWords, untrackedKind } = tokens[index];
+  if (untrackedKind) return true;
+  if (unknownWords.length > 0) return isInNamePosition(tokens, index);
   // "225 for 5 shoulder hurts"
-  const { unknownWords, untrackedKind } = tokens[index];
-  const isSubject =
-    unknownWords.length === 0 && !untrackedKind && tokens[index + 1]?.type === 'common';
-  return !isSubject && isInNamePosition(tokens, index);
+  if (tokens[index + 1]?.type === 'common') return false;
+  return (
+    isInNamePosition(tokens, index) || (isTrailingTag(tokens, index) && !isBodyPartOnly(words))
+  );
 }
 
 /** Beside a known name, a fragment is another name only if both have a whole set of numbers. */
@@ -115,10 +136,10 @@ function isFurtherName(tokens, index) {
   if (index < tokens.findIndex((token) => token.type === 'exercise')) {
     return countAfter >= 2 && countNumbers(tokens) - countAfter >= 2;
   }
-  // "Bench 225 for 5 and 3 sets of zorbs"
-  return (
-    countBefore >= 2 && (countAfter >= 2 || (countBefore >= 3 && tokens[index - 1].type === 'of'))
-  );
+  // "Bench 225 for 5 and 3 sets of zorbs" and "bench 225 for 5, then 50 for 10 on zorbs"
+  const ownsLastSet =
+    followsNamePrefix(tokens, index) && countBefore >= (tokens[index - 1].type === 'of' ? 3 : 4);
+  return ownsLastSet || (countBefore >= 2 && countAfter >= 2);
 }
 
 /** After the numbers, "nice and clean" and "my biceps" are remarks. */
@@ -126,7 +147,9 @@ function isTrailingRemark(tokens, index) {
   if (!EVERYDAY_NAMES.has(tokens[index].text)) return false;
   // "5k run"
   if (isNumber(tokens[index - 1]) && countNumbers(tokens) === 1) return false;
-  const isIntroduced = hasType(tokens[index - 1], ['on', 'of', 'for']);
+  const isIntroduced =
+    hasType(tokens[index - 1], ['on', 'of', 'for']) ||
+    (isTrailingTag(tokens, index) && !ADJECTIVE_NAMES.has(tokens[index].text));
   const numberCount = countNumbers(tokens.slice(0, index));
   return (
     !isIntroduced &&
@@ -135,16 +158,29 @@ function isTrailingRemark(tokens, index) {
   );
 }
 
+/** The last word of "curls 30 pounds 10 reps hammer" completes the name before the set. */
+function isTrailingVariant(tokens, index, matcher) {
+  const nameIndex = findLastIndex(tokens, ({ type }) => type === 'exercise', 0, index);
+  if (nameIndex < 0 || !isNumber(findPrevious(tokens, index, ['comma']))) return false;
+  const between = tokens.slice(nameIndex, index);
+  const isOneSet = countNumbers(between) <= ROLES.length && !includesType(between, ['then']);
+  return (
+    isOneSet &&
+    countNumbersUntilExercise(tokens, index, 1) === 0 &&
+    matcher.findCandidates([...tokens[nameIndex].words, ...tokens[index].words]).length > 0
+  );
+}
+
 /**
  * Joins adjacent name words and unknown words into one token. It is an `exercise` if it names one,
  * with no `candidates` when the name is unknown. Otherwise it is a `fragment`, such as "dumbbells".
  */
 export function markExercises(tokens, matcher) {
-  const marked = joinNameRuns(tokens, matcher).map((token, index, all) =>
-    token.type === 'exercise' && isTrailingRemark(all, index)
-      ? { type: 'common', text: token.text }
-      : token,
-  );
+  const marked = joinNameRuns(tokens, matcher).map((token, index, all) => {
+    if (token.type !== 'exercise') return token;
+    if (isTrailingRemark(all, index)) return { type: 'common', text: token.text };
+    return isTrailingVariant(all, index, matcher) ? { ...token, type: 'fragment' } : token;
+  });
   let hasExercise = includesType(marked, ['exercise']);
   marked.forEach((token, index) => {
     if (token.type !== 'fragment') return;

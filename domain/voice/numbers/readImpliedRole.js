@@ -45,6 +45,10 @@ export function readImpliedRole(tokens, index) {
   // "Two more at 225" can be reps or sets.
   if (next?.text === 'more' && number.value <= MAX_ADDED_SETS) return { isGuess: true };
   if (next?.followsSetCount && isSmall) return { role: 'setCount' };
+  // "3 out of 5 sets", where the remark is "out of 5 sets".
+  if (['of', 'out of'].includes(next?.tokens?.[0].text) && includesType(next.tokens, ['sets'])) {
+    return { role: 'setCount' };
+  }
   // "50 squats"
   const precedesPluralName = next?.type === 'name' && PLURAL_NAME.test(next.text);
   if (precedesPluralName && number.value <= REPS_RANGE.max && countNumbers(tokens) === 1) {

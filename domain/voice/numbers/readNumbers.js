@@ -112,7 +112,7 @@ function readCompound(tokens, index) {
   return {
     value: compound.value,
     endIndex: compound.endIndex,
-    parts: next?.type === 'reps' ? compound.parts : [first.value, remainder.value],
+    parts: hasType(next, ['reps', 'sets']) ? compound.parts : [first.value, remainder.value],
     isGuess: first.isGuess || (!first.isWord && tokens[index - 1]?.type !== 'at'),
   };
 }

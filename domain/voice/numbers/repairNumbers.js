@@ -127,6 +127,28 @@ function splitCompound(tokens, index) {
   };
 }
 
+/** "100 and 35 pounds" is how a recogniser can write 135. */
+function joinHundreds(tokens, index) {
+  const [first, separator, second] = [tokens[index], tokens[index + 1], tokens[index + 2]];
+  const isHundreds = !first.role && first.value >= 100 && first.value % 100 === 0;
+  if (!isHundreds || separator?.text !== 'and' || !isNumber(second)) return null;
+  const isWeight = second.role ? second.role === 'weight' : isWeightLike(second);
+  if (!isWeight || second.value >= 100) return null;
+  return { tokens: [{ ...second, value: first.value + second.value, isGuess: true }], length: 3 };
+}
+
+/** "Eighty three sets of ten" is 80, then 3 sets. */
+function splitTrailingSetCount(tokens, index) {
+  const { parts, role } = tokens[index];
+  if (!parts || role || tokens[index + 1]?.type !== 'sets' || parts[1] > MAX_USUAL_SETS)
+    return null;
+  const [weight, setCount] = parts;
+  return {
+    tokens: [createGuess(weight, { role: 'weight' }), createGuess(setCount, { role: 'setCount' })],
+    length: 2,
+  };
+}
+
 /** "8 to 10 reps" and "5 or 6" keep the first number, as a guess. */
 function collapseRange(tokens, index) {
   const [first, separator, second] = [tokens[index], tokens[index + 1], tokens[index + 2]];
@@ -155,7 +177,9 @@ const REPAIRS = [
   splitFusedDigits,
   splitLeadingFour,
   readFourAsFor,
+  splitTrailingSetCount,
   splitCompound,
+  joinHundreds,
   collapseRange,
   removeDumbbellCount,
 ];

@@ -91,6 +91,12 @@ function skipTargetReps(tokens, index) {
   return hasOutcome ? skipTokens(tokens, index + 2, ['reps']) : null;
 }
 
+/** The planned sets of "3 of 5 sets". */
+function skipPlannedSets(tokens, index) {
+  const isPlan = tokens[index].type === 'of' && tokens[index + 2]?.type === 'sets';
+  return isPlan && tokens[index - 1]?.value <= tokens[index + 1].value ? index + 3 : null;
+}
+
 /** "Not 8", "instead of 225 pounds", "up from 6" and "not bench". */
 function skipNegatedValue(tokens, index) {
   if (!hasType(tokens[index], ['not', 'comparison'])) return null;
@@ -109,5 +115,6 @@ export const COMMENT_RULES = [
   skipBodyweight,
   skipConversion,
   skipTargetReps,
+  skipPlannedSets,
   skipNegatedValue,
 ];

@@ -1,7 +1,12 @@
 import { findNext, hasType, isNumber, skipTokens } from '../tokens';
 import { GREETINGS, INVOCATION_VERBS, LOG_VERBS, QUESTION_STARTS } from '../vocabulary/remarkWords';
 
-/** The name of an assistant or app: "hey Zorb", "ask gym buddy to", "Zorb, log" and "log it in Zorb". */
+/** An unknown plural, as in "zorbs, add 8 reps", is more likely an exercise. */
+function mayBeProperName(token) {
+  return token?.type === 'unknown' && token.words[0] === token.text;
+}
+
+/** The name of an assistant or app: "hey Zorb", "ask gym buddy to" and "Zorb, log". */
 function skipAddressee(tokens, index) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (INVOCATION_VERBS.has(token.text)) {
@@ -10,15 +15,12 @@ function skipAddressee(tokens, index) {
     // In "open zorb squat" the unknown word may be part of the exercise name.
     return hasType(tokens[endIndex], ['to', 'filler', 'comma', 'add']) ? endIndex : null;
   }
-  if (GREETINGS.has(token.text)) return next?.type === 'unknown' ? index + 2 : null;
-  if (token.type !== 'unknown') return null;
-  const isLogVerb = (other) => LOG_VERBS.has(other?.text);
-  const isAssistantName = index === 0 && isLogVerb(findNext(tokens, index, ['comma']));
-  const isAppName =
-    tokens[index - 1]?.text === 'in' &&
-    !hasType(next, ['name', 'unknown']) &&
-    tokens.slice(0, index).some(isLogVerb);
-  return isAssistantName || isAppName ? index + 1 : null;
+  if (GREETINGS.has(token.text)) return mayBeProperName(next) ? index + 2 : null;
+  const isAssistantName =
+    index === 0 &&
+    mayBeProperName(token) &&
+    LOG_VERBS.has(findNext(tokens, index, ['comma'])?.text);
+  return isAssistantName ? index + 1 : null;
 }
 
 function isYesNoQuestion([first, second]) {

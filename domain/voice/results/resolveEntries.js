@@ -19,9 +19,9 @@ function findSpokenUnit(drafts, index) {
 
 /** After a set of 25 lb, "add 30 pounds for 10" logs 30 lb, because no increment is that large. */
 function isLoggedWeight({ weight, reps }, previousSet) {
-  return (
-    Boolean(reps && weight?.followsAdd) && weight.value >= previousSet.weight * MAX_INCREMENT_RATIO
-  );
+  if (!reps || !weight.followsAdd) return false;
+  const increment = applyChange(previousSet, weight) - previousSet.weight;
+  return increment >= previousSet.weight * MAX_INCREMENT_RATIO;
 }
 
 function resolveWeight(drafts, index, previousSet, isFirstOfExercise, defaultUnit) {

@@ -2,6 +2,7 @@ import { REPS_RANGE } from '../../../constants/limits';
 import { isWeightLike, MAX_USUAL_REPS, MAX_USUAL_SETS } from '../tokens';
 
 const MAX_SCHEME_SETS = 10;
+const MIN_BARBELL_WEIGHT = 15;
 
 export function hasRole(numbers, role) {
   return numbers.some((number) => number.role === role);
@@ -29,13 +30,24 @@ export function assignSmallPair(first, second, knownWeight) {
   if (!isDecided && first.value !== second.value) markSwappable(weight);
 }
 
-/** "A at B" is reps, then weight. "225 with 5" is the exception, because 225 reps are impossible. */
-function assignWeightAfterAt(chain, number) {
-  const previous = chain[chain.indexOf(number) - 1];
+/** "A at B" is reps, then weight. "225 with 5" and "bench 60 at 8" are impossible that way. */
+function assignWeightAfterAt(chain, number, { isDumbbell }) {
+  const index = chain.indexOf(number);
+  const [previous, next] = [chain[index - 1], chain[index + 1]];
+  // "185 at 3 x 8"
+  const startsScheme = ['by', 'of'].includes(next?.link) && number.value <= MAX_USUAL_SETS;
+  if (startsScheme && previous && !previous.role && previous.value > number.value) {
+    previous.role = 'weight';
+    previous.isGuess ||= !isWeightLike(previous);
+    return;
+  }
   const isReversed =
     previous && !previous.role && isWeightLike(previous) && number.value <= MAX_USUAL_REPS;
   const isImpossible =
-    isReversed && (previous.value > REPS_RANGE.max || !Number.isInteger(previous.value));
+    isReversed &&
+    (previous.value > REPS_RANGE.max ||
+      !Number.isInteger(previous.value) ||
+      (!isDumbbell && number.value < MIN_BARBELL_WEIGHT));
   const weight = isImpossible ? previous : number;
   weight.role = 'weight';
   if (isReversed) markSwappable(weight);
@@ -78,7 +90,7 @@ function assignWeight(chain, hints) {
   const unassigned = listUnassigned(chain);
   const afterAt = unassigned.find((number) => number.link === 'at');
   const weightLike = unassigned.filter(isWeightLike).sort((a, b) => b.value - a.value);
-  if (afterAt) assignWeightAfterAt(chain, afterAt);
+  if (afterAt) assignWeightAfterAt(chain, afterAt, hints);
   else if (weightLike.length > 0) weightLike[0].role = 'weight';
   else assignLightWeight(chain, hints);
 }

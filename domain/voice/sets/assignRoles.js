@@ -1,6 +1,6 @@
 import { isWeightLike, MAX_EFFORT_RATING, MAX_USUAL_SETS, splitBefore } from '../tokens';
-import { assignChainRoles } from './assignChainRoles';
-import { assignUnlinkedRoles } from './assignUnlinkedRoles';
+import { assignChainRoles, hasRole, listUnassigned } from './assignChainRoles';
+import { assignUnlinkedRoles, isFarBelowWeight } from './assignUnlinkedRoles';
 
 /** A chain is a run of numbers that link words join, such as "3 sets of 10 at 225". */
 export function splitChains(numbers) {
@@ -39,22 +39,36 @@ function removePairCount(numbers) {
   return [{ ...weight, link: null, isGuess: weight.isGuess || others.length === 1 }, ...others];
 }
 
-/** In "3 x 60 kg, 10 reps" the first number counts sets. */
+/** In "3 x 60 kg, 10 reps" and "10 reps, 3 times 60 kg" the number before the weight counts sets. */
 function resolveLeadingSetCount(numbers) {
-  const [first, weight, reps] = numbers;
-  const hasShape =
-    numbers.length === 3 &&
-    weight.role === 'weight' &&
-    weight.link === 'by' &&
-    reps.isLabelled &&
-    reps.role === 'reps';
-  if (!hasShape || first.isLabelled || first.value > MAX_USUAL_SETS) return;
-  first.role = 'setCount';
+  const weightIndex = numbers.findIndex(({ role, link }) => role === 'weight' && link === 'by');
+  const count = numbers[weightIndex - 1];
+  const hasReps = numbers.some(({ role, isLabelled }) => role === 'reps' && isLabelled);
+  if (numbers.length !== 3 || !hasReps || !count || count.isLabelled) return;
+  if (count.value <= MAX_USUAL_SETS) count.role = 'setCount';
+}
+
+/** In "25 for 10 times" and "10 reps, 3 sets of 25" the weight is the only role that remains. */
+function assignRemainingWeight(numbers, lastWeight) {
+  const [number, ...otherUnassigned] = listUnassigned(numbers);
+  const counts = numbers.filter(({ role }) => role === 'reps' || role === 'times');
+  if (!number || otherUnassigned.length > 0 || counts.length === 0) return;
+  if (numbers.length > 3 || hasRole(numbers, 'weight') || number.boundary === 'then') return;
+
+  // A smaller number after "reps" continues a list, and one up to MAX_USUAL_SETS may count sets.
+  const isNoCount =
+    number.value > MAX_USUAL_SETS &&
+    counts.every(({ role, value }) => role === 'times' || number.value > value);
+  if ((!isNoCount && number.value !== lastWeight) || isFarBelowWeight(number.value, lastWeight))
+    return;
+  number.role = 'weight';
+  // "10 reps and 12" may be a second set.
+  number.isGuess ||= number.followsAnd && numbers.length === 2 && !isWeightLike(number);
 }
 
 /** "Four times" counts reps, unless another number does. */
 function resolveTimes(numbers) {
-  const hasReps = numbers.some((number) => number.role === 'reps');
+  const hasReps = hasRole(numbers, 'reps');
   for (const number of numbers) {
     if (number.role === 'times') number.role = hasReps ? 'setCount' : 'reps';
   }
@@ -73,6 +87,8 @@ export function assignRoles(spokenNumbers, { lastWeight, isDumbbell }) {
   for (const number of numbers) {
     if (!number.role && number.direction && number.link !== 'for') number.role = 'weight';
   }
+
+  assignRemainingWeight(numbers, lastWeight);
 
   const chains = splitChains(numbers);
   const hints = {

@@ -1,6 +1,10 @@
 import { isWeightLike, MAX_USUAL_SETS } from '../tokens';
 import { assignSmallPair, hasRole, listUnassigned } from './assignChainRoles';
 
+export function isFarBelowWeight(value, knownWeight) {
+  return knownWeight !== null && value * 3 < knownWeight;
+}
+
 /** No weight is known yet: "25 10", "10 reps 25", "3 10 25". Other runs are lists of reps. */
 function assignLightWeight(numbers, knownWeight) {
   const unassigned = listUnassigned(numbers);
@@ -16,9 +20,7 @@ function assignLightWeight(numbers, knownWeight) {
     first.isGuess ||=
       reps !== undefined && first.value <= reps.value && first.value !== knownWeight;
   } else if (unassigned.length === 2 && !hasReps) {
-    const isFarBelowKnownWeight =
-      knownWeight !== null && Math.max(first.value, second.value) * 3 < knownWeight;
-    if (isFarBelowKnownWeight) second.isGuess = true;
+    if (isFarBelowWeight(Math.max(first.value, second.value), knownWeight)) second.isGuess = true;
     else assignSmallPair(first, second, knownWeight);
   } else if (unassigned.length >= 3 && !hasReps) {
     assignWeightInList(unassigned);
@@ -66,7 +68,8 @@ function assignSetCount(numbers) {
     return;
   }
   smaller.role = 'setCount';
-  smaller.isGuess ||= smaller !== numbers[0] || larger.value - smaller.value < 2;
+  smaller.isGuess ||=
+    smaller !== numbers[0] || larger !== numbers[1] || larger.value - smaller.value < 2;
 }
 
 /** Sets the roles of the numbers that have neither a label nor a link, by their size. */

@@ -61,21 +61,26 @@ function removeRepeatedNumber(numbers) {
     .map((number) => (number === first ? merged : number));
 }
 
+/**
+ * An incomplete first set must start a list that runs into the first whole set, as "10, 8, 6 at 135"
+ * does. "1, bench 135 for 10", "135 155 for 10" and "3 sets of 8 7 at 135" do not.
+ */
+function hasExtraneousStart(groups) {
+  const wholeGroup = groups.find((group) => !isPartial(group));
+  if (!wholeGroup || wholeGroup === groups[0]) return false;
+  const [number, ...others] = listGroupNumbers(groups[0]);
+  const [next] = listGroupNumbers(wholeGroup);
+  if (others.length > 0) return !wholeGroup.setCount && next.boundary === null;
+  return next.role !== number.role || (number.role === 'weight' && next.boundary === null);
+}
+
 /** Returns the role of a lone number that may not be a set of its own, or null. */
 function findDoubtfulRole(groups, index) {
   const group = groups[index];
   const previous = groups[index - 1];
   if (group.isListed || groups.length === 1) return null;
   const [number] = listGroupNumbers(group);
-  if (!previous) {
-    // "1, bench 135 for 10" and "135 135 for 10" start with an extraneous number.
-    const [next] = listGroupNumbers(groups[1]);
-    const isExtraneous =
-      listGroupNumbers(group).length === 1 && !isPartial(groups[1]) && next.role === 'weight';
-    return isExtraneous && (number.role !== 'weight' || next.boundary === null)
-      ? number.role
-      : null;
-  }
+  if (!previous) return hasExtraneousStart(groups) ? number.role : null;
   // In "2 sets of 10 at 135 and 1 at 155", the 1 may count sets.
   const mayCountSets =
     previous.setCount &&

@@ -4,12 +4,14 @@ import { chooseExercise } from '../exercises/chooseExercise';
 import { markExercises } from '../exercises/markExercises';
 import { linkNumbers } from '../numbers/linkNumbers';
 import {
+  countNumbers,
   findLastIndex,
   findLoneUnit,
   findPrevious,
   hasType,
   includesType,
   isNumber,
+  isTrailingTag,
   splitBefore,
 } from '../tokens';
 import { findRemarks } from '../remarks/removeRemarks';
@@ -28,16 +30,24 @@ import { splitByExercise } from './splitClauses';
  * - `doubtfulRole`: the role of a number that may not belong to a set.
  */
 
-/** Unknown words matter beside the numbers or the name. After a whole set they are a remark. */
+/** Unknown words matter beside a number, a link or the name. Within a sentence they are a remark. */
 function mayChangeMeaning(clause, index, lastNumberIndex, hasName) {
   const [previous, next] = [clause[index - 1], clause[index + 1]];
+  // "Bench 135 for 10 on the zorb" may name a machine, and "50 for 10 with zorbs" an exercise.
+  const nameLinkTypes = hasName ? ['on'] : ['at', 'to', 'number', 'comma'];
+  if (hasType(findPrevious(clause, index), nameLinkTypes)) return true;
   if (index < lastNumberIndex) {
     return !hasName || [previous, next].some((token) => hasType(token, ['number', 'exercise']));
   }
-  // "3 spotters"
-  if (isNumber(previous) && !previous.role && previous.link === null) return true;
-  // "50 for 10, doing zorbs" may name an exercise.
-  return !hasName && hasType(findPrevious(clause, index), ['number', 'comma']);
+  // "3 spotters" and "curls 30 for 10, zorb"
+  const isCounted = isNumber(previous) && !previous.role && previous.link === null;
+  return isCounted || isTrailingTag(clause, index);
+}
+
+/** "5 by 5 from 135 to 185" leaves the weight of each set unsaid. */
+function startsRange(clause, index) {
+  const isRange = clause[index].tokens?.[0].text === 'from' && clause[index + 1]?.type === 'to';
+  return isRange && countNumbers(clause) > 1;
 }
 
 /** "Dumbbells, 50 for 10" does not continue a barbell exercise. */
@@ -58,6 +68,7 @@ function listUnknownWords(clause, exercise) {
       token.unknownWords.length > 0 &&
       mayChangeMeaning(clause, index, lastNumberIndex, hasName));
   const words = clause.filter(isFlagged).map(({ text }) => text);
+  if (clause.some((_, index) => startsRange(clause, index))) words.push('from');
   return findRemarks(clause, 'percent').length > 0 ? [...words, 'percent'] : words;
 }
 

@@ -151,11 +151,16 @@ export const GRAMMAR_PHRASES = {
   ],
   negation: splitList('dont, didnt, did not, do not, cant, cannot, couldnt, could not, never, if'),
   // The numbers may not describe a set that was completed in this workout.
-  doubt:
-    splitList(`yesterday, last night, gonna, going to, about to, ill do, will do, failed, fail, missed, miss, tried, try, trying,
+  doubt: [
+    ...combineLists(
+      'create, build, make, plan, design, build me, make me',
+      'a workout, a new workout, workout',
+    ),
+    ...splitList(`yesterday, last night, gonna, going to, about to, ill do, will do, failed, fail, missed, miss, tried, try, trying,
     attempt, attempted, total weight, half the weight, double the weight, doubled the weight, combined, partial, partials, few sets, several sets, ago,
     max is, pr is, pb is, best is, record is, on monday, on tuesday, on wednesday, on thursday, on friday,
     on saturday, on sunday`),
+  ],
 
   // Words that lifters put around a set. Unlike common words, they do not suggest conversation.
   filler: [
@@ -170,7 +175,7 @@ export const GRAMMAR_PHRASES = {
       per arm, each set, per set, every set, in a row, on the bar, that one, this one, like that, same exercise,
       pm, p m, am, a m, oclock, o clock, number, instead, set up, what i did, could only, able to, ended up, barely, maxed out,
       register, input, insert, create, submit, store, jot down, note down, write, including the bar, including bar,
-      bar included`),
+      bar included, squat rack, power rack`),
     ...ASSISTANT_NAMES,
     ...combineLists(
       'can you, could you, will you, would you, want to, wanna, need to, like to, going to, gonna',

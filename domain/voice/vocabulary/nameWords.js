@@ -1,6 +1,6 @@
 import { splitList } from './splitList';
 
-// Except in EVERYDAY_NAMES, words are canonical: see domain/exercise/normalizeName.js.
+// Except in EVERYDAY_NAMES and the two sets after it, words are canonical: see domain/exercise/normalizeName.js.
 
 /** A name that contains one of these is an exercise, whether or not the catalog has it. */
 export const MOVEMENT_WORDS = new Set(
@@ -13,7 +13,7 @@ export const STYLE_PHRASES =
   splitList(`standing, seated, sitting, flat, low bar, high bar, pause, tempo, strict,
   wide grip, wide stance, narrow stance, neutral grip, overhand, double overhand, mixed grip, hook grip, alternating,
   alternate, conventional, regular, normal, standard, traditional, competition, comp, raw, beltless, belted,
-  touch and go, atg, deep, one arm, single arm, two arm, weighted, walking, chest, back, leg, free weight`);
+  touch and go, atg, deep, one arm, single arm, two arm, weighted, walking, stationary, static, chest, back, leg, free weight`);
 
 /** Bars that count as a barbell when the catalog has no exercise of their own. */
 export const BARBELL_PHRASES = splitList('ez bar, ez, straight bar, olympic bar');
@@ -26,9 +26,15 @@ export const BODY_PARTS = new Set(
 
 /** Exercise names that are also everyday words, as in "that was clean" and "I'm dead". */
 export const EVERYDAY_NAMES = new Set(
-  splitList(`clean, dead, bicep, biceps, calf, calves, get up, fly, overhead, conventional, jerk, ran, run, running, walk, walked,
-    spin, cycle`),
+  splitList(`clean, dead, bicep, biceps, calf, calves, get up, fly, jerk, ran, run, running, walk, walked, spin,
+    cycle`),
 );
+
+/** The everyday names that are a remark even on their own, as in "225 for 5, clean". */
+export const ADJECTIVE_NAMES = new Set(splitList('clean, dead'));
+
+/** Besides "on", "of" and "for", these introduce a name. */
+export const NAME_PREFIXES = new Set(splitList('in, doing, did'));
 
 /** Words of variations that the catalog lacks, and that must not be mistaken for another word. */
 export const VARIATION_WORDS =

@@ -23,7 +23,7 @@ export const OUTCOME_WORDS = createWordSet('got, did, hit, managed, made, only, 
 
 /** The number after one of these identifies a part of a program or a setting of a bench. */
 export const INDEX_PREFIXES = createWordSet(
-  'week, day, phase, exercise, seat, level, notch, hole, setting, position',
+  'week, day, phase, exercise, seat, level, notch, hole, setting, position, number',
 );
 
 export const TIME_SUFFIXES = createWordSet('am, a m, pm, p m');

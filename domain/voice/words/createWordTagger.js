@@ -22,6 +22,7 @@ import {
   REPETITION_WORDS,
 } from '../vocabulary/numberWords';
 import { NAME_SOUND_ALIKES } from '../vocabulary/soundAlikes';
+import { listNumberSpellings } from './listNumberSpellings';
 import { isNumeral, splitTranscript } from './splitTranscript';
 
 function listValueEntries(valuesByPhrase, fields) {
@@ -49,6 +50,7 @@ const GRAMMAR_TABLE = createPhraseTable([
 ]);
 
 const COMMON_WORD_SET = new Set(COMMON_WORDS);
+const NUMBER_WORD_SET = new Set(Object.keys(NUMBER_WORDS));
 
 /** Phrases that can be part of a name, besides the names of the lifter's exercises. */
 const GENERAL_NAME_PHRASES = [
@@ -63,9 +65,24 @@ const GENERAL_NAME_PHRASES = [
   ...VARIATION_WORDS,
 ];
 
-function createNameEntry(phrase, name, isGuess) {
-  const key = splitTranscript(phrase).map(singularizeWord).join(' ');
-  return [key, { type: 'name', words: normalizeName(name), isGuess }];
+/** "Twenty ones" keeps its plural, so that an exercise of that name does not hide the number 21. */
+function singularizeSpokenWord(word) {
+  const singularWord = singularizeWord(word);
+  return singularWord !== word && NUMBER_WORD_SET.has(singularWord) ? word : singularWord;
+}
+
+function createNameEntry(phrase, name, fields) {
+  const key = splitTranscript(phrase).map(singularizeSpokenWord).join(' ');
+  return [key, { type: 'name', words: normalizeName(name), isGuess: false, ...fields }];
+}
+
+/** The longer match wins. A custom exercise such as "Triple" wins a tie, as a guess, if it leads a set. */
+function chooseMatch(nameMatch, grammarMatch, leadsSet) {
+  if (!nameMatch || !grammarMatch) return nameMatch ?? grammarMatch;
+  if (nameMatch.length === grammarMatch.length && nameMatch.value.isCustom && leadsSet) {
+    return { ...nameMatch, value: { ...nameMatch.value, isGuess: true } };
+  }
+  return nameMatch.length > grammarMatch.length ? nameMatch : grammarMatch;
 }
 
 function tagNumeral(word) {
@@ -85,16 +102,19 @@ function tagNumeral(word) {
  * the keys of GRAMMAR_PHRASES and `number`, `multiplier`, `fraction`, `name`, `common`, `unknown`.
  */
 export function createWordTagger(exercises) {
-  // An alias such as "225" would hide the number.
-  const names = exercises
-    .flatMap(({ name, aliases }) => [name, ...aliases])
-    .filter((name) => Number.isNaN(Number(name)));
+  const names = exercises.flatMap(({ name, aliases }) => [name, ...aliases]);
+  const customNames = new Set(exercises.filter(({ isCustom }) => isCustom).map(({ name }) => name));
   const nameEntries = [
     ...listPhraseEntries(NAME_SOUND_ALIKES).map(([phrase, name]) =>
-      createNameEntry(phrase, name, true),
+      createNameEntry(phrase, name, { isGuess: true }),
     ),
-    ...[...GENERAL_NAME_PHRASES, ...names].map((name) => createNameEntry(name, name, false)),
-  ];
+    ...GENERAL_NAME_PHRASES.map((name) => createNameEntry(name, name)),
+    ...names.flatMap((name) =>
+      listNumberSpellings(name).map((phrase) => createNameEntry(phrase, name)),
+    ),
+    ...names.map((name) => createNameEntry(name, name, { isCustom: customNames.has(name) })),
+    // An alias such as "225" would hide the number.
+  ].filter(([key]) => Number.isNaN(Number(key)));
   const nameTable = createPhraseTable(nameEntries);
   const nameWords = new Set(nameEntries.flatMap(([, { words }]) => words));
 
@@ -107,13 +127,13 @@ export function createWordTagger(exercises) {
   }
 
   return function tagWords(words) {
-    const singularWords = words.map(singularizeWord);
+    const singularWords = words.map(singularizeSpokenWord);
     const tokens = [];
     for (let index = 0; index < words.length;) {
       const grammarMatch = matchPhrase(GRAMMAR_TABLE, words, index);
       const nameMatch = matchPhrase(nameTable, singularWords, index);
-      const match =
-        (nameMatch?.length ?? 0) > (grammarMatch?.length ?? 0) ? nameMatch : grammarMatch;
+      const leadsSet = index === 0 && words.length > 2;
+      const match = chooseMatch(nameMatch, grammarMatch, leadsSet);
       const length = match?.length ?? 1;
       const text = length === 1 ? words[index] : words.slice(index, index + length).join(' ');
       tokens.push({ ...(match?.value ?? tagSingleWord(text, singularWords[index])), text });

@@ -40,6 +40,9 @@ const SYMBOL_WORDS = new Map(
 );
 const PUNCTUATION = new Set([',', '.', ';', ':', '!', '?', '\n', '(', ')', '—', '|']);
 
+const LIST_START = /(^|[:\n])\s*1[.)]\s/;
+const LIST_NUMBER = /(\b(?:for|of|by|x|at))?(?:^|\s)(\d)[.)](?=\s)/g;
+
 const CLOCK_TIME = /\d\d?:[0-5]\d(?!\d)/;
 const NUMERAL = /\d+(?:\.\d+)?(?:(?:s|st|nd|rd|th)\b)?/;
 const LETTERS = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/;
@@ -49,11 +52,22 @@ const WORD_PATTERN = new RegExp(
   'g',
 );
 
+/** Replaces the ascending item numbers of "1. bench 135 for 10 2. squat 225 for 5" with "then". */
+function removeListNumbers(text) {
+  if (!LIST_START.test(text)) return text;
+  let expectedNumber = 1;
+  return text.replace(LIST_NUMBER, (match, link, digit) => {
+    if (link || Number(digit) !== expectedNumber) return match;
+    expectedNumber += 1;
+    return ' then ';
+  });
+}
+
 function rewriteNotation(text) {
   if (!/\d/.test(text)) return text;
   return NOTATION_RULES.reduce(
     (result, rule) => result.replace(rule.pattern, rule.replacement),
-    text,
+    removeListNumbers(text),
   );
 }
 
