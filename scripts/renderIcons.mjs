@@ -11,6 +11,8 @@ const BACKGROUND = 'background: radial-gradient(circle at 50% 30%, #1E3249, #0B0
 // Android masks an adaptive icon to its central 61%, hence the smaller logoScale.
 const ICONS = [
   { fileName: 'icon.png', size: 1024, logoScale: 0.98, css: `${COLORS}; ${BACKGROUND}` },
+  // The app's own copy, for 72 dp at three pixels per dp.
+  { fileName: 'icon-small.png', size: 216, logoScale: 0.98, css: `${COLORS}; ${BACKGROUND}` },
   { fileName: 'adaptive-icon.png', size: 1024, logoScale: 0.66, css: COLORS },
   { fileName: 'adaptive-icon-monochrome.png', size: 1024, logoScale: 0.66, css: 'color: #FFFFFF' },
   // One mid-blue that stands out on the light and on the dark splash background.

@@ -1,6 +1,6 @@
 import { Image, View } from 'react-native';
 
-import appIcon from '../../assets/icon.png';
+import appIcon from '../../assets/icon-small.png';
 import { RADII, SPACING } from '../../constants/tokens';
 import { UNITS } from '../../constants/training';
 import { useServices } from '../../context/ServicesContext';
