@@ -11,6 +11,8 @@ import {
   isAddressedToApp,
   isCardio,
   isPlainSpeech,
+  isRepeat,
+  isSetInPlates,
 } from './results/classifySpeech';
 import { readCommand, readQuestion } from './results/readCommand';
 import { readCorrection } from './results/readCorrection';
@@ -36,8 +38,9 @@ function createCommand(command, fields) {
  * `context` is `{ unit, currentExerciseId, lastSets, pendingEntry }`: `lastSets` holds the latest set
  * of each exercise, newest first, and the optional `pendingEntry` is the entry being previewed.
  *
- * The result is one of the following. All but a rejection also have `isDeliberate`.
- * - `{ type: 'sets', entries, warnings }`
+ * The result is one of the following. Each has `isDeliberate`, but a rejection only if it is a set
+ * that was said in plates. `isRepeat` means that no reps or weight were said, as in "same again".
+ * - `{ type: 'sets', entries, warnings, isRepeat }`
  * - `{ type: 'correction', changes, warnings }`
  * - `{ type: 'command', command, exerciseId? }`
  * - `{ type: 'rejected', reason }`
@@ -73,6 +76,9 @@ export function createTranscriptParser(exercises) {
       exercisesById.get(pendingEntry ? pendingEntry.exerciseId : currentExerciseId) ?? null;
     const drafts = readCorrectedDrafts(tokens, impliedExercise, matcher, context);
     const unsupportedReason = findUnsupportedReason(tokens, drafts);
+    if (unsupportedReason === 'plates' && isSetInPlates(tokens, drafts)) {
+      return { ...createRejection(unsupportedReason), isDeliberate: true };
+    }
     if (unsupportedReason) return createRejection(unsupportedReason);
 
     const correction = readCorrection(tokens, drafts, impliedExercise, context);
@@ -92,6 +98,7 @@ export function createTranscriptParser(exercises) {
       type: 'sets',
       entries,
       warnings,
+      isRepeat: liftDrafts.every(isRepeat),
       isDeliberate: isAddressedToApp(words, tokens, liftDrafts),
     };
   }

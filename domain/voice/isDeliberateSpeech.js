@@ -3,5 +3,5 @@
  * everything else without a message, because it also hears bystanders, lyrics and counting.
  */
 export function isDeliberateSpeech(result) {
-  return result.type !== 'rejected' && result.isDeliberate;
+  return Boolean(result.isDeliberate);
 }

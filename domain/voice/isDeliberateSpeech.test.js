@@ -14,6 +14,7 @@ test.each([
   'same again',
   'make that six',
   'undo',
+  'squat two plates for five',
 ])('"%s" is said to the app', (transcript) => {
   expect(isDeliberateSpeech(parsePhrase(transcript, context))).toBe(true);
 });
@@ -39,6 +40,7 @@ test.each([
   'working 9 to 5',
   'no one knows',
   'went for a run',
+  'grab those two plates',
 ])('"%s" is not said to the app', (transcript) => {
   expect(isDeliberateSpeech(parsePhrase(transcript, context))).toBe(false);
 });

@@ -39,6 +39,8 @@ describe('without history', () => {
     ['create a workout with squat 3x5 at 185', 'Squat 3x5 185 lb', 'unknownWords'],
     ['squat 100 and 35 pounds for 8', 'Squat 1x8 135 lb', 'ambiguousNumbers'],
     ['squat eighty three sets of ten', 'Squat 3x10 80 lb', 'ambiguousNumbers'],
+    ['squat 225 for 10 last week', 'Squat 1x10 225 lb', 'unknownWords'],
+    ['100 for 10, that was zorbs', '? 1x10 100 lb', 'unknownWords'],
     ['squat 60 at 8', 'Squat 1x8 60 lb', 'ambiguousNumbers'],
     ['2 squat 185 for 8', 'Squat 2x8 185 lb', 'ambiguousNumbers'],
     ['7 squat 3 sets of 8 at 185', 'Squat 1x7 185 lb; Squat 3x8 185 lb', 'ambiguousNumbers'],

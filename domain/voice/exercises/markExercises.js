@@ -16,7 +16,6 @@ import {
 } from '../tokens';
 import {
   ADJECTIVE_NAMES,
-  BODY_PARTS,
   EVERYDAY_NAMES,
   MOVEMENT_WORDS,
   NAME_PREFIXES,
@@ -113,6 +112,14 @@ function isInNamePosition(tokens, index) {
   );
 }
 
+/** "Chest 135 for 10" and "135 for 10 on legs" stand for an exercise, unlike "back to 135". */
+function isBodyPartAsName(tokens, index) {
+  const leadsSet = index === 0 && isNumber(findNext(tokens, index, ['comma']));
+  return (
+    isBodyPartOnly(tokens[index].words) && (leadsSet || hasType(tokens[index - 1], ['on', 'for']))
+  );
+}
+
 /** With no other name in the transcript, a fragment is the name unless it reads as a remark. */
 function isOnlyName(tokens, index) {
   if (countNumbersUntilExercise(tokens, index, -1) === 0) {
@@ -184,10 +191,7 @@ export function markExercises(tokens, matcher) {
   let hasExercise = includesType(marked, ['exercise']);
   marked.forEach((token, index) => {
     if (token.type !== 'fragment') return;
-    // "Chest 135 for 10" stands for an exercise, unlike "paused 135 for 10".
-    const isLeadingBodyPart =
-      index === 0 && isNumber(marked[1]) && BODY_PARTS.has(token.words.join(' '));
-    if (isStyleOnly(token.words) && !isLeadingBodyPart) return;
+    if (isStyleOnly(token.words) && !isBodyPartAsName(marked, index)) return;
     // An unknown name must not inherit the current exercise, nor the one named before it.
     const isName = hasExercise ? isFurtherName(marked, index) : isOnlyName(marked, index);
     if (!isName) return;

@@ -1,5 +1,7 @@
-import { findNext, hasType, isNumber, skipTokens } from '../tokens';
+import { countNumbers, findNext, hasType, isNumber, skipTokens } from '../tokens';
 import { GREETINGS, INVOCATION_VERBS, LOG_VERBS, QUESTION_STARTS } from '../vocabulary/remarkWords';
+
+const MIN_COUNTING_LENGTH = 3;
 
 /** An unknown plural, as in "zorbs, add 8 reps", is more likely an exercise. */
 function mayBeProperName(token) {
@@ -53,5 +55,20 @@ function skipOffTopicClause(tokens, index) {
   return endIndex;
 }
 
+/** The counted reps of "one, two, three, squat 275 for 3", if a whole set follows them. */
+function skipCounting(tokens, index) {
+  if (index > 0) return null;
+  let endIndex = 0;
+  let count = 0;
+  while (isNumber(tokens[endIndex]) && tokens[endIndex].value === count + 1) {
+    count += 1;
+    endIndex = skipTokens(tokens, endIndex + 1, ['comma']);
+  }
+  // In "1, 2, 3 reps at 225 and 235" the last number belongs to a set.
+  const endsRun = hasType(tokens[endIndex], ['number', 'name', 'filler', 'common', 'then']);
+  const precedesSet = endsRun && countNumbers(tokens.slice(endIndex)) >= 2;
+  return count >= MIN_COUNTING_LENGTH && precedesSet ? endIndex : null;
+}
+
 /** Rules for speech that is not about a completed set. See removeRemarks.js for their signature. */
-export const CONVERSATION_RULES = [skipAddressee, skipRequest, skipOffTopicClause];
+export const CONVERSATION_RULES = [skipCounting, skipAddressee, skipRequest, skipOffTopicClause];

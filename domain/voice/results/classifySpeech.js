@@ -1,5 +1,12 @@
 import { listGroupNumbers } from '../sets/numberGroups';
-import { findLastIndex, findPrevious, hasType, includesType, isNumber } from '../tokens';
+import {
+  countNumbers,
+  findLastIndex,
+  findPrevious,
+  hasType,
+  includesType,
+  isNumber,
+} from '../tokens';
 import { SPOTTER_CALLS } from '../vocabulary/commandPhrases';
 import { findRemarks } from '../remarks/removeRemarks';
 
@@ -46,6 +53,10 @@ export function isCardio(draft) {
   return draft.name?.untrackedKind === 'cardio';
 }
 
+export function isRepeat(draft) {
+  return draft.repeatsReps && !draft.reps && !draft.weight;
+}
+
 function isAboutCardio(tokens, drafts) {
   const isLift = (draft) =>
     !isCardio(draft) && (isWholeSet(draft) || (draft.reps && hasLabel(draft)));
@@ -64,6 +75,12 @@ function isAboutPlates(tokens) {
   if (tokens.some(addsToBar)) return true;
   const hasTotal = tokens.some((token) => isNumber(token) && token.value > MAX_PLATE_WEIGHT);
   return includesType(tokens, ['plates']) && !hasTotal;
+}
+
+/** Tells "squat two plates for five" from "are those your plates". */
+export function isSetInPlates(tokens, drafts) {
+  const hasSetWords = drafts.some((draft) => draft.name?.exercise) || countNumbers(tokens) >= 2;
+  return hasSetWords && tokens.some(isNumber) && isPlainSpeech(tokens);
 }
 
 function isAboutBodyweight(tokens, drafts) {

@@ -4,6 +4,7 @@ import { chooseExercise } from '../exercises/chooseExercise';
 import { markExercises } from '../exercises/markExercises';
 import { linkNumbers } from '../numbers/linkNumbers';
 import {
+  BOUNDARY_TYPES,
   countNumbers,
   findLastIndex,
   findLoneUnit,
@@ -34,8 +35,10 @@ import { splitByExercise } from './splitClauses';
 function mayChangeMeaning(clause, index, lastNumberIndex, hasName) {
   const [previous, next] = [clause[index - 1], clause[index + 1]];
   // "Bench 135 for 10 on the zorb" may name a machine, and "50 for 10 with zorbs" an exercise.
-  const nameLinkTypes = hasName ? ['on'] : ['at', 'to', 'number', 'comma'];
+  const nameLinkTypes = hasName ? ['on'] : ['at', 'to', 'number', ...BOUNDARY_TYPES];
   if (hasType(findPrevious(clause, index), nameLinkTypes)) return true;
+  // "50 for 10, that was zorbs": the name of an exercise is usually plural.
+  if (!hasName && clause[index].text.endsWith('s')) return true;
   if (index < lastNumberIndex) {
     return !hasName || [previous, next].some((token) => hasType(token, ['number', 'exercise']));
   }
@@ -44,10 +47,11 @@ function mayChangeMeaning(clause, index, lastNumberIndex, hasName) {
   return isCounted || isTrailingTag(clause, index);
 }
 
-/** "5 by 5 from 135 to 185" leaves the weight of each set unsaid. */
-function startsRange(clause, index) {
-  const isRange = clause[index].tokens?.[0].text === 'from' && clause[index + 1]?.type === 'to';
-  return isRange && countNumbers(clause) > 1;
+/** "5 by 5 from 135 to 185" leaves the weights unsaid, and "225 for 5 last week" is an old set. */
+function isDoubtfulRemark(clause, index) {
+  const [first, ...others] = clause[index].tokens;
+  if (first.text === 'from') return clause[index + 1]?.type === 'to' && countNumbers(clause) > 1;
+  return first.text.startsWith('last ') && others.length === 0 && isNumber(clause[index - 1]);
 }
 
 /** "Dumbbells, 50 for 10" does not continue a barbell exercise. */
@@ -60,6 +64,7 @@ function listUnknownWords(clause, exercise) {
   const hasName = includesType(clause, ['exercise']);
   const isFlagged = (token, index) =>
     hasType(token, ['doubt', 'target']) ||
+    (token.type === 'remark' && isDoubtfulRemark(clause, index)) ||
     (token.type === 'fragment' &&
       !hasName &&
       exercise !== null &&
@@ -67,8 +72,7 @@ function listUnknownWords(clause, exercise) {
     (token.type === 'fragment' &&
       token.unknownWords.length > 0 &&
       mayChangeMeaning(clause, index, lastNumberIndex, hasName));
-  const words = clause.filter(isFlagged).map(({ text }) => text);
-  if (clause.some((_, index) => startsRange(clause, index))) words.push('from');
+  const words = clause.filter(isFlagged).map((token) => (token.tokens?.[0] ?? token).text);
   return findRemarks(clause, 'percent').length > 0 ? [...words, 'percent'] : words;
 }
 
