@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING, TONES } from '../../constants/tokens';
 import { useActions, useAppState } from '../../context/StoreContext';
 import { useTheme } from '../../context/ThemeContext';
-import {
-  selectIsHandsFreeOn,
-  selectListeningPhase,
-  selectPreviewView,
-} from '../../store/voice/voiceSelectors';
+import { selectListeningPhase } from '../../store/voice/handsFreeSelectors';
+import { selectPreviewView } from '../../store/voice/previewSelectors';
+import { selectIsHandsFreeOn } from '../../store/voice/voiceSelectors';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -12,7 +12,7 @@ const SWITCHES = {
   autoConfirm: {
     icon: 'checkmark-done',
     title: 'Auto-confirm',
-    subtitle: 'Saves a clear set after 3 s',
+    subtitle: 'Saves a clear set after 3\u00a0seconds',
   },
   readBack: {
     icon: 'volume-high',

@@ -18,11 +18,7 @@ export const BLOCK_MESSAGES = {
     title: 'Voice needs a connection',
     message: 'This phone can’t recognise speech offline. You can still add sets by hand.',
   },
-  networkNotAllowed: {
-    icon: 'cloud-offline',
-    title: 'Offline speech isn’t available',
-    message: 'Hands-free can listen over the internet instead, if you allow it.',
-  },
+  networkNotAllowed: { title: 'Offline speech isn’t available' },
   serviceUnavailable: {
     icon: 'mic-off',
     title: 'Speech recognition is off',

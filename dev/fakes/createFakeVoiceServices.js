@@ -21,6 +21,12 @@ export function createFakeVoiceServices({ network, clock }) {
   const synthesis = createFakeSynthesisModule({ onChange });
   const wakeLockTags = new Set();
 
+  async function setWakeLock(tag, isHeld) {
+    if (isHeld) wakeLockTags.add(tag);
+    else wakeLockTags.delete(tag);
+    onChange();
+  }
+
   const createPlatformSpeech = (platformName) =>
     createSpeech({
       recognitionModule: recognition.recognitionModule,
@@ -33,7 +39,7 @@ export function createFakeVoiceServices({ network, clock }) {
       ...recognition.controls,
       /** Takes a key of `FAKE_PLATFORMS`. */
       setPlatform: (platformName) => Object.assign(speech, createPlatformSpeech(platformName)),
-      /** Calls `listener` when the microphone opens or closes, and when the app speaks. */
+      /** Calls `listener` when the microphone or the wake lock changes, and when the app speaks. */
       subscribe(listener) {
         changeListeners.add(listener);
         return () => changeListeners.delete(listener);
@@ -49,8 +55,8 @@ export function createFakeVoiceServices({ network, clock }) {
     },
     keepAwake: {
       ...createKeepAwake({
-        activateKeepAwakeAsync: async (tag) => wakeLockTags.add(tag),
-        deactivateKeepAwake: async (tag) => wakeLockTags.delete(tag),
+        activateKeepAwakeAsync: (tag) => setWakeLock(tag, true),
+        deactivateKeepAwake: (tag) => setWakeLock(tag, false),
       }),
       controls: { isActive: () => wakeLockTags.size > 0 },
     },

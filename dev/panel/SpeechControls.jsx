@@ -81,12 +81,16 @@ function FaultControls({ controls }) {
   );
 }
 
-/** Drives the fake recogniser. With `compact`, only the transcript shows, while it is listening. */
+/** Drives the fake recogniser. With `compact`, only the transcript shows, while the app uses voice. */
 export function SpeechControls({ services, compact = false }) {
   const { controls } = services.speech;
   const [transcript, setTranscript] = useState('');
   const [showsFaults, setShowsFaults] = useState(false);
   const isListening = useSyncExternalStore(controls.subscribe, controls.isListening);
+  const isHandsFreeOn = useSyncExternalStore(
+    controls.subscribe,
+    services.keepAwake.controls.isActive,
+  );
   const spokenTexts = useSyncExternalStore(
     controls.subscribe,
     services.speechOutput.controls.getSpokenTexts,
@@ -100,8 +104,7 @@ export function SpeechControls({ services, compact = false }) {
   const transcriptRow = (
     <TranscriptRow transcript={transcript} onChange={setTranscript} onSpeak={speak} />
   );
-  // Typed text keeps the field open while hands-free restarts the recogniser.
-  if (compact) return isListening || transcript ? transcriptRow : null;
+  if (compact) return isListening || isHandsFreeOn ? transcriptRow : null;
 
   return (
     <PanelSection title={isListening ? 'Speech: microphone open' : 'Speech: microphone closed'}>

@@ -23,7 +23,7 @@ const WARNING_TEXTS = {
   fuzzyExercise: (warning, { spokenName }) =>
     spokenName ? `Closest match to “${spokenName}”` : 'Check the exercise',
   ambiguousNumbers: ({ canSwap }) =>
-    canSwap ? 'Reps and weight could be the other way round' : 'Check the numbers',
+    canSwap ? 'Reps and weight may be swapped' : 'Check the numbers',
   outOfRange: ({ field }, entry) => getDraftErrors(entry)[field],
   weightOutlier: () => 'That’s an unusual weight for this exercise',
   unknownWords: ({ words = [] }) =>

@@ -1,6 +1,6 @@
 import { isPending } from '../../domain/dialogue/preview';
 import { speakBlockReason } from '../../domain/dialogue/readBack';
-import { selectHasHandsFreeEngine } from './voiceSelectors';
+import { selectHasHandsFreeEngine } from './handsFreeSelectors';
 import { NO_DIALOGUE } from './voiceState';
 import { watchState } from './watchState';
 

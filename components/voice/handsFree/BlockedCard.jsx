@@ -4,43 +4,56 @@ import { SPACING } from '../../../constants/tokens';
 import { useServices } from '../../../context/ServicesContext';
 import { useActions, useAppState } from '../../../context/StoreContext';
 import { selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/ListGroup';
+import { Text } from '../../ui/Text';
 import { BLOCK_MESSAGES } from '../blockMessages';
 import { OfflineModelRow, VoiceSwitchRow } from '../VoiceSettingRows';
+
+/** The choices come first here, because trying again rarely helps. */
+function EngineChoice() {
+  const { retryHandsFree } = useActions();
+  const { canDownloadModel } = useAppState(selectVoiceField, 'capabilities');
+
+  return (
+    <View style={styles.choice}>
+      <Text role="heading" variant="heading" color="danger" align="center">
+        {BLOCK_MESSAGES.networkNotAllowed.title}
+      </Text>
+      <ListGroup>
+        {canDownloadModel && <OfflineModelRow />}
+        <VoiceSwitchRow name="networkHandsFree" />
+      </ListGroup>
+      <Button label="Try again" variant="text" onPress={retryHandsFree} />
+    </View>
+  );
+}
 
 /** Says why hands-free has stopped listening, and offers the remedy. */
 export function BlockedCard({ blockReason }) {
   const { links } = useServices();
   const { retryHandsFree } = useActions();
-  const { canDownloadModel } = useAppState(selectVoiceField, 'capabilities');
-  const { icon, title, message, opensSettings } = BLOCK_MESSAGES[blockReason];
+  if (blockReason === 'networkNotAllowed') return <EngineChoice />;
 
+  const { icon, title, message, opensSettings } = BLOCK_MESSAGES[blockReason];
   return (
-    <View style={styles.cards}>
-      <Card>
-        <EmptyState
-          icon={icon}
-          tone="danger"
-          title={title}
-          message={message}
-          actionLabel={opensSettings ? 'Open Settings' : 'Try again'}
-          onAction={opensSettings ? () => links.openSettings() : retryHandsFree}
-          style={styles.message}
-        />
-      </Card>
-      {blockReason === 'networkNotAllowed' && (
-        <ListGroup>
-          {canDownloadModel && <OfflineModelRow />}
-          <VoiceSwitchRow name="networkHandsFree" />
-        </ListGroup>
-      )}
-    </View>
+    <Card>
+      <EmptyState
+        icon={icon}
+        tone="danger"
+        title={title}
+        message={message}
+        actionLabel={opensSettings ? 'Open Settings' : 'Try again'}
+        onAction={opensSettings ? () => links.openSettings() : retryHandsFree}
+        style={styles.message}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: SPACING.md },
+  choice: { gap: SPACING.md },
   message: { paddingVertical: SPACING.sm },
 });

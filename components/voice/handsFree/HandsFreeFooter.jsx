@@ -3,23 +3,24 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '../../../constants/tokens';
 import { useActions, useAppState } from '../../../context/StoreContext';
 import {
+  selectHandsFreeCaption,
   selectHandsFreeHints,
   selectListeningPhase,
-  selectVoiceField,
-} from '../../../store/voice/voiceSelectors';
+} from '../../../store/voice/handsFreeSelectors';
+import { selectHasPreview, selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 import { LiveWaveform } from '../LiveWaveform';
+import { useIsShortScreen } from './useIsShortScreen';
 
-const MIN_HEIGHT_FOR_WAVEFORM = 640;
 const MIN_WIDTH_FOR_THREE_HINTS = 360;
 
 function Hints() {
   const hintCount = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_HINTS ? 3 : 2;
   const hints = useAppState(selectHandsFreeHints).slice(0, hintCount);
   return (
-    <View style={styles.hints}>
+    <View style={[styles.message, styles.hints]}>
       {hints.map((hint) => (
         <Chip key={hint} label={`“${hint}”`} />
       ))}
@@ -27,36 +28,35 @@ function Hints() {
   );
 }
 
-function useFooterText() {
-  const status = useAppState(selectVoiceField, 'status');
-  const caption = useAppState(selectVoiceField, 'caption');
-  return status === 'suspended' ? 'Waiting for the microphone' : caption;
+function Message() {
+  const caption = useAppState(selectHandsFreeCaption);
+  const hasPreview = useAppState(selectHasPreview);
+  const isShortScreen = useIsShortScreen();
+  if (!caption) return isShortScreen && hasPreview ? null : <Hints />;
+
+  return (
+    <View style={styles.message}>
+      <Text variant="headline" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+function MicrophoneLevel() {
+  const isListening = useAppState(selectListeningPhase) === 'listening';
+  return <LiveWaveform isActive={isListening} height={36} barCount={23} />;
 }
 
 export function HandsFreeFooter() {
-  const { height } = useWindowDimensions();
   const { stopHandsFree } = useActions();
-  const phase = useAppState(selectListeningPhase);
-  const text = useFooterText();
+  const isBlocked = useAppState(selectVoiceField, 'blockReason') !== null;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <>
-      {phase !== 'blocked' && (
-        <>
-          {height >= MIN_HEIGHT_FOR_WAVEFORM && (
-            <LiveWaveform isActive={phase === 'listening'} height={36} barCount={23} />
-          )}
-          <View style={styles.message}>
-            {text ? (
-              <Text variant="headline" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
-                {text}
-              </Text>
-            ) : (
-              <Hints />
-            )}
-          </View>
-        </>
-      )}
+      {!isBlocked && !isShortScreen && <MicrophoneLevel />}
+      {!isBlocked && <Message />}
       <Button
         label="Stop listening"
         icon="mic-off-outline"
@@ -69,10 +69,5 @@ export function HandsFreeFooter() {
 
 const styles = StyleSheet.create({
   message: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginBottom: SPACING.xs },
-  hints: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xs,
-  },
+  hints: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
 });

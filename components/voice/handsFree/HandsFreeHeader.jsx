@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/tokens';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useAppState } from '../../../context/StoreContext';
-import { selectListeningPhase } from '../../../store/voice/voiceSelectors';
+import { selectListeningPhase } from '../../../store/voice/handsFreeSelectors';
 import { IconButton } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { PhraseExamplesSheet } from '../PhraseExamplesSheet';

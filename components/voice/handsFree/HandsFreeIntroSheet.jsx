@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/tokens';
 import { useActions, useAppState } from '../../../context/StoreContext';
-import { selectHasHandsFreeEngine, selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { selectHasHandsFreeEngine } from '../../../store/voice/handsFreeSelectors';
+import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -14,7 +15,7 @@ const STEPS = [
   {
     icon: 'mic',
     title: 'Say each set',
-    subtitle: 'Repcall reads it back. Say “yes” to save it.',
+    subtitle: 'Repcall reads it back, and “yes” saves it. No answer? Say it again.',
   },
   {
     icon: 'phone-portrait',
@@ -56,14 +57,18 @@ export function HandsFreeIntroSheet({ onStart, onClose }) {
 
   return (
     <Sheet title="Hands-free" subtitle="A whole workout without a touch" footer={footer}>
+      {!isOnDeviceAvailable && (
+        <ListGroup variant="inset">
+          {canDownloadModel && <OfflineModelRow />}
+          <VoiceSwitchRow name="networkHandsFree" />
+        </ListGroup>
+      )}
       <View>
         {STEPS.map((step) => (
           <ListRow key={step.title} {...step} style={styles.step} />
         ))}
       </View>
       <ListGroup variant="inset">
-        {canDownloadModel && <OfflineModelRow />}
-        {!isOnDeviceAvailable && <VoiceSwitchRow name="networkHandsFree" />}
         <VoiceSwitchRow name="autoConfirm" />
       </ListGroup>
     </Sheet>

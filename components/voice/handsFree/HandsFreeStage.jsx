@@ -2,7 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/tokens';
 import { useAppState } from '../../../context/StoreContext';
-import { selectPreviewView, selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { selectPreviewView } from '../../../store/voice/previewSelectors';
+import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { BlockedCard } from './BlockedCard';
@@ -10,6 +11,7 @@ import { LatestSet } from './LatestSet';
 import { LatestSetRow } from './LatestSetRow';
 import { PendingSet } from './PendingSet';
 import { RestRing } from './RestRing';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const RING_SIZE_RANGE = { min: 120, max: 240 };
 // What the header, the last set and the footer need beside the ring.
@@ -31,6 +33,7 @@ function FinishQuestion() {
 /** The middle of the hands-free screen: whatever needs the lifter, or else the last set. */
 export function HandsFreeStage() {
   const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const preview = useAppState(selectPreviewView);
   const blockReason = useAppState(selectVoiceField, 'blockReason');
   const isFinishPending = useAppState(selectVoiceField, 'isFinishPending');
@@ -49,7 +52,7 @@ export function HandsFreeStage() {
       {isFinishPending && <FinishQuestion />}
       {preview && <PendingSet preview={preview} />}
       {blockReason && <BlockedCard blockReason={blockReason} />}
-      <LatestSetRow />
+      {!(isShortScreen && preview) && <LatestSetRow />}
     </View>
   );
 }

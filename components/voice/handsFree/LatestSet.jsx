@@ -5,12 +5,17 @@ import { useAppState } from '../../../context/StoreContext';
 import { describeRecord } from '../../../domain/dialogue/previewText';
 import { getDisplayWeight } from '../../../domain/training/weight';
 import { selectUnit } from '../../../store/settings/settingsSelectors';
-import { selectLatestSetView, selectSpeechPrompt } from '../../../store/voice/voiceSelectors';
+import {
+  selectLatestSetView,
+  selectNextExerciseText,
+} from '../../../store/voice/handsFreeSelectors';
+import { selectSpeechPrompt } from '../../../store/voice/voiceSelectors';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { LargeSet } from './LargeSet';
 
-function FirstSetPrompt() {
+function FirstSetPrompt({ nextExerciseText }) {
+  const prompt = useAppState(selectSpeechPrompt);
   return (
     <View style={styles.block}>
       <Text variant="overline">Ready when you are</Text>
@@ -18,7 +23,7 @@ function FirstSetPrompt() {
         Say your first set
       </Text>
       <Text variant="heading" weight="medium" color="muted" align="center">
-        {useAppState(selectSpeechPrompt)}
+        {nextExerciseText ?? prompt}
       </Text>
     </View>
   );
@@ -27,7 +32,8 @@ function FirstSetPrompt() {
 export function LatestSet() {
   const unit = useAppState(selectUnit);
   const view = useAppState(selectLatestSetView);
-  if (!view) return <FirstSetPrompt />;
+  const nextExerciseText = useAppState(selectNextExerciseText);
+  if (!view) return <FirstSetPrompt nextExerciseText={nextExerciseText} />;
 
   const { set, exerciseName, title, record } = view;
   return (
@@ -42,6 +48,11 @@ export function LatestSet() {
         unit={unit}
       />
       {record && <Pill icon="trophy" label={describeRecord(record, unit)} />}
+      {nextExerciseText && (
+        <Text variant="headline" color="muted" align="center">
+          {nextExerciseText}
+        </Text>
+      )}
     </View>
   );
 }

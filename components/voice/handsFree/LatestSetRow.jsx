@@ -4,7 +4,7 @@ import { SPACING } from '../../../constants/tokens';
 import { useAppState } from '../../../context/StoreContext';
 import { formatSet } from '../../../domain/training/formatTraining';
 import { selectUnit } from '../../../store/settings/settingsSelectors';
-import { selectLatestSetView } from '../../../store/voice/voiceSelectors';
+import { selectLatestSetView } from '../../../store/voice/handsFreeSelectors';
 import { Text } from '../../ui/Text';
 import { RestRing } from './RestRing';
 

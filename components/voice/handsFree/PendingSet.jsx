@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/tokens';
-import { useActions } from '../../../context/StoreContext';
-import { formatEntryNumbers } from '../../../domain/dialogue/previewText';
+import { useActions, useAppState } from '../../../context/StoreContext';
+import { formatEntryNumbers, formatValue } from '../../../domain/dialogue/previewText';
+import { selectPreviewInstruction } from '../../../store/voice/handsFreeSelectors';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
@@ -13,19 +14,23 @@ import { SaveErrorNotice } from '../SaveErrorNotice';
 import { WarningLines } from '../WarningLines';
 import { LargeSet } from './LargeSet';
 
-function getInstruction({ isExpired, canSave, isCorrection, question }) {
-  if (isExpired) return 'Not saved';
-  if (!canSave) return question;
-  return isCorrection ? 'Say “yes” to change it' : 'Say “yes” to save';
+function Instruction({ isWarning }) {
+  return (
+    <Text role="heading" variant="heading" color={isWarning ? 'warning' : 'text'} align="center">
+      {useAppState(selectPreviewInstruction)}
+    </Text>
+  );
 }
 
-function SingleEntry({ item: { entry, name, flaggedFields, warningTexts, isRecord } }) {
+function LargeEntry({ item: { entry, name, flaggedFields, warningTexts, isRecord } }) {
   return (
     <>
       <LargeSet name={name} {...entry} flaggedFields={flaggedFields} />
       {(entry.setCount !== 1 || entry.isWarmup || isRecord) && (
         <View style={styles.pills}>
-          {entry.setCount !== 1 && <Text variant="title">{`${entry.setCount} sets`}</Text>}
+          {entry.setCount !== 1 && (
+            <Text variant="title">{`${formatValue(entry.setCount)} sets`}</Text>
+          )}
           {entry.isWarmup && <Pill label="Warm-up" tone="warning" />}
           {isRecord && <Pill icon="trophy" label="New record" />}
         </View>
@@ -56,16 +61,9 @@ export function PendingSet({ preview }) {
 
   return (
     <Card style={styles.card}>
-      <Text
-        role="heading"
-        variant="heading"
-        color={isExpired || !canSave ? 'warning' : 'text'}
-        align="center"
-      >
-        {getInstruction(preview)}
-      </Text>
+      <Instruction isWarning={isExpired || !canSave} />
       {items.length === 1 ? (
-        <SingleEntry item={items[0]} />
+        <LargeEntry item={items[0]} />
       ) : (
         items.map((item) => <ListedEntry key={item.entryIndex} item={item} />)
       )}

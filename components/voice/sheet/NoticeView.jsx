@@ -4,7 +4,7 @@ import { SPACING } from '../../../constants/tokens';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useActions, useAppState } from '../../../context/StoreContext';
-import { selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { selectHasPreview } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
@@ -58,7 +58,7 @@ function RecoveryButtons({ code }) {
   const { links } = useServices();
   const { openSheet } = useOverlay();
   const { closeVoiceNotice, startTapToTalk } = useActions();
-  const hasPreview = useAppState(selectVoiceField, 'preview') !== null;
+  const hasPreview = useAppState(selectHasPreview);
 
   function addSetByHand() {
     closeVoiceNotice();

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../../constants/tokens';
 import { useStyles } from '../../../context/ThemeContext';
@@ -12,6 +12,9 @@ import { usePickExercise } from './usePickExercise';
 
 // "1,000" and "102.5" no longer fit a tile at full size on a small phone.
 const MAX_LARGE_VALUE_LENGTH = 3;
+
+// Below this width, the title of a common lift no longer fits on one line as a heading.
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 function ValueTile({ value, label, isFlagged, onPress }) {
   const styles = useStyles(createStyles);
@@ -43,6 +46,7 @@ function ValueTile({ value, label, isFlagged, onPress }) {
 /** The preview of one entry, with a tile for each number. */
 export function SingleEntry({ item, isCorrection, onEdit }) {
   const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
   const pickExercise = usePickExercise();
   const { entry, exercise, title, warningTexts, flaggedFields, isRecord, comparisonText } = item;
   const labels = {
@@ -60,7 +64,8 @@ export function SingleEntry({ item, isCorrection, onEdit }) {
         style={styles.title}
       >
         <Text
-          variant="heading"
+          variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'headline' : 'heading'}
+          weight="bold"
           color={flaggedFields.includes('exerciseId') ? 'warning' : 'text'}
           align="center"
         >

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAppState } from '../../../context/StoreContext';
-import { selectVoiceSheetView } from '../../../store/voice/voiceSelectors';
+import { selectVoiceSheetView } from '../../../store/voice/previewSelectors';
 import { ListeningView } from './ListeningView';
 import { NoticeView } from './NoticeView';
 import { PreviewView } from './PreviewView';

@@ -4,7 +4,10 @@ import { controlSpeech, say } from '../voiceSteps.mjs';
 const seedRoutineWorkout = async (appStore, { createEntry, getExerciseId, logPastWorkout }) => {
   const { actions } = appStore;
   await logPastWorkout(appStore, 4, [createEntry('Bench Press', 5, 215, { setCount: 3 })]);
-  const items = [{ exerciseId: getExerciseId('Bench Press'), targetSets: 4, targetReps: 5 }];
+  const items = [
+    { exerciseId: getExerciseId('Bench Press'), targetSets: 4, targetReps: 5 },
+    { exerciseId: getExerciseId('Overhead Press'), targetSets: 3, targetReps: 8 },
+  ];
   await actions.startWorkout({ routineId: await actions.saveRoutine({ name: 'Push A', items }) });
   const entries = [215, 220, 225].map((weight) => createEntry('Bench Press', 5, weight));
   await actions.addSets({ entries, source: 'voice' });
@@ -45,6 +48,11 @@ export const SCENES = [
   createScene('rest-over', {
     finish: (page) => page.evaluate('repcallPreview.services.clock.controls.offsetMs = 125000'),
   }),
+  createScene('next-exercise', { transcripts: ['230 for 5', 'yes'] }),
+  createScene('auto-confirm', {
+    seed: (appStore) => appStore.actions.updateSettings({ autoConfirm: true }),
+    transcripts: ['squat 275 for 5'],
+  }),
   createScene('pending', { transcripts: ['230 for 5'] }),
   createScene('pending-long', {
     transcripts: ['incline dumbbell press three sets of twelve at 102.5 kilos'],
@@ -57,6 +65,7 @@ export const SCENES = [
   }),
   createScene('answer', { transcripts: ['what did I do last time'] }),
   createScene('finish', { transcripts: ['finish workout'] }),
+  createScene('finish-unsaved', { transcripts: ['230 for 5', 'finish workout'] }),
   createScene('finished', {
     transcripts: ['finish workout'],
     finish: async (page) => {
@@ -69,6 +78,13 @@ export const SCENES = [
     finish: async (page) => {
       await controlSpeech(page, 'emitError', 'language-not-supported');
       await waitForText(page, 'Offline speech isn’t available');
+    },
+  }),
+  createScene('denied', {
+    finish: async (page) => {
+      await controlSpeech(page, 'setPermission', 'denied');
+      await controlSpeech(page, 'emitError', 'not-allowed');
+      await waitForText(page, 'Repcall can’t hear you');
     },
   }),
   createScene('minimized', { finish: (page) => press(page, 'Minimise') }),

@@ -1,0 +1,84 @@
+import { createSelector } from 'reselect';
+
+import { canSave, isPending } from '../../domain/dialogue/preview';
+import { selectExercise } from '../exercises/exerciseSelectors';
+import { selectNextPlanItem, selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
+import { selectLatestSet } from '../workouts/workoutSelectors';
+import { selectPreviewView } from './previewSelectors';
+import {
+  selectAutoConfirmPreview,
+  selectRecordAmongSets,
+  selectTrainingState,
+} from './voiceSelectors';
+
+/** The active workout's newest set with its position and record, or null. */
+export const selectLatestSetView = createSelector([selectTrainingState], (state) => {
+  const set = selectLatestSet(state);
+  if (!set) return null;
+  const { workingSetCount, target } = selectWorkoutPlan(state).find(
+    ({ exerciseId }) => exerciseId === set.exerciseId,
+  );
+  const hasTarget = target !== null && workingSetCount <= target.sets;
+  const position = hasTarget ? `${workingSetCount} of ${target.sets}` : workingSetCount;
+  return {
+    set,
+    exerciseName: selectExercise(state, set.exerciseId).name,
+    title: set.isWarmup ? 'Warm-up saved' : `Set ${position} saved`,
+    record: selectRecordAmongSets(state, [set]),
+  };
+});
+
+/** What hands-free is doing, in the terms that the lifter needs. */
+export function selectListeningPhase({ voice: { status, blockReason } }) {
+  if (blockReason) return 'blocked';
+  if (status === 'suspended' || status === 'paused') return 'paused';
+  // The restart between two requests is too short to show.
+  return status === 'speaking' ? 'speaking' : 'listening';
+}
+
+/** Names the routine's next exercise once a set with no exercise name would go to it, or null. */
+export function selectNextExerciseText(state) {
+  const nextItem = selectNextPlanItem(state);
+  if (!nextItem || nextItem.exerciseId === selectLatestSet(state)?.exerciseId) return null;
+  const { sets, reps } = nextItem.target;
+  return `Next: ${selectExercise(state, nextItem.exerciseId).name}, ${sets} × ${reps}`;
+}
+
+/** The heading of the pending set: what happens next, or what the lifter should say. */
+export function selectPreviewInstruction(state) {
+  const preview = selectPreviewView(state);
+  if (!preview) return null;
+  if (preview.isExpired || state.voice.isFinishPending) return 'Not saved';
+  if (!preview.canSave) return preview.question;
+  if (state.voice.isSaving) return 'Saving';
+  if (selectAutoConfirmPreview(state)) return 'Saving unless you cancel';
+  return preview.isCorrection ? 'Say “yes” to change it' : 'Say “yes” to save';
+}
+
+/** Whether hands-free has a recogniser that the lifter allows it to use. */
+export function selectHasHandsFreeEngine({ voice, settings }) {
+  return Boolean(voice.capabilities.isOnDeviceAvailable) || settings.networkHandsFree;
+}
+
+const HINTS = {
+  pending: ['yes', 'cancel', 'make that 7'],
+  question: ['cancel'],
+  finish: ['yes', 'cancel'],
+  first: ['what’s next', 'stop listening'],
+  lb: ['same again', '230 for 5', 'undo'],
+  kg: ['same again', '100 for 5', 'undo'],
+};
+
+/** Phrases that fit the moment, for the hands-free screen. */
+export function selectHandsFreeHints(state) {
+  const { preview, isFinishPending } = state.voice;
+  if (isFinishPending) return HINTS.finish;
+  if (isPending(preview)) return canSave(preview) ? HINTS.pending : HINTS.question;
+  return selectLatestSet(state) ? HINTS[state.settings.unit] : HINTS.first;
+}
+
+/** The text that replaces the hints, or null. */
+export function selectHandsFreeCaption({ voice: { status, caption, preview, isFinishPending } }) {
+  if (status === 'suspended') return 'Waiting for the microphone';
+  return caption ?? (preview?.isExpired && !isFinishPending ? 'Say the set again to log it' : null);
+}
