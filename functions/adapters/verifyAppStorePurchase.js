@@ -39,14 +39,17 @@ export async function verifyAppStorePurchase(signedTransaction, config) {
   let expiresAt = null;
   if (status === STATUS_ACTIVE) expiresAt = expiresDate;
   if (status === STATUS_GRACE_PERIOD) {
-    expiresAt = decodeJwt(signedRenewalInfo).gracePeriodExpiresDate;
+    expiresAt = decodeJwt(signedRenewalInfo).gracePeriodExpiresDate ?? 0;
+  }
+  if (expiresAt !== null && expiresAt <= Date.now()) {
+    throw new Error(`The App Store reports status ${status} past its end; a renewal may be due.`);
   }
 
   return {
     key: `appStore-${transaction.environment}-${transaction.originalTransactionId}`,
     linkedKey: null,
     plan: PLANS_BY_PRODUCT_ID.get(productId),
-    expiresAt: expiresAt > Date.now() ? expiresAt : null,
+    expiresAt,
   };
 }
 

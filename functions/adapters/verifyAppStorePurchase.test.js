@@ -92,6 +92,11 @@ test("an old proof yields the store's current plan and expiry", async () => {
   expect(purchase).toMatchObject({ plan: 'yearly', expiresAt: TOMORROW });
 });
 
+test('an active subscription past its expiry date is a failed check, not a lapse', async () => {
+  await setSubscriptions({ expiresDate: YESTERDAY });
+  await expect(verifyTransaction()).rejects.toMatchObject({ name: 'Error' });
+});
+
 test('the grace period grants access until its own end', async () => {
   const renewal = { gracePeriodExpiresDate: TOMORROW };
   await setSubscriptions({ status: 4, expiresDate: YESTERDAY, renewal });

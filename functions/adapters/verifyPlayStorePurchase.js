@@ -6,12 +6,9 @@ import { PLANS_BY_PRODUCT_ID } from './products.js';
 
 const API_ORIGIN = 'https://androidpublisher.googleapis.com';
 
+const RENEWING_STATES = ['SUBSCRIPTION_STATE_ACTIVE', 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD'];
 // CANCELED means that auto-renewal is off; the paid period still runs.
-const ACCESS_STATES = [
-  'SUBSCRIPTION_STATE_ACTIVE',
-  'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
-  'SUBSCRIPTION_STATE_CANCELED',
-];
+const ACCESS_STATES = [...RENEWING_STATES, 'SUBSCRIPTION_STATE_CANCELED'];
 
 // 410 is the answer for a token that expired more than 60 days ago.
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
@@ -35,6 +32,9 @@ export async function verifyPlayStorePurchase(token, config) {
 
   const { subscriptionState, linkedPurchaseToken } = subscription;
   const hasAccess = ACCESS_STATES.includes(subscriptionState) && item.expiresAt > Date.now();
+  if (!hasAccess && RENEWING_STATES.includes(subscriptionState)) {
+    throw new Error(`Play reports ${subscriptionState} past expiryTime; a renewal may be due.`);
+  }
   return {
     key: createPurchaseKey(token),
     linkedKey: linkedPurchaseToken ? createPurchaseKey(linkedPurchaseToken) : null,

@@ -67,6 +67,11 @@ test('a cancelled subscription grants no access after its expiry time', async ()
   expect((await verifyToken()).expiresAt).toBeNull();
 });
 
+test('an active subscription past its expiry time is a failed check, not a lapse', async () => {
+  setSubscription({ lineItems: [createLineItem('weekly', YESTERDAY)] });
+  await expect(verifyToken()).rejects.toMatchObject({ name: 'Error' });
+});
+
 test('a deferred plan change yields the plan that is running', async () => {
   const nextItem = { productId: 'repcall_premium_yearly' };
   setSubscription({ lineItems: [nextItem, createLineItem('weekly', TOMORROW)] });
