@@ -23,7 +23,9 @@ export function createAccountSlice({ store, services, actions }) {
 
   function handleUserChange(user) {
     const previousUser = getAccount().user;
-    const hasSessionEnded = Boolean(previousUser) && !user && !isSignOutRequested;
+    // At launch the SDK drops a refused session silently; only its cached entitlement remains.
+    const hadSession = Boolean(previousUser ?? store.getState().premium.accountEntitlement);
+    const hasSessionEnded = hadSession && !user && !isSignOutRequested;
     isSignOutRequested = false;
     updateAccount({ ...NO_ANSWER, user, isLoaded: true });
     if (hasSessionEnded) updateAccount({ notice: 'sessionEnded' });

@@ -192,6 +192,25 @@ describe('session', () => {
     expect(listWeights(device)).toEqual([225]);
   });
 
+  test('a session that ended while the app was closed is announced at launch', async () => {
+    const device = await startSignedInDevice(server);
+    device.stop();
+    // The SDK drops a stored session that the server refuses, and then reports no user.
+    await device.services.cloud.signOut();
+    const restarted = await restartDevice(device);
+    await waitUntilIdle(restarted);
+    expect(restarted.select(selectAccountNotice)).toBe('sessionEnded');
+  });
+
+  test('a launch after signing out on purpose shows no notice', async () => {
+    const device = await startSignedInDevice(server);
+    await device.actions.signOut();
+    await new Promise(setImmediate);
+    const restarted = await restartDevice(device);
+    await waitUntilIdle(restarted);
+    expect(restarted.select(selectAccountNotice)).toBeNull();
+  });
+
   test('signing out on purpose shows no notice', async () => {
     const device = await startSignedInDevice(server);
     await device.actions.signOut();
