@@ -8,8 +8,7 @@ function isIdle(workoutLog, now) {
 
 /** Returns the workout in progress, or null. Of two active workouts, the later one wins. */
 export function findActiveWorkoutLog(timeline, now) {
-  const workoutLog = timeline.findLast(({ workout }) => workout.status === 'active');
-  return workoutLog && !isIdle(workoutLog, now) ? workoutLog : null;
+  return timeline.findLast((log) => log.workout.status === 'active' && !isIdle(log, now)) ?? null;
 }
 
 /** Returns the latest workout if it is finished and its last set is recent, or else null. */

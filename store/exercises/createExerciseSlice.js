@@ -10,19 +10,23 @@ import {
 import { CodedError } from '../../utils/CodedError';
 import { selectExercises, selectExercisesById } from './exerciseSelectors';
 
+function getExercise(state, exerciseId) {
+  const exercise = selectExercisesById(state).get(exerciseId);
+  if (!exercise) throw new CodedError('notFound', `Exercise ${exerciseId} does not exist.`);
+  return exercise;
+}
+
 /** A new exercise with the name of a deleted one takes its place, and so gets its history back. */
 function findBaseExercise(state, draft) {
-  const exercisesById = selectExercisesById(state);
-  if (draft.id) return exercisesById.get(draft.id);
-  const deletedExercises = [...exercisesById.values()].filter((exercise) => exercise.deleted);
+  if (draft.id) return getExercise(state, draft.id);
+  const deletedExercises = state.storedExercises.filter((exercise) => exercise.deleted);
   return findExerciseByName(deletedExercises, draft.name) ?? { id: createUuid(), isCustom: true };
 }
 
 export function createExerciseSlice({ store, database }) {
   function updateExercise(exerciseId, getChanges) {
     return database.saveRecords(() => {
-      const exercise = selectExercisesById(store.getState()).get(exerciseId);
-      if (!exercise) throw new CodedError('notFound', `Exercise ${exerciseId} does not exist.`);
+      const exercise = getExercise(store.getState(), exerciseId);
       return { exercises: [{ ...exercise, ...getChanges(exercise) }] };
     });
   }

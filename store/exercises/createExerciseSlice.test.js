@@ -50,3 +50,9 @@ test('an alias is remembered once', async () => {
   await actions.addExerciseAlias(id, ' viking ');
   expect(select(selectExercise, id).aliases).toEqual(['vikings']);
 });
+
+test('an edit of an exercise that no longer exists is refused', async () => {
+  const { actions } = await startTestStore();
+  const saving = actions.saveExercise({ ...DRAFT, id: 'erased' });
+  await expect(saving).rejects.toMatchObject({ code: 'notFound' });
+});

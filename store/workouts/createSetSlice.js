@@ -25,6 +25,16 @@ export function createSetSlice({ store, database, actions }) {
     return storedSet;
   }
 
+  // A deleted workout is visible while it has a later set. Adding or deleting a set there
+  // restores it, so that its sets no longer depend on that one.
+  function listRestoredWorkouts(sets) {
+    const workoutIds = [...new Set(sets.map((set) => set.workoutId))];
+    return workoutIds
+      .map((workoutId) => selectWorkoutLog(store.getState(), workoutId)?.workout)
+      .filter((workout) => workout?.deleted)
+      .map((workout) => ({ ...workout, deleted: false }));
+  }
+
   function createConfirmedLogs(voiceLog, workoutId, createdAt) {
     if (!voiceLog) return [];
     return [createVoiceLog({ ...voiceLog, status: 'confirmed', workoutId, createdAt })];
@@ -49,7 +59,7 @@ export function createSetSlice({ store, database, actions }) {
         voiceLogId: voiceLogs[0]?.id ?? voiceLogId,
         createdAt: now,
       });
-      return { workouts: workoutLog ? [] : [workout], sets, voiceLogs };
+      return { workouts: workoutLog ? listRestoredWorkouts(sets) : [workout], sets, voiceLogs };
     });
     return sets;
   }
@@ -73,6 +83,7 @@ export function createSetSlice({ store, database, actions }) {
 
   function markSets(sets, deleted) {
     return database.saveRecords(() => ({
+      workouts: listRestoredWorkouts(sets),
       sets: sets.map((set) => ({ ...getStoredSet(set), deleted })),
     }));
   }

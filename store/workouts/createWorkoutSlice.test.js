@@ -80,6 +80,17 @@ test('of two active workouts, the later one wins', async () => {
   expect(select(selectActiveWorkoutLog).workout.id).toBe('later');
 });
 
+test('a later workout that another device left idle does not end the one in use', async () => {
+  const { actions, database, select, advanceClock, workoutId } = await startWithOneSet();
+  const workout = database.getRecord('workouts', { id: workoutId });
+  advanceClock(3 * HOUR_MS);
+  await addSquat(actions);
+  advanceClock(2 * HOUR_MS);
+  const idleWorkout = { ...workout, id: 'idle', startedAt: workout.startedAt + 1 };
+  await database.saveRemoteRecords(() => ({ workouts: [idleWorkout] }));
+  expect(select(selectActiveWorkoutLog)?.workout.id).toBe(workoutId);
+});
+
 test('a finished workout with no sets is not listed', async () => {
   const { actions, select } = await startTestStore();
   await actions.startWorkout();
@@ -128,12 +139,35 @@ describe('deleting a workout', () => {
     await actions.deleteWorkout(workoutId);
     expect(select(selectWorkoutLog, workoutId)).toBeNull();
   });
+});
 
-  test('does not hide a set that another device logged afterwards', async () => {
-    const { actions, database, select, workoutId, set } = await startWithOneSet();
+describe('a deleted workout to which another device added a set', () => {
+  async function startWithLaterSet() {
+    const appStore = await startWithOneSet();
+    const { actions, database, workoutId, set } = appStore;
     await actions.deleteWorkout(workoutId);
     const laterSet = { ...set, id: 'later', createdAt: set.createdAt + HOUR_MS };
     await database.saveRemoteRecords(() => ({ sets: [laterSet] }));
+    return { ...appStore, laterSet };
+  }
+
+  test('shows all its sets', async () => {
+    const { select, workoutId } = await startWithLaterSet();
     expect(select(selectWorkoutLog, workoutId).sets).toHaveLength(2);
+  });
+
+  test('keeps its other sets when the lifter deletes that one', async () => {
+    const { actions, select, workoutId, set, laterSet } = await startWithLaterSet();
+    await actions.deleteSets([laterSet]);
+    expect(select(selectWorkoutLog, workoutId)?.sets).toMatchObject([set]);
+  });
+
+  test('keeps a set from a clock that is behind when the other device deletes its own', async () => {
+    const { actions, database, select, advanceClock, workoutId, laterSet } =
+      await startWithLaterSet();
+    advanceClock(-HOUR_MS);
+    const [newSet] = await addSquat(actions, workoutId);
+    await database.saveRemoteRecords(() => ({ sets: [{ ...laterSet, deleted: true }] }));
+    expect(select(selectWorkoutLog, workoutId)?.sets.at(-1)).toMatchObject(newSet);
   });
 });
