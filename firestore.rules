@@ -20,11 +20,13 @@ service cloud.firestore {
       }
       match /sets/{id} {
         allow read: if canSync(uid);
-        allow create, update: if canWrite(uid, id) && isSet(request.resource.data);
+        allow create, update: if canWrite(uid, id) && isSet(request.resource.data)
+          && keepsFields(['workoutId']);
       }
       match /voiceLogs/{id} {
         allow read: if canSync(uid);
-        allow create, update: if canWrite(uid, id) && isVoiceLog(request.resource.data);
+        allow create, update: if canWrite(uid, id) && isVoiceLog(request.resource.data)
+          && keepsFields(['workoutId', 'createdAt']);
       }
       match /routines/{id} {
         allow read: if canSync(uid);
@@ -61,7 +63,7 @@ service cloud.firestore {
         && record.id == id
         && record.deleted is bool
         && record.syncedAt == request.time
-        && record.updatedAt is int && record.updatedAt >= 0
+        && isTime(record.updatedAt) && record.updatedAt >= 0
         && (resource == null || canReplace(record, resource.data));
     }
 
@@ -69,6 +71,12 @@ service cloud.firestore {
     function canReplace(record, stored) {
       return record.updatedAt > stored.updatedAt
         || (record.updatedAt == stored.updatedAt && (record.deleted || !stored.deleted));
+    }
+
+    // These fields choose a record's storage key on a device, which would otherwise hold it twice.
+    function keepsFields(fields) {
+      return resource == null
+        || !request.resource.data.diff(resource.data).affectedKeys().hasAny(fields);
     }
 
     // Records. Reading an absent field denies the request, so every checked field is required.
@@ -87,9 +95,9 @@ service cloud.firestore {
     function isWorkout(workout) {
       return hasOnlyFields(workout, ['startedAt', 'localStartTime', 'endedAt', 'status',
           'routineId', 'note'])
-        && workout.startedAt is int
+        && isTime(workout.startedAt)
         && workout.localStartTime.matches('[0-9]{4}-[0-9]{2}-[0-9]{2} [0-9]{2}:[0-9]{2}')
-        && (workout.endedAt == null || workout.endedAt is int)
+        && (workout.endedAt == null || isTime(workout.endedAt))
         && workout.status in ['active', 'finished']
         && (workout.routineId == null || isId(workout.routineId))
         && (workout.note == null || isText(workout.note, 2000));
@@ -108,7 +116,7 @@ service cloud.firestore {
         && entry.isWarmup is bool
         && entry.source in ['voice', 'manual', 'import']
         && (entry.voiceLogId == null || isId(entry.voiceLogId))
-        && entry.createdAt is int;
+        && isTime(entry.createdAt);
     }
 
     function isVoiceLog(voiceLog) {
@@ -117,7 +125,7 @@ service cloud.firestore {
         && isText(voiceLog.transcript, 500)
         && (voiceLog.parsed == null || isParseResult(voiceLog.parsed))
         && voiceLog.status in ['parsed', 'confirmed', 'discarded', 'failed']
-        && voiceLog.createdAt is int;
+        && isTime(voiceLog.createdAt);
     }
 
     // The values inside are what the parser heard, which may be missing or out of range.
@@ -156,8 +164,14 @@ service cloud.firestore {
       return isText(value, 80) && value != '';
     }
 
+    // An id becomes part of a storage key, in which '/' and '+' have a meaning.
     function isId(value) {
-      return isText(value, 128) && value != '';
+      return value is string && value.matches('[A-Za-z0-9-]{1,128}');
+    }
+
+    // Epoch milliseconds in the years 1653 to 2286, all of which a device can format.
+    function isTime(value) {
+      return value is int && math.abs(value) < 10000000000000;
     }
 
     function isCount(value, max) {

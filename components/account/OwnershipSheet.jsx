@@ -22,6 +22,7 @@ export function OwnershipSheet({ onClose }) {
   const { showDialog } = useOverlay();
   const email = useAppState(selectAccountUser)?.email;
   const ownerEmail = useAppState(selectDataOwner)?.email;
+  const ownerName = ownerEmail && ownerEmail !== email ? ownerEmail : 'an earlier account';
   const pendingCount = useAppState(selectPendingCount);
   const [runChoice, isPending] = useAsyncAction((action) => action());
 
@@ -46,10 +47,7 @@ export function OwnershipSheet({ onClose }) {
       title="Keep this phone’s workouts?"
       footer={!isPending && <Button label="Decide later" variant="text" onPress={onClose} />}
     >
-      <Text color="muted">
-        They were logged with {ownerEmail === email ? 'an earlier account' : ownerEmail}. Nothing
-        syncs until you choose.
-      </Text>
+      <Text color="muted">They were logged with {ownerName}. Nothing syncs until you choose.</Text>
       {isPending ? (
         <LoadingState message="Updating your log…" />
       ) : (

@@ -122,6 +122,7 @@ export function createDatabase({ storage, clock }, store) {
     hasRecords: () => cache.listRecordDocuments().length > 0,
     eraseRecords,
     getValue,
+    isValueUnreadable: (name) => cache.isUnreadable(getValueDocumentId(name)),
     updateValue,
     setValue: (name, value) => updateValue(name, () => value),
   };

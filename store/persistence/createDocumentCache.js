@@ -4,7 +4,7 @@ import { CodedError } from '../../utils/CodedError';
 import { splitIntoChunks } from '../../utils/collections';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { createDocumentStorage } from './createDocumentStorage';
-import { getDocumentKind, parseStorageKey } from './documentIds';
+import { isRecordDocumentId, parseStorageKey } from './documentIds';
 import { EMPTY_RECORD_STATE, joinRecordStates, updateRecordState } from './recordState';
 
 const RECENT_WORKOUT_COUNT = 14;
@@ -18,7 +18,7 @@ export const INITIAL_STORAGE_STATE = {
   unreadableValueCount: 0,
 };
 
-const isRecordUpdate = ({ documentId }) => getDocumentKind(documentId) !== 'value';
+const isRecordUpdate = ({ documentId }) => isRecordDocumentId(documentId);
 
 /**
  * Keeps every document in memory and the store's record state in step with it. Recent workouts
@@ -113,6 +113,7 @@ export function createDocumentCache(storage, store) {
     loadHistory,
     waitForHistory: () => historyLoaded,
     getDocument: (documentId) => documents.get(documentId),
+    isUnreadable: documentStorage.isUnreadable,
     listRecordDocuments,
     runTransaction,
     updateDocuments,

@@ -1,21 +1,21 @@
 import { CodedError } from '../../utils/CodedError';
+import { isWellFormedDocument } from './documentChecks';
 import {
   BACKUP_KEY_PREFIX,
   SUCCESSOR_SUFFIX,
   createStorageKey,
-  getDocumentKind,
+  isRecordDocumentId,
   isStorageKey,
   parseStorageKey,
   partitionKeys,
 } from './documentIds';
-import { isRecordDocument } from './recordDocument';
 import { decodeValue, encodeValue } from './storedValue';
 
 /** Returns the decoded document, or undefined if `text` is corrupt. */
 function decodeDocument(documentId, text) {
   try {
     const data = decodeValue(text, documentId);
-    return getDocumentKind(documentId) === 'value' || isRecordDocument(data) ? data : undefined;
+    return isWellFormedDocument(documentId, data) ? data : undefined;
   } catch (error) {
     if (error.code === 'newerFormat') throw error;
     return undefined;
@@ -59,6 +59,12 @@ export function createDocumentStorage(storage) {
     keysByDocumentId.set(documentId, key);
   }
 
+  /** Tells whether the document was stored, is unreadable, and has not been written since. */
+  function isUnreadable(documentId) {
+    if (keysByDocumentId.has(documentId)) return false;
+    return [...unreadableTextByKey.keys()].some((key) => parseStorageKey(key) === documentId);
+  }
+
   /** Copies each unreadable value to its backup key, and returns how many there are. */
   async function backUpUnreadableValues() {
     // A failed copy loses nothing, because the original stays in place.
@@ -70,8 +76,7 @@ export function createDocumentStorage(storage) {
 
   /** Removes every record document, with unreadable ones and their backups. */
   async function removeRecordDocuments() {
-    const isRecordKey = (key) =>
-      isStorageKey(key) && getDocumentKind(parseStorageKey(key)) !== 'value';
+    const isRecordKey = (key) => isStorageKey(key) && isRecordDocumentId(parseStorageKey(key));
     const allKeys = await storage.getAllKeys();
     const keys = allKeys.filter((key) => isRecordKey(key) || key.startsWith(BACKUP_KEY_PREFIX));
     if (keys.length > 0) await storage.multiRemove(keys);
@@ -82,5 +87,12 @@ export function createDocumentStorage(storage) {
     }
   }
 
-  return { listKeys, readDocuments, writeDocument, backUpUnreadableValues, removeRecordDocuments };
+  return {
+    listKeys,
+    readDocuments,
+    writeDocument,
+    isUnreadable,
+    backUpUnreadableValues,
+    removeRecordDocuments,
+  };
 }

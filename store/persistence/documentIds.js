@@ -28,15 +28,22 @@ export function getDocumentKind(documentId) {
   return documentId.slice(0, documentId.indexOf('/'));
 }
 
+export function getDocumentName(documentId) {
+  return documentId.slice(documentId.indexOf('/') + 1);
+}
+
+export function isRecordDocumentId(documentId) {
+  return getDocumentKind(documentId) !== 'value';
+}
+
 /** Returns the key for a document's first write. Workout keys sort by time. */
 export function createStorageKey(documentId, data) {
-  const [kind, name] = documentId.split('/');
-  if (kind !== 'workout') return KEY_PREFIX + documentId;
+  if (getDocumentKind(documentId) !== 'workout') return KEY_PREFIX + documentId;
 
   // A synced set or voice log can arrive before its workout.
   const time = data.workouts[0]?.startedAt ?? (data.sets[0] ?? data.voiceLogs[0]).createdAt;
   const sortableTime = String(Math.max(0, time)).padStart(TIME_DIGIT_COUNT, '0');
-  return `${WORKOUT_KEY_PREFIX}${sortableTime}/${name}`;
+  return `${WORKOUT_KEY_PREFIX}${sortableTime}/${getDocumentName(documentId)}`;
 }
 
 export function isStorageKey(key) {

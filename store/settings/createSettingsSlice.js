@@ -1,4 +1,8 @@
-import { applySettingsChanges, createDefaultSettings } from '../../domain/training/settings';
+import {
+  applySettingsChanges,
+  createDefaultSettings,
+  restoreSettings,
+} from '../../domain/training/settings';
 
 const VALUE_NAME = 'settings';
 
@@ -6,12 +10,12 @@ export function createSettingsSlice({ store, services, database }) {
   const defaultSettings = createDefaultSettings(services.device.defaultUnit);
 
   function publishSettings() {
-    store.setState({ settings: { ...defaultSettings, ...database.getValue(VALUE_NAME) } });
+    store.setState({ settings: restoreSettings(database.getValue(VALUE_NAME), defaultSettings) });
   }
 
   async function updateSettings(changes) {
     await database.updateValue(VALUE_NAME, (storedSettings) =>
-      applySettingsChanges({ ...defaultSettings, ...storedSettings }, changes),
+      applySettingsChanges(restoreSettings(storedSettings, defaultSettings), changes),
     );
     publishSettings();
   }

@@ -32,6 +32,7 @@ export function createOwnershipActions({ store, database, actions, syncState }) 
     await syncState.resetTo(syncState.getStored().owner);
     await database.eraseRecords();
     await actions.forgetImports();
+    await actions.updateSettings({ reportedUnreadableValueCount: 0 });
     await syncState.resetTo(nextOwner);
   }
 

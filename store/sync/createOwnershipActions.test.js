@@ -11,6 +11,7 @@ import {
   startSignedInDevice,
   waitUntilIdle,
 } from '../../test/support/syncDevices';
+import { selectHasUnreportedValues } from '../today/todaySelectors';
 import { selectPendingCount, selectSyncStatus } from './syncSelectors';
 
 let server;
@@ -55,6 +56,23 @@ test('the question is asked again after a restart', async () => {
   device = await restartDevice(device);
   await waitUntilIdle(device);
   expect(device.select(selectSyncStatus)).toBe('needsChoice');
+});
+
+test('a second account is asked when the stored owner is unreadable', async () => {
+  await device.actions.signOut();
+  device.services.storage.controls.values.set('repcall/value/sync', '{"version":1,"da');
+  device = await restartDevice(device);
+  await signIn(device, SECOND_LOGIN);
+  expect(device.select(selectSyncStatus)).toBe('needsChoice');
+});
+
+test('a value that becomes unreadable after a wipe is reported', async () => {
+  await device.actions.updateSettings({ reportedUnreadableValueCount: 1 });
+  await device.actions.signOut();
+  await device.actions.wipeDevice();
+  device.services.storage.controls.values.set('repcall/routine/id', '{');
+  device = await restartDevice(device);
+  expect(device.select(selectHasUnreportedValues)).toBe(true);
 });
 
 test('merging gives both sides all records, also those that had already synced', async () => {

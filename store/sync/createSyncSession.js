@@ -1,4 +1,5 @@
 import { shouldStoreRemoteRecord } from '../../domain/sync/conflictResolution';
+import { repairRemoteRecord } from '../../domain/sync/repairRemoteRecord';
 import { CodedError } from '../../utils/CodedError';
 import { groupBy, splitIntoChunks } from '../../utils/collections';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
@@ -64,7 +65,9 @@ export function createSyncSession({ uid, cloud, database, verifyEntitlement }) {
   }
 
   function storeRemoteRecords(collection, records) {
-    const winners = records.map((record) => ({ collection, record })).filter(isRemoteWinner);
+    const winners = records
+      .map((record) => ({ collection, record: repairRemoteRecord(collection, record) }))
+      .filter(isRemoteWinner);
     // Compared again inside the transaction, because the lifter may have edited a record since.
     return writeInParts(winners, (items) =>
       database.saveRemoteRecords(() => ({

@@ -2,6 +2,8 @@ import { isDeepEqual } from '../../domain/sync/conflictResolution';
 
 const VALUE_NAME = 'sync';
 const NO_PROGRESS = { cursors: {}, lastSyncedAt: null, unreadableValueCount: 0 };
+// Matches no account, so the next one to sign in is asked before it receives the records.
+const UNKNOWN_OWNER = { uid: null, email: null };
 const NO_ERROR = { errorCode: null, refusedCount: 0 };
 
 export const INITIAL_SYNC_STATE = {
@@ -17,7 +19,10 @@ export const INITIAL_SYNC_STATE = {
 
 /** Keeps `state.sync`, and stores its owner and last sync time together with the pull cursors. */
 export function createSyncState({ store, database }) {
-  const getStored = () => database.getValue(VALUE_NAME) ?? { ...NO_PROGRESS, owner: null };
+  function getStored() {
+    const owner = database.isValueUnreadable(VALUE_NAME) ? UNKNOWN_OWNER : null;
+    return { ...NO_PROGRESS, owner, ...database.getValue(VALUE_NAME) };
+  }
 
   function update(changes) {
     store.setState((state) => ({ sync: { ...state.sync, ...changes } }));

@@ -10,16 +10,24 @@ import {
   WEIGHT_RANGES,
 } from '../../constants/limits';
 import { EQUIPMENT_TYPES, MUSCLE_GROUPS, UNITS } from '../../constants/training';
-import { isAllowed, RECORDS, writeRecord } from '../support/server/rulesEnvironment';
+import {
+  deleteRecordAsServer,
+  isAllowed,
+  RECORDS,
+  writeRecord,
+} from '../support/server/rulesEnvironment';
 
 // Two bytes in UTF-8, which shows that the limits count characters.
 const createText = (length) => 'é'.repeat(length);
 const createItems = (overrides, count = 1) =>
   Array(count).fill({ ...RECORDS.routines.items[0], ...overrides });
 
-const ID = { allowed: [createText(128)], refused: ['', createText(129), 1, null] };
+const ID = { allowed: ['a'.repeat(128)], refused: ['', 'a'.repeat(129), 'a/b', 'a+', 1, null] };
 const OPTIONAL_ID = { allowed: [null, 'id'], refused: ['', 1] };
-const TIME = { allowed: [0, Date.parse('2001-01-01')], refused: [1.5, '1', new Date(), null] };
+const TIME = {
+  allowed: [-1, Date.parse('2001-01-01')],
+  refused: [1.5, 1e13, -1e13, '1', new Date(), null],
+};
 const BOOLEAN = { allowed: [false, true], refused: [0, null] };
 const NAME = {
   allowed: [createText(MAX_NAME_LENGTH)],
@@ -28,7 +36,10 @@ const NAME = {
 
 const COMMON_FIELDS = {
   id: { allowed: ['record'], refused: ['another-record'] },
-  updatedAt: { allowed: [0, 1, Date.parse('2200-01-01')], refused: [-1, 1.5, '1', new Date()] },
+  updatedAt: {
+    allowed: [0, 1, Date.parse('2200-01-01')],
+    refused: [-1, 1.5, 1e13, '1', new Date()],
+  },
   deleted: BOOLEAN,
 };
 
@@ -52,7 +63,7 @@ const FIELDS = {
   workouts: {
     startedAt: TIME,
     localStartTime: { allowed: ['2001-12-31 23:59'], refused: ['2001-12-31', 1] },
-    endedAt: { allowed: [null, 1], refused: ['1', 1.5] },
+    endedAt: { allowed: [null, 1], refused: ['1', 1.5, 1e13] },
     status: { allowed: ['active', 'finished'], refused: ['paused'] },
     routineId: OPTIONAL_ID,
     note: {
@@ -113,7 +124,9 @@ const FIELDS = {
 async function filterAllowed(collection, field, values) {
   const allowedValues = [];
   for (const value of values) {
-    if (await isAllowed(writeRecord(collection, { [field]: value }))) allowedValues.push(value);
+    if (!(await isAllowed(writeRecord(collection, { [field]: value })))) continue;
+    allowedValues.push(value);
+    await deleteRecordAsServer(collection);
   }
   return allowedValues;
 }
@@ -134,6 +147,16 @@ describe.each(Object.keys(RECORDS))('%s', (collection) => {
     expect(await filterAllowed(collection, 'syncedAt', [undefined, new Date(0)])).toEqual([]);
     expect(await isAllowed(writeRecord(collection))).toBe(true);
   });
+});
+
+test.each([
+  ['sets', 'workoutId', 'another-workout'],
+  ['voiceLogs', 'workoutId', null],
+  ['voiceLogs', 'createdAt', 1],
+])('an update of %s cannot change %s', async (collection, field, value) => {
+  await writeRecord(collection);
+  expect(await isAllowed(writeRecord(collection, { updatedAt: 101, [field]: value }))).toBe(false);
+  expect(await isAllowed(writeRecord(collection, { updatedAt: 101 }))).toBe(true);
 });
 
 test.each(UNITS)('a weight in %s has its own maximum', async (unit) => {

@@ -11,11 +11,12 @@ import {
 } from '../../../constants/limits';
 import { EQUIPMENT_TYPES, MUSCLE_GROUPS, UNITS } from '../../../constants/training';
 
-const id = z.string().min(1).max(128);
+const id = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+const time = z.int().gt(-1e13).lt(1e13);
 const name = z.string().min(1).max(MAX_NAME_LENGTH);
 
 const defineRecord = (fields) =>
-  z.strictObject({ id, updatedAt: z.int().min(0), deleted: z.boolean(), ...fields });
+  z.strictObject({ id, updatedAt: time.min(0), deleted: z.boolean(), ...fields });
 
 /** The field checks of firestore.rules, by collection name. */
 export const RECORD_SCHEMAS = {
@@ -23,13 +24,13 @@ export const RECORD_SCHEMAS = {
     name,
     muscleGroup: z.enum(MUSCLE_GROUPS),
     equipment: z.enum(EQUIPMENT_TYPES),
-    aliases: z.array(z.string()).max(MAX_ALIAS_COUNT),
+    aliases: z.array(z.unknown()).max(MAX_ALIAS_COUNT),
     isCustom: z.boolean(),
   }),
   workouts: defineRecord({
-    startedAt: z.int(),
+    startedAt: time,
     localStartTime: z.string().regex(/^\d{4}-\d{2}-\d{2} \d{2}:\d{2}$/),
-    endedAt: z.int().nullable(),
+    endedAt: time.nullable(),
     status: z.enum(['active', 'finished']),
     routineId: id.nullable(),
     note: z.string().max(MAX_NOTE_LENGTH).nullable(),
@@ -44,7 +45,7 @@ export const RECORD_SCHEMAS = {
     isWarmup: z.boolean(),
     source: z.enum(['voice', 'manual', 'import']),
     voiceLogId: id.nullable(),
-    createdAt: z.int(),
+    createdAt: time,
   }).refine((set) => set.weight <= WEIGHT_RANGES[set.unit].max),
   voiceLogs: defineRecord({
     workoutId: id.nullable(),
@@ -56,7 +57,7 @@ export const RECORD_SCHEMAS = {
       ])
       .nullable(),
     status: z.enum(['parsed', 'confirmed', 'discarded', 'failed']),
-    createdAt: z.int(),
+    createdAt: time,
   }),
   routines: defineRecord({ name, items: z.array(z.unknown()).max(MAX_ROUTINE_ITEM_COUNT) }),
 };

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 
 export const OWNER_UID = 'owner';
 export const AUTH_TIME = 1000;
@@ -87,6 +87,12 @@ export function getReference(path, uid = OWNER_UID) {
 export function writeAsServer(path, data) {
   return environment.withSecurityRulesDisabled((context) =>
     setDoc(doc(context.firestore(), path), data),
+  );
+}
+
+export function deleteRecordAsServer(collection) {
+  return environment.withSecurityRulesDisabled((context) =>
+    deleteDoc(doc(context.firestore(), `users/${OWNER_UID}/${collection}/record`)),
   );
 }
 
