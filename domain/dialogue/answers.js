@@ -1,7 +1,7 @@
 // Answers to the lifter's questions, worded to be heard as well as read. None ends in a set's
 // numbers; see isEcho.
 import { formatCount } from '../../utils/formatNumber';
-import { speakNumbersInUnit } from './readBack';
+import { formatSpokenNumbersInUnit } from './readBack';
 
 const MAX_SPOKEN_GROUP_COUNT = 4;
 
@@ -22,16 +22,16 @@ export function answerPreviousSets(exerciseName, exerciseLog, unit) {
   const workingSets = exerciseLog.sets.filter((set) => !set.isWarmup);
   const groups = groupEqualSets(workingSets.length > 0 ? workingSets : exerciseLog.sets);
   if (groups.length > MAX_SPOKEN_GROUP_COUNT) {
-    const topSet = speakNumbersInUnit(exerciseLog.topSet, unit);
+    const topSet = formatSpokenNumbersInUnit(exerciseLog.topSet, unit);
     return `${exerciseName}: ${formatCount(exerciseLog.sets.length, 'set')}, up to ${topSet} last time.`;
   }
-  const sets = groups.map((group) => speakNumbersInUnit(group, unit)).join(', then ');
+  const sets = groups.map((group) => formatSpokenNumbersInUnit(group, unit)).join(', then ');
   return `${exerciseName}: ${sets} last time.`;
 }
 
 export function answerPersonalRecord(exerciseName, heaviestSet, unit) {
   if (!heaviestSet) return `You have no ${exerciseName} record yet.`;
-  return `${speakNumbersInUnit(heaviestSet, unit)} is your ${exerciseName} record.`;
+  return `${formatSpokenNumbersInUnit(heaviestSet, unit)} is your ${exerciseName} record.`;
 }
 
 /** `nextItem` is an item of the workout's `plan` with an open target, or null. */

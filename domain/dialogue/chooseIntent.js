@@ -1,8 +1,6 @@
 import { isDeliberateSpeech } from '../voice/isDeliberateSpeech';
+import { isObjection } from './isObjection';
 import { isPending } from './preview';
-
-// "Wait" and "no, that's not what I said" are not commands, and they are not consent either.
-const OBJECTION_PATTERN = /^(no|nope|not|wait|stop|wrong|hold on|hang on)\b/i;
 
 function chooseFinishAnswer(command) {
   if (command === 'confirm' || command === 'finishWorkout') return 'finishWorkout';
@@ -36,7 +34,7 @@ function chooseCommandIntent(command, { isHandsFree, preview }) {
  */
 export function chooseIntent({ transcript, result }, { isHandsFree, preview, isFinishPending }) {
   if (isHandsFree && !isDeliberateSpeech(result)) {
-    return isPending(preview) && OBJECTION_PATTERN.test(transcript) ? 'cancelAutoConfirm' : null;
+    return isPending(preview) && isObjection(transcript) ? 'cancelAutoConfirm' : null;
   }
 
   switch (result.type) {
@@ -49,7 +47,8 @@ export function chooseIntent({ transcript, result }, { isHandsFree, preview, isF
         ? chooseFinishAnswer(result.command)
         : chooseCommandIntent(result.command, { isHandsFree, preview });
     default:
-      return 'reportRejection';
+      // A set that was said in plates is the only rejection that is deliberate speech.
+      return isHandsFree ? 'askForTotalWeight' : 'reportRejection';
   }
 }
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../utils/collections';
+import { isObjection } from './isObjection';
 import { hasBlockingWarning, joinTranscripts } from './preview';
 
 const COMPARED_FIELDS = ['exerciseId', 'setCount', 'reps', 'weight', 'unit'];
@@ -6,19 +6,16 @@ const COMPARED_FIELDS = ['exerciseId', 'setCount', 'reps', 'weight', 'unit'];
 // A lifter who repeats a misheard set changes one value. Another set usually changes more.
 const MAX_RESTATED_VALUE_COUNT = 1;
 
-function countChangedValues(entry, otherEntry) {
-  return COMPARED_FIELDS.filter((field) => entry[field] !== otherEntry[field]).length;
-}
-
-/** Returns how many entries at the end of `pending` are said again by `next`. */
+/** Returns how many entries at the end of `pending` are said again, in place of them, by `next`. */
 export function countRestatedEntries(pending, next) {
+  if (isObjection(next.transcript)) return Math.min(pending.entries.length, next.entries.length);
+
   const lastEntries = pending.entries.slice(-next.entries.length);
   if (next.isRepeat || lastEntries.length < next.entries.length) return 0;
 
-  const changedValueCount = sumBy(
-    lastEntries.map((entry, index) => [entry, next.entries[index]]),
-    ([entry, nextEntry]) => countChangedValues(entry, nextEntry),
-  );
+  const changedValueCount = lastEntries.flatMap((entry, index) =>
+    COMPARED_FIELDS.filter((field) => entry[field] !== next.entries[index][field]),
+  ).length;
   return changedValueCount <= MAX_RESTATED_VALUE_COUNT ? lastEntries.length : 0;
 }
 

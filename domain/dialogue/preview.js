@@ -182,7 +182,7 @@ export function correctPreview(preview, transcript, { changes, warnings = [] }, 
 }
 
 /** Returns the `parsed` field of the preview's VoiceLog. */
-export function toParsed({ entries, targetSet }) {
+export function buildParsedField({ entries, targetSet }) {
   const storedEntries = entries.map(({ exerciseId, setCount, reps, weight, unit, isWarmup }) => ({
     exerciseId,
     setCount,

@@ -7,7 +7,7 @@ import {
   listWarnings,
   removeEntry,
   swapNumbers,
-  toParsed,
+  buildParsedField,
 } from './preview';
 
 const SQUAT = {
@@ -77,5 +77,5 @@ test('a doubtful correction blocks auto-confirm', () => {
 
 test('the voice log of a correction holds only what changed', () => {
   const preview = createCorrectionPreview('', SQUAT, { changes: { reps: 7 }, warnings: [] });
-  expect(toParsed(preview)).toEqual({ changes: { reps: 7 } });
+  expect(buildParsedField(preview)).toEqual({ changes: { reps: 7 } });
 });

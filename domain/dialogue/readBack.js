@@ -13,6 +13,8 @@ export const QUESTIONS = {
   weight: 'What weight?',
 };
 
+export const PLATES_REPLY = 'Say the weight, not the plates.';
+
 const CAUTIONS = {
   weightReused: 'That’s your last weight.',
   fuzzyExercise: 'I guessed the exercise.',
@@ -22,19 +24,19 @@ const CAUTIONS = {
 };
 
 /** "5 reps at 275 pounds" or "3 sets of 10 at 225 pounds" */
-function speakNumbers({ setCount = 1, reps, weight, unit }) {
+function formatSpokenNumbers({ setCount = 1, reps, weight, unit }) {
   const count = setCount > 1 ? `${setCount} sets of ${reps}` : formatCount(reps, 'rep');
   return `${count} at ${formatCount(weight, UNIT_NAMES[unit])}`;
 }
 
-/** Like `speakNumbers`, with the weight converted to `unit`. */
-export function speakNumbersInUnit(set, unit) {
-  return speakNumbers({ ...set, weight: getDisplayWeight(set, unit), unit });
+/** Like `formatSpokenNumbers`, with the weight converted to `unit`. */
+export function formatSpokenNumbersInUnit(set, unit) {
+  return formatSpokenNumbers({ ...set, weight: getDisplayWeight(set, unit), unit });
 }
 
-export function speakEntry(entry, getExerciseName) {
+export function formatSpokenEntry(entry, getExerciseName) {
   const warmup = entry.isWarmup ? ' warm-up' : '';
-  return `${getExerciseName(entry.exerciseId)}${warmup}, ${speakNumbers(entry)}`;
+  return `${getExerciseName(entry.exerciseId)}${warmup}, ${formatSpokenNumbers(entry)}`;
 }
 
 function askForValue({ code, field }, entry, getExerciseName) {
@@ -44,28 +46,24 @@ function askForValue({ code, field }, entry, getExerciseName) {
 }
 
 /** Reads `preview` back, or asks for the first value that prevents saving it. */
-export function speakPreview(preview, getExerciseName) {
+export function formatSpokenPreview(preview, getExerciseName) {
   const [error] = listErrors(preview);
   if (error) return askForValue(error, preview.entries[error.entryIndex], getExerciseName);
 
   const entries = preview.entries
-    .map((entry) => `${speakEntry(entry, getExerciseName)}.`)
+    .map((entry) => `${formatSpokenEntry(entry, getExerciseName)}.`)
     .join(' ');
   const cautions = new Set(preview.guesses.map(({ code }) => CAUTIONS[code]));
   return [preview.targetSet ? `Change to ${entries}` : entries, ...cautions].join(' ');
 }
 
-export function speakSaved(record) {
+export function formatSavedReply(record) {
   if (!record) return 'Saved.';
   return `Saved. New record: ${record.kind === 'weight' ? 'your heaviest' : 'your strongest set'} yet.`;
 }
 
-export function speakDiscarded(setCount) {
+export function formatDiscardedReply(setCount) {
   return setCount > 1 ? `${setCount} sets discarded.` : 'Discarded.';
-}
-
-export function speakRejection(reason) {
-  return reason === 'plates' ? 'Say the weight, not the plates.' : 'I can’t log that.';
 }
 
 const BLOCK_REASONS = {
@@ -77,6 +75,6 @@ const BLOCK_REASONS = {
   failing: 'The microphone isn’t responding.',
 };
 
-export function speakBlockReason(blockReason) {
+export function formatBlockedReply(blockReason) {
   return `I can’t listen any more. ${BLOCK_REASONS[blockReason]}`;
 }

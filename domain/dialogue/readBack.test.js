@@ -1,13 +1,13 @@
 import { answerPreviousSets } from './answers';
 import { isEcho } from './isEcho';
 import { createPreview } from './preview';
-import { speakPreview } from './readBack';
+import { formatSpokenPreview } from './readBack';
 
 const SET = { exerciseId: 'squat', setCount: 1, reps: 5, weight: 100, unit: 'kg', isWarmup: false };
 
-function speakSet(fields, warnings) {
+function formatSpokenSet(fields, warnings) {
   const preview = createPreview({ transcript: '', entries: [{ ...SET, ...fields }], warnings });
-  return speakPreview(preview, () => 'Squat');
+  return formatSpokenPreview(preview, () => 'Squat');
 }
 
 test.each([
@@ -16,11 +16,11 @@ test.each([
   [{ isWarmup: true }, 'Squat warm-up, 5 reps at 100 kilos.'],
   [{ exerciseId: null, spokenName: 'leg press' }, 'I don’t know that one. Which exercise?'],
 ])('%j is spoken as "%s"', (fields, expectedText) => {
-  expect(speakSet(fields)).toBe(expectedText);
+  expect(formatSpokenSet(fields)).toBe(expectedText);
 });
 
 test('a guess is pointed out after the set', () => {
-  expect(speakSet({}, [{ code: 'weightOutlier', entryIndex: 0, field: 'weight' }])).toBe(
+  expect(formatSpokenSet({}, [{ code: 'weightOutlier', entryIndex: 0, field: 'weight' }])).toBe(
     'Squat, 5 reps at 100 kilos. That’s an unusual weight.',
   );
 });

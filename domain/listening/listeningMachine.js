@@ -6,7 +6,13 @@ import {
   RECOGNITION_EVENT_HANDLERS,
 } from './recognitionEvents';
 import { RESTART_DELAY_MS } from './timeouts';
-import { advance, isStopRequired, keepStatus, startRequest, stopRequest } from './transitions';
+import {
+  enterNextStatus,
+  isStopRequired,
+  keepStatus,
+  startRequest,
+  stopRequest,
+} from './transitions';
 import { createUtterance } from './utterance';
 
 export const INITIAL_LISTENING_STATE = {
@@ -36,22 +42,22 @@ function prependEffect(effect, { state, effects }) {
 }
 
 /** Acts on a change of `state` or `environment` as soon as the current status allows. */
-function reconcile(state, environment) {
+function reconcileStatus(state, environment) {
   if (BUSY_STATUSES.includes(state.status)) return keepStatus(state);
-  if (!isMicrophoneOpen(state)) return advance(state, environment);
+  if (!isMicrophoneOpen(state)) return enterNextStatus(state, environment);
   return isStopRequired(state, environment) ? stopRequest(state) : keepStatus(state);
 }
 
-/** Like `reconcile`, but drops the utterance and cuts off the announcement in progress. */
-function interrupt(state, environment) {
+/** Like `reconcileStatus`, but drops the utterance and cuts off the announcement in progress. */
+function interruptActivity(state, environment) {
   const interruptedState = { ...state, utterance: null, announcements: [] };
-  if (state.status !== 'speaking') return reconcile(interruptedState, environment);
-  return prependEffect({ type: 'stopSpeaking' }, advance(interruptedState, environment));
+  if (state.status !== 'speaking') return reconcileStatus(interruptedState, environment);
+  return prependEffect({ type: 'stopSpeaking' }, enterNextStatus(interruptedState, environment));
 }
 
 function startIfPossible(state, environment) {
   return isStopRequired(state, environment)
-    ? advance(state, environment)
+    ? enterNextStatus(state, environment)
     : startRequest(state, environment);
 }
 
@@ -78,30 +84,33 @@ function handleEnable(state, { mode, canUseOnDevice, canUseNetwork }, environmen
 
 function handleDisable(state, event, environment) {
   if (state.status === 'off') return keepStatus(state);
-  return interrupt({ ...state, mode: null, blockReason: null, isPaused: false }, environment);
+  return interruptActivity(
+    { ...state, mode: null, blockReason: null, isPaused: false },
+    environment,
+  );
 }
 
 function handleFinishUtterance(state, event, environment) {
   if (state.status === 'capturing') return finishUtterance(state);
   if (state.mode !== 'tap' || state.utterance) return keepStatus(state);
-  return reconcile({ ...state, utterance: createUtterance(environment.now) }, environment);
+  return reconcileStatus({ ...state, utterance: createUtterance(environment.now) }, environment);
 }
 
 function handleAnnounce(state, { announcement }, environment) {
   const queuedState = { ...state, announcements: [...state.announcements, announcement] };
   // The app never talks over the lifter.
   if (state.status === 'capturing') return keepStatus(queuedState);
-  return reconcile(queuedState, environment);
+  return reconcileStatus(queuedState, environment);
 }
 
 function handleSetPaused(state, { isPaused }, environment) {
   if (state.mode === null || state.isPaused === isPaused) return keepStatus(state);
-  return (isPaused ? interrupt : reconcile)({ ...state, isPaused }, environment);
+  return (isPaused ? interruptActivity : reconcileStatus)({ ...state, isPaused }, environment);
 }
 
 function handleAppStateChanged(state, event, environment) {
   if (state.status === 'off') return keepStatus(state);
-  if (!environment.isAppActive) return interrupt(state, environment);
+  if (!environment.isAppActive) return interruptActivity(state, environment);
   return state.status === 'suspended' ? startIfPossible(state, environment) : keepStatus(state);
 }
 
@@ -114,11 +123,11 @@ function handleTimeout(state, event, environment) {
     case 'capturing':
       return handlePause(state, environment);
     case 'stopping':
-      return prependEffect({ type: 'abortRecognition' }, advance(state, environment));
+      return prependEffect({ type: 'abortRecognition' }, enterNextStatus(state, environment));
     case 'processing':
-      return advance(state, environment);
+      return enterNextStatus(state, environment);
     case 'speaking':
-      return prependEffect({ type: 'stopSpeaking' }, advance(state, environment));
+      return prependEffect({ type: 'stopSpeaking' }, enterNextStatus(state, environment));
     case 'restarting':
     case 'suspended':
     case 'blocked':
@@ -130,7 +139,7 @@ function handleTimeout(state, event, environment) {
 
 function createCompletionHandler(awaitingStatus) {
   return (state, event, environment) =>
-    state.status === awaitingStatus ? advance(state, environment) : keepStatus(state);
+    state.status === awaitingStatus ? enterNextStatus(state, environment) : keepStatus(state);
 }
 
 const EVENT_HANDLERS = {

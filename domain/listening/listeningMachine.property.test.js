@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
   ANNOUNCE,
   createError,
-  createMachine,
+  createListeningMachine,
   createResult,
   DISABLE,
   ENABLE_HANDS_FREE,
@@ -40,7 +40,7 @@ describe('after any sequence of events', () => {
   function assertAfterSteps(assertMachine) {
     fc.assert(
       fc.property(stepsArbitrary, (steps) => {
-        const machine = createMachine();
+        const machine = createListeningMachine();
         steps.forEach((runStep) => runStep(machine));
         assertMachine(machine);
       }),

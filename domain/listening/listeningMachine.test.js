@@ -1,7 +1,7 @@
 import {
   ANNOUNCE,
   createError,
-  createMachine,
+  createListeningMachine,
   createResult,
   DISABLE,
   ENABLE_HANDS_FREE,
@@ -12,7 +12,12 @@ import {
 
 describe('the end of an utterance', () => {
   test('a complete final result is delivered once the request has ended', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('225 for 5', true), ENDED);
+    const machine = createListeningMachine(
+      ENABLE_TAP,
+      STARTED,
+      createResult('225 for 5', true),
+      ENDED,
+    );
     expect(machine.effects).toMatchObject([
       { type: 'deliverUtterance', transcripts: ['225 for 5'] },
     ]);
@@ -22,34 +27,34 @@ describe('the end of an utterance', () => {
     ['225 for 5', 1200],
     ['225 for', 2500],
   ])('the interim text "%s" ends after a pause of %d ms', (text, expectedTimeoutMs) => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult(text));
+    const machine = createListeningMachine(ENABLE_TAP, STARTED, createResult(text));
     while (machine.state.status === 'capturing') machine.expireTimer();
     expect(machine.environment.now).toBe(expectedTimeoutMs);
   });
 
   test('a repeated interim result does not extend the pause', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('225 for 5'));
+    const machine = createListeningMachine(ENABLE_TAP, STARTED, createResult('225 for 5'));
     machine.environment.now += 1000;
     machine.send(createResult('225 for 5'));
     expect(machine.timeoutMs).toBe(200);
   });
 
   test('continuous talk is cut off after 12 s in hands-free mode', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createResult('la'));
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED, createResult('la'));
     machine.environment.now += 11_500;
     machine.send(createResult('la la'));
     expect(machine.timeoutMs).toBe(500);
   });
 
   test('a final result that arrives while stopping replaces the interim text', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('220 for 5'));
+    const machine = createListeningMachine(ENABLE_TAP, STARTED, createResult('220 for 5'));
     machine.expireTimer();
     machine.send(createResult('225 for 5', true), ENDED);
     expect(machine.effects[0].transcripts).toEqual(['225 for 5']);
   });
 
   test('the interim text is delivered when neither a final result nor the end arrives', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('225 for 5'));
+    const machine = createListeningMachine(ENABLE_TAP, STARTED, createResult('225 for 5'));
     machine.expireTimer();
     machine.expireTimer();
     expect(machine.effects).toContainEqual({
@@ -60,20 +65,25 @@ describe('the end of an utterance', () => {
   });
 
   test('tap-to-talk delivers an empty utterance after silence', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED);
+    const machine = createListeningMachine(ENABLE_TAP, STARTED);
     machine.expireTimer();
     machine.send(ENDED);
     expect(machine.effects).toMatchObject([{ type: 'deliverUtterance', transcripts: [] }]);
   });
 
   test('tap-to-talk turns off after one utterance', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('225 for 5', true), ENDED);
+    const machine = createListeningMachine(
+      ENABLE_TAP,
+      STARTED,
+      createResult('225 for 5', true),
+      ENDED,
+    );
     machine.send({ type: 'utteranceProcessed' });
     expect(machine.state.status).toBe('off');
   });
 
   test('hands-free replaces a silent request', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED);
     machine.expireTimer();
     machine.send(ENDED);
     machine.expireTimer();
@@ -83,18 +93,23 @@ describe('the end of an utterance', () => {
 
 describe('races in the recogniser', () => {
   test('a cancel during the start waits for the microphone to open', () => {
-    const machine = createMachine(ENABLE_TAP, DISABLE);
+    const machine = createListeningMachine(ENABLE_TAP, DISABLE);
     expect(machine.effects).toEqual([]);
     machine.send(STARTED);
     expect(machine.getEffectTypes()).toEqual(['abortRecognition']);
   });
 
   test('an unexpected start is aborted', () => {
-    expect(createMachine(STARTED).getEffectTypes()).toEqual(['abortRecognition']);
+    expect(createListeningMachine(STARTED).getEffectTypes()).toEqual(['abortRecognition']);
   });
 
   test('a repeated end delivers the utterance once', () => {
-    const machine = createMachine(ENABLE_TAP, STARTED, createResult('225 for 5', true), ENDED);
+    const machine = createListeningMachine(
+      ENABLE_TAP,
+      STARTED,
+      createResult('225 for 5', true),
+      ENDED,
+    );
     machine.send(ENDED);
     expect(machine.effects).toEqual([]);
   });
@@ -102,7 +117,7 @@ describe('races in the recogniser', () => {
 
 describe('errors', () => {
   test('hands-free backs off exponentially and blocks on the sixth failure', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE);
     const delays = [];
     machine.send(createError('failure'), ENDED);
     while (machine.state.status === 'restarting') {
@@ -115,28 +130,33 @@ describe('errors', () => {
   });
 
   test('a request that ends at once counts as a failure, not as silence', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createError('noSpeech'));
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED, createError('noSpeech'));
     expect(machine.state.failureCount).toBe(1);
   });
 
   test('text that a failure cut off is dropped', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createResult('225 for 1'));
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED, createResult('225 for 1'));
     machine.send(createError('failure'), ENDED);
     expect(machine.state.status).toBe('restarting');
   });
 
   test('a rate limit delays the next request by 30 s', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, createError('rateLimited'), ENDED);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, createError('rateLimited'), ENDED);
     expect(machine.timeoutMs).toBe(30_000);
   });
 
   test('a permission error is not retried', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, createError('permission'), ENDED);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, createError('permission'), ENDED);
     expect(machine.state).toMatchObject({ status: 'blocked', blockReason: 'permission' });
   });
 
   test('failed starts during a call never block', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createError('interrupted'), ENDED);
+    const machine = createListeningMachine(
+      ENABLE_HANDS_FREE,
+      STARTED,
+      createError('interrupted'),
+      ENDED,
+    );
     for (let attempt = 0; attempt < 20; attempt += 1) {
       machine.expireTimer();
       machine.send(createError('failure'), ENDED);
@@ -147,25 +167,25 @@ describe('errors', () => {
 
 describe('the choice of engine', () => {
   test('tap-to-talk falls back from the device to the network', () => {
-    const machine = createMachine(ENABLE_TAP, createError('engineUnavailable'), ENDED);
+    const machine = createListeningMachine(ENABLE_TAP, createError('engineUnavailable'), ENDED);
     machine.expireTimer();
     expect(machine.effects).toEqual([{ type: 'startRecognition', engine: 'network' }]);
   });
 
   test('hands-free does not use the network without consent', () => {
-    const machine = createMachine({ ...ENABLE_HANDS_FREE, canUseOnDevice: false });
+    const machine = createListeningMachine({ ...ENABLE_HANDS_FREE, canUseOnDevice: false });
     expect(machine.state.blockReason).toBe('networkNotAllowed');
   });
 
   test('being offline without an on-device recogniser blocks at once', () => {
-    const machine = createMachine();
+    const machine = createListeningMachine();
     machine.environment.isOnline = false;
     machine.send({ ...ENABLE_TAP, canUseOnDevice: false });
     expect(machine.state.blockReason).toBe('offline');
   });
 
   test('network requests stop at 900 per hour', () => {
-    const machine = createMachine();
+    const machine = createListeningMachine();
     machine.state = { ...machine.state, networkStartTimes: Array(900).fill(0) };
     machine.send({ ...ENABLE_TAP, canUseOnDevice: false });
     expect(machine.state.blockReason).toBe('rateLimited');
@@ -174,32 +194,42 @@ describe('the choice of engine', () => {
 
 describe('announcements', () => {
   test('the microphone closes before the app speaks', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, ANNOUNCE);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED, ANNOUNCE);
     expect(machine.getEffectTypes()).toEqual(['abortRecognition']);
     machine.send(ENDED);
     expect(machine.getEffectTypes()).toEqual(['playAnnouncement']);
   });
 
   test('an announcement waits while the lifter speaks', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createResult('225'), ANNOUNCE);
+    const machine = createListeningMachine(
+      ENABLE_HANDS_FREE,
+      STARTED,
+      createResult('225'),
+      ANNOUNCE,
+    );
     expect(machine.state.status).toBe('capturing');
   });
 
   test('an announcement that never ends is stopped', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, ANNOUNCE, ENDED);
+    const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED, ANNOUNCE, ENDED);
     machine.expireTimer();
     expect(machine.getEffectTypes()).toEqual(['stopSpeaking']);
   });
 
   test('nothing is said during a call', () => {
-    const machine = createMachine(ENABLE_HANDS_FREE, STARTED, createError('interrupted'), ENDED);
+    const machine = createListeningMachine(
+      ENABLE_HANDS_FREE,
+      STARTED,
+      createError('interrupted'),
+      ENDED,
+    );
     machine.send(ANNOUNCE);
     expect(machine.state).toMatchObject({ status: 'suspended', announcements: [] });
   });
 });
 
 test('the background suspends listening and the foreground resumes it', () => {
-  const machine = createMachine(ENABLE_HANDS_FREE, STARTED);
+  const machine = createListeningMachine(ENABLE_HANDS_FREE, STARTED);
   machine.setAppActive(false);
   machine.send(ENDED);
   expect(machine.state.status).toBe('suspended');

@@ -6,7 +6,7 @@ import {
 import { keepStatus, stopRequest } from './transitions';
 import { createUtterance } from './utterance';
 
-function block(state, blockReason) {
+function blockListening(state, blockReason) {
   return stopRequest({ ...state, utterance: null, blockReason });
 }
 
@@ -16,7 +16,7 @@ export function handleFailure(state, { isOnline }, minDelayMs = 0) {
   if (state.isInterrupted || state.mode === null) return stopRequest({ ...state, utterance: null });
 
   const delayMs = BACKOFF_DELAYS_MS[state.mode][state.failureCount];
-  if (delayMs === undefined) return block(state, isOnline ? 'failing' : 'offline');
+  if (delayMs === undefined) return blockListening(state, isOnline ? 'failing' : 'offline');
   return stopRequest({
     ...state,
     utterance: null,
@@ -42,7 +42,8 @@ export function handleRequestEnd(state, environment) {
 }
 
 function handleUnavailableEngine(state, { isOnline }) {
-  if (state.engine === 'network') return block(state, isOnline ? 'serviceUnavailable' : 'offline');
+  if (state.engine === 'network')
+    return blockListening(state, isOnline ? 'serviceUnavailable' : 'offline');
   return stopRequest({ ...state, utterance: null, canUseOnDevice: false });
 }
 
@@ -62,14 +63,14 @@ export function handleRecognitionError(state, code, environment) {
     case 'interrupted':
       return stopRequest({ ...state, utterance: null, isInterrupted: true });
     case 'permission':
-      return block(state, 'permission');
+      return blockListening(state, 'permission');
     case 'engineUnavailable':
       return handleUnavailableEngine(state, environment);
     case 'network':
       return handleNetworkError(state, environment);
     case 'rateLimited':
       return state.mode === 'tap'
-        ? block(state, 'rateLimited')
+        ? blockListening(state, 'rateLimited')
         : handleFailure(state, environment, RATE_LIMIT_DELAY_MS);
     default:
       return handleFailure(state, environment);

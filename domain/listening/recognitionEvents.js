@@ -6,7 +6,13 @@ import {
   PROBE_DURATION_MS,
   SILENCE_TIMEOUTS_MS,
 } from './timeouts';
-import { advance, enterStatus, isStopRequired, keepStatus, stopRequest } from './transitions';
+import {
+  enterNextStatus,
+  enterStatus,
+  isStopRequired,
+  keepStatus,
+  stopRequest,
+} from './transitions';
 import { addResult, createUtterance, getRecognizedText } from './utterance';
 
 export function isMicrophoneOpen({ status }) {
@@ -65,7 +71,7 @@ function handleError(state, { code }, environment) {
 }
 
 function handleEnded(state, event, environment) {
-  if (state.status === 'stopping') return advance(state, environment);
+  if (state.status === 'stopping') return enterNextStatus(state, environment);
   return isMicrophoneOpen(state) ? handleRequestEnd(state, environment) : keepStatus(state);
 }
 

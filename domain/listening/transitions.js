@@ -36,7 +36,7 @@ export function isStopRequired(state, { isAppActive }) {
 
 export function startRequest(state, environment) {
   const { engine, blockReason } = chooseEngine(state, environment);
-  if (blockReason) return advance({ ...state, blockReason }, environment);
+  if (blockReason) return enterNextStatus({ ...state, blockReason }, environment);
 
   const networkStartTimes = getRecentNetworkStarts(state, environment.now);
   if (engine === 'network') networkStartTimes.push(environment.now);
@@ -94,7 +94,7 @@ function enterIdleStatus(state, { isAppActive }) {
 }
 
 /** Chooses what happens next. Call it only while the microphone is closed. */
-export function advance(state, environment) {
+export function enterNextStatus(state, environment) {
   if (state.utterance) return deliverUtterance(state);
 
   const canSpeak = environment.isAppActive && !state.isInterrupted;

@@ -1,5 +1,5 @@
 import { isPending } from '../../domain/dialogue/preview';
-import { speakBlockReason } from '../../domain/dialogue/readBack';
+import { formatBlockedReply } from '../../domain/dialogue/readBack';
 import { selectHasHandsFreeEngine } from './handsFreeSelectors';
 import { NO_DIALOGUE } from './voiceState';
 import { watchState } from './watchState';
@@ -8,7 +8,7 @@ const PERMISSION_NOTICE_CODES = ['permission', 'restricted'];
 
 /** Starts and stops the two listening modes. */
 export function createListeningActions(session) {
-  const { store, services, actions, getVoice, setVoice, dispatch, reply } = session;
+  const { store, services, actions, getVoice, setVoice, dispatch, sendReply } = session;
   const { speech, appState, network } = services;
 
   // A native check that fails must not prevent a start, which then reports the actual error.
@@ -99,7 +99,7 @@ export function createListeningActions(session) {
     dispatch({ type: 'disable' });
     if (announcement) {
       const text = unsavedPreview ? `${announcement} Your last set isn’t saved.` : announcement;
-      reply({ text, isEssential: true });
+      sendReply({ text, isEssential: true });
     }
     const isSheetOpen = unsavedPreview !== null;
     setVoice({ ...NO_DIALOGUE, mode: null, preview: unsavedPreview, isSheetOpen });
@@ -121,7 +121,11 @@ export function createListeningActions(session) {
 
   function handleBlocked(blockReason) {
     if (getVoice().mode === 'handsFree') {
-      reply({ text: speakBlockReason(blockReason), haptic: 'playWarning', isEssential: true });
+      sendReply({
+        text: formatBlockedReply(blockReason),
+        haptic: 'playWarning',
+        isEssential: true,
+      });
       return;
     }
     dispatch({ type: 'disable' });
@@ -129,7 +133,7 @@ export function createListeningActions(session) {
   }
 
   function announceRecovery() {
-    reply({ text: 'Listening again.', isEssential: true });
+    sendReply({ text: 'Listening again.', isEssential: true });
   }
 
   async function handleConnection() {

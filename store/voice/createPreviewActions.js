@@ -5,9 +5,9 @@ import {
   isFullyUnderstood,
   removeEntry,
   swapNumbers,
-  toParsed,
+  buildParsedField,
 } from '../../domain/dialogue/preview';
-import { speakSaved } from '../../domain/dialogue/readBack';
+import { formatSavedReply } from '../../domain/dialogue/readBack';
 import { selectLastSets } from '../workouts/exerciseLogSelectors';
 import { selectWorkoutLog } from '../workouts/workoutSelectors';
 import { parseTranscripts } from './parserSelectors';
@@ -20,7 +20,7 @@ export function createPreviewActions({
   actions,
   getVoice,
   setVoice,
-  reply,
+  sendReply,
   showMessage,
   rememberChange,
 }) {
@@ -80,7 +80,7 @@ export function createPreviewActions({
   /** Stores `preview`, and resolves to the change that "undo" reverts. */
   async function savePreview(preview) {
     const { transcript, entries, targetSet } = preview;
-    const voiceLog = { transcript, parsed: toParsed(preview) };
+    const voiceLog = { transcript, parsed: buildParsedField(preview) };
     if (targetSet) {
       await actions.updateSet(targetSet, entries[0], { voiceLog });
       return { type: 'corrected', sets: [targetSet] };
@@ -106,7 +106,7 @@ export function createPreviewActions({
       isSheetOpen: isSheetOpen || mode !== 'handsFree',
     });
     const text = 'Not saved. Your phone may be out of space.';
-    reply({ text, haptic: 'playWarning', isEssential: true });
+    sendReply({ text, haptic: 'playWarning', isEssential: true });
   }
 
   async function confirmPreview() {
@@ -120,7 +120,7 @@ export function createPreviewActions({
     rememberChange(change);
     closePreview();
     const record = selectRecordAmongSets(store.getState(), change.sets);
-    reply({ text: speakSaved(record), haptic: 'playSuccess' });
+    sendReply({ text: formatSavedReply(record), haptic: 'playSuccess' });
   }
 
   async function discardPreview() {
@@ -131,7 +131,7 @@ export function createPreviewActions({
     const mayBeBystander =
       preview.isExpired || (mode === 'handsFree' && !isFullyUnderstood(preview));
     if (mayBeBystander || preview.voiceLog) return;
-    const voiceLog = { transcript: preview.transcript, parsed: toParsed(preview) };
+    const voiceLog = { transcript: preview.transcript, parsed: buildParsedField(preview) };
     // The lifter asked to drop these words, so a failed write loses nothing.
     await actions.saveVoiceLog({ ...voiceLog, status: 'discarded' }).catch(() => {});
   }

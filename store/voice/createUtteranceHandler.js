@@ -8,7 +8,11 @@ import {
   createPreview,
   isPending,
 } from '../../domain/dialogue/preview';
-import { speakDiscarded, speakPreview, speakRejection } from '../../domain/dialogue/readBack';
+import {
+  PLATES_REPLY,
+  formatDiscardedReply,
+  formatSpokenPreview,
+} from '../../domain/dialogue/readBack';
 import { selectLastSets } from '../workouts/exerciseLogSelectors';
 import { selectLatestSet } from '../workouts/workoutSelectors';
 import { parseUtterance } from './parserSelectors';
@@ -17,12 +21,13 @@ import { waitForState } from './watchState';
 
 /** Returns the function that acts on one finished utterance. */
 export function createUtteranceHandler(session, commandHandlers) {
-  const { store, services, database, actions, getVoice, setVoice, reply, showMessage } = session;
+  const { store, services, database, actions, getVoice, setVoice, sendReply, showMessage } =
+    session;
 
   function showPreview(preview, introduction = '') {
     setVoice({ preview, hasSaveFailed: false });
-    const text = `${introduction}${speakPreview(preview, session.getExerciseName)}`;
-    reply({ text, haptic: 'playImpact', isEssential: !canSave(preview) });
+    const text = `${introduction}${formatSpokenPreview(preview, session.getExerciseName)}`;
+    sendReply({ text, haptic: 'playImpact', isEssential: !canSave(preview) });
   }
 
   // A copy restarts the wait for an answer.
@@ -45,10 +50,6 @@ export function createUtteranceHandler(session, commandHandlers) {
   }
 
   async function reportRejection({ transcript, result: { reason } }) {
-    if (getVoice().mode === 'handsFree') {
-      const text = speakRejection(reason);
-      return reply({ text, haptic: 'playWarning', isEssential: true, isCaptioned: true });
-    }
     services.haptics.playWarning();
     setVoice({ notice: { code: reason, transcript } });
     if (reason !== 'unrecognized') return;
@@ -60,6 +61,7 @@ export function createUtteranceHandler(session, commandHandlers) {
     ...commandHandlers,
     previewSets,
     reportRejection,
+    askForTotalWeight: () => showMessage(PLATES_REPLY, { isEssential: true }),
     reportNothingPending: () => showMessage('No set is waiting to be saved.'),
     cancelAutoConfirm: () => actions.cancelAutoConfirm(),
     correctPreview({ transcript, result }) {
@@ -75,9 +77,9 @@ export function createUtteranceHandler(session, commandHandlers) {
     confirmPreview: () =>
       canSave(getVoice().preview) ? actions.confirmPreview() : repeatPreview(),
     async discardPreview() {
-      const text = speakDiscarded(countSets(getVoice().preview));
+      const text = formatDiscardedReply(countSets(getVoice().preview));
       await actions.discardPreview();
-      reply({ text, haptic: 'playImpact' });
+      sendReply({ text, haptic: 'playImpact' });
     },
     continueWorkout: () =>
       isPending(getVoice().preview) ? repeatPreview('Carrying on. ') : showMessage('Carrying on.'),

@@ -17,7 +17,7 @@ export function createVoiceSlice(dependencies) {
    * Responds to the lifter. `haptic` names a method of `haptics`. In hands-free mode, `text` is
    * spoken if read-back is on or it `isEssential`, and shown if it `isCaptioned`.
    */
-  function reply({ text, haptic = null, isEssential = false, isCaptioned = false }) {
+  function sendReply({ text, haptic = null, isEssential = false, isCaptioned = false }) {
     if (getVoice().mode !== 'handsFree') {
       if (haptic) services.haptics[haptic]();
       return;
@@ -30,7 +30,8 @@ export function createVoiceSlice(dependencies) {
   /** Reports the result of a command: aloud in hands-free mode, otherwise as a toast. */
   function showMessage(text, { onUndo, isEssential } = {}) {
     const { mode, preview } = getVoice();
-    if (mode === 'handsFree') reply({ text, haptic: 'playImpact', isEssential, isCaptioned: true });
+    if (mode === 'handsFree')
+      sendReply({ text, haptic: 'playImpact', isEssential, isCaptioned: true });
     else setVoice({ outcome: { type: 'message', text, onUndo }, isSheetOpen: preview !== null });
   }
 
@@ -51,7 +52,7 @@ export function createVoiceSlice(dependencies) {
     ...dependencies,
     getVoice,
     setVoice,
-    reply,
+    sendReply,
     showMessage,
     dispatch: runner.dispatch,
     isListeningEnabled: runner.isEnabled,

@@ -61,6 +61,12 @@ describe('a spoken set', () => {
     expect(listSets()).toEqual(['Squat 5 × 135', 'Squat 5 × 265']);
   });
 
+  test('in plates is answered with what to say instead', async () => {
+    const { say, getSpokenTexts } = await startHandsFreeStore();
+    await say('squat two plates for five');
+    expect(getSpokenTexts()).toEqual(['Say the weight, not the plates.']);
+  });
+
   test('stays pending when the disk is full, and the app says so', async () => {
     const { logSet, services, getVoice, getLastSpokenText } = await startHandsFreeStore();
     services.storage.controls.isDiskFull = true;
@@ -81,6 +87,31 @@ test.each([
   expect(getLastSpokenText()).toBe(expectedQuestion);
   await logSet(answer);
   expect(listSets()).toEqual([expectedSet]);
+});
+
+describe('once a routine’s exercise has met its target', () => {
+  async function completeSquats() {
+    const voiceStore = await startHandsFreeStore();
+    const { actions, logSet } = voiceStore;
+    const items = ['Squat', 'Deadlift'].map((name) => ({
+      exerciseId: getExerciseId(name),
+      targetSets: 1,
+      targetReps: 5,
+    }));
+    await actions.startWorkout({ routineId: await actions.saveRoutine({ name: 'Legs', items }) });
+    await logSet('275 for 5');
+    return voiceStore;
+  }
+
+  test.each([
+    ['315 for 5', ['Squat 5 × 275', 'Deadlift 5 × 315']],
+    ['same again', ['Squat 5 × 275', 'Squat 5 × 275']],
+    ['make that 285', ['Squat 5 × 285']],
+  ])('"%s" results in %j', async (transcript, expectedSets) => {
+    const { logSet, listSets } = await completeSquats();
+    await logSet(transcript);
+    expect(listSets()).toEqual(expectedSets);
+  });
 });
 
 describe('corrections', () => {

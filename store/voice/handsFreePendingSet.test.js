@@ -11,6 +11,13 @@ describe('a second set while one is pending', () => {
     expect(listSets()).toEqual(['Squat 5 × 275', 'Bench Press 8 × 185']);
   });
 
+  test('repeats the first if it is "same again"', async () => {
+    const { say, logSet, listSets } = await startHandsFreeStore();
+    await say('squat 275 for 5');
+    await logSet('same again');
+    expect(listSets()).toEqual(['Squat 5 × 275', 'Squat 5 × 275']);
+  });
+
   test('replaces the first if it restates it', async () => {
     const { say, logSet, listSets } = await startHandsFreeStore();
     await say('squat 215 for 5');
@@ -33,6 +40,13 @@ describe('a second set while one is pending', () => {
     expect(listSets()).toEqual(['Squat 5 × 275']);
   });
 
+  test('does not let auto-confirm save a first set that it objects to', async () => {
+    const { say, listSets } = await startHandsFreeStore(AUTO_CONFIRM);
+    await say('squat 275 for 5');
+    await say('not squat bench 185 for 8');
+    expect(listSets()).toEqual([]);
+  });
+
   test('keeps its own warning when it joins the first', async () => {
     const { say, getVoice } = await startHandsFreeStore();
     await say('squat 275 for 5');
@@ -41,7 +55,7 @@ describe('a second set while one is pending', () => {
   });
 });
 
-test.each(['wait', 'hold on', 'no that is not what I said'])(
+test.each(['wait', 'hold on', 'no that is not what I said', 'cancel cancel', 'that’s not right'])(
   '"%s" stops auto-confirm',
   async (objection) => {
     const { say, listSets } = await startHandsFreeStore(AUTO_CONFIRM);

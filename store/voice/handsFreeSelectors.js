@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 
 import { canSave, isPending } from '../../domain/dialogue/preview';
+import { formatCount } from '../../utils/formatNumber';
 import { selectExercise } from '../exercises/exerciseSelectors';
 import { selectNextPlanItem, selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
 import { selectLatestSet } from '../workouts/workoutSelectors';
@@ -41,7 +42,7 @@ export function selectNextExerciseText(state) {
   const nextItem = selectNextPlanItem(state);
   if (!nextItem || nextItem.exerciseId === selectLatestSet(state)?.exerciseId) return null;
   const { sets, reps } = nextItem.target;
-  return `Next: ${selectExercise(state, nextItem.exerciseId).name}, ${sets} × ${reps}`;
+  return `Next: ${selectExercise(state, nextItem.exerciseId).name}, ${formatCount(sets, 'set')} of ${reps}`;
 }
 
 /** The heading of the pending set: what happens next, or what the lifter should say. */

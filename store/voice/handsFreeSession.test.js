@@ -31,8 +31,10 @@ test.each([
   expect(listHeldResources(voiceStore)).toEqual([]);
 });
 
-test('the end of the rest is announced', async () => {
-  const { logSet, getLastSpokenText } = await startHandsFreeStore();
+test('the end of the rest is announced, even with read-back off', async () => {
+  const { logSet, getLastSpokenText } = await startHandsFreeStore({
+    settings: { readBack: false },
+  });
   await logSet('squat 275 for 5');
   await advanceTime(120_000);
   expect(getLastSpokenText()).toBe('Rest is over.');

@@ -16,6 +16,7 @@ import {
 } from '../exercises/exerciseSelectors';
 import { selectLastSets } from '../workouts/exerciseLogSelectors';
 import { selectCurrentExerciseId, selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
+import { selectLatestSet } from '../workouts/workoutSelectors';
 
 const GRAMMAR_WORDS = ['reps', 'sets', 'pounds', 'kilos', 'same again', 'warm-up', 'undo'];
 
@@ -44,12 +45,22 @@ function selectLastSpokenSets(state) {
 
 /** Parses the recogniser's alternatives in the context of `state`; returns `{ transcript, result }`. */
 export function parseTranscripts(state, transcripts) {
-  return parseAlternatives(selectTranscriptParser(state), transcripts, {
-    unit: state.settings.unit,
-    currentExerciseId: selectSpokenExerciseId(state),
-    lastSets: selectLastSpokenSets(state),
-    pendingEntry: selectPendingEntry(state),
-  });
+  const parseForExercise = (currentExerciseId) =>
+    parseAlternatives(selectTranscriptParser(state), transcripts, {
+      unit: state.settings.unit,
+      currentExerciseId,
+      lastSets: selectLastSpokenSets(state),
+      pendingEntry: selectPendingEntry(state),
+    });
+
+  // A routine moves on to its next exercise, but "same again" and corrections mean the last set.
+  const latestSet = selectLatestSet(state);
+  const currentExerciseId = selectSpokenExerciseId(state);
+  if (latestSet && latestSet.exerciseId !== currentExerciseId) {
+    const parsed = parseForExercise(latestSet.exerciseId);
+    if (parsed.result.isRepeat || parsed.result.type === 'correction') return parsed;
+  }
+  return parseForExercise(currentExerciseId);
 }
 
 /** Like `parseTranscripts`, for the result of `getRecognizedText`. */

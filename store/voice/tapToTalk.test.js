@@ -76,6 +76,23 @@ test('dismissing a preview stores it as discarded', async () => {
   expect(listVoiceLogs()).toMatchObject([{ status: 'discarded' }]);
 });
 
+test('dismissing a preview says that it was not saved', async () => {
+  const { say, actions, getVoice } = await startVoiceStore();
+  await say('squat 275 for 5');
+  actions.dismissVoiceSheet();
+  expect(getVoice().outcome.text).toBe('Not saved.');
+});
+
+test('a write that fails after the sheet was dismissed opens it again', async () => {
+  const { say, actions, services, getVoice } = await startVoiceStore();
+  await say('squat 275 for 5');
+  services.storage.controls.isDiskFull = true;
+  const saving = actions.confirmPreview();
+  actions.dismissVoiceSheet();
+  await saving;
+  expect(getVoice()).toMatchObject({ isSheetOpen: true, hasSaveFailed: true });
+});
+
 describe('auto-confirm', () => {
   const settings = { autoConfirm: true };
 

@@ -15,7 +15,7 @@ const MAX_REST_ANNOUNCEMENT_DELAY_MS = 15_000;
 const UTTERANCE_STATUSES = ['capturing', 'stopping', 'processing'];
 
 /** Runs the timers of hands-free mode while it is on. */
-export function watchHandsFree({ store, services, actions, getVoice, setVoice, reply }) {
+export function watchHandsFree({ store, services, actions, getVoice, setVoice, sendReply }) {
   const { clock } = services;
 
   /** Calls `onTimeout` 20 s after the question was read out, but never in mid-utterance. */
@@ -52,7 +52,7 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
 
   function expirePreview() {
     setVoice({ preview: { ...getVoice().preview, isExpired: true } });
-    reply({ text: 'Not saved.', haptic: 'playWarning', isEssential: true });
+    sendReply({ text: 'Not saved.', haptic: 'playWarning', isEssential: true });
   }
 
   // A late "yes" to the question must not save the set that it warned about.
@@ -65,7 +65,7 @@ export function watchHandsFree({ store, services, actions, getVoice, setVoice, r
     if (endsAt === null || endsAt <= clock.now()) return undefined;
     return startTimer(() => {
       const isTimely = clock.now() - endsAt <= MAX_REST_ANNOUNCEMENT_DELAY_MS;
-      if (isTimely) reply({ text: 'Rest is over.', haptic: 'playImpact', isEssential: true });
+      if (isTimely) sendReply({ text: 'Rest is over.', haptic: 'playImpact', isEssential: true });
     }, endsAt - clock.now());
   }
 

@@ -20,7 +20,7 @@ export const createResult = (text, isFinal = false) => ({
 export const createError = (code) => ({ type: 'error', code });
 
 /** Runs the reducer with a manual clock. An utterance is complete when it ends in "5". */
-export function createMachine(...initialEvents) {
+export function createListeningMachine(...initialEvents) {
   const machine = {
     state: INITIAL_LISTENING_STATE,
     effects: [],

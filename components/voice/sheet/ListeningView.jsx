@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/tokens';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useActions, useAppState } from '../../../context/StoreContext';
+import { isMicrophoneOpen } from '../../../domain/listening/recognitionEvents';
 import { selectSpeechPrompt, selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -23,7 +24,10 @@ const STATUS_LABELS = {
 const MAX_VISIBLE_WORD_COUNT = 16;
 
 /** The last word is muted, because the recogniser may still revise it. */
-function LiveTranscript({ transcript }) {
+function LiveTranscript() {
+  const transcript = useAppState(selectVoiceField, 'liveTranscript');
+  if (!transcript) return <SpeechPrompt />;
+
   const words = transcript.split(' ');
   const settledWords = words.slice(-MAX_VISIBLE_WORD_COUNT, -1);
   return (
@@ -58,9 +62,8 @@ function SpeechPrompt() {
 // A screen reader's announcements would be transcribed, so this view makes none.
 export function ListeningView() {
   const { cancelTapToTalk, dismissVoiceSheet, finishUtterance } = useActions();
-  const status = useAppState(selectVoiceField, 'status');
-  const transcript = useAppState(selectVoiceField, 'liveTranscript');
-  const isListening = status === 'listening' || status === 'capturing';
+  const statusLabel = useAppState(({ voice }) => STATUS_LABELS[voice.status] ?? 'Getting ready');
+  const isListening = useAppState(({ voice }) => isMicrophoneOpen(voice));
 
   return (
     <Sheet
@@ -78,11 +81,11 @@ export function ListeningView() {
         color={isListening ? 'accent' : 'muted'}
         align="center"
       >
-        {STATUS_LABELS[status] ?? 'Getting ready'}
+        {statusLabel}
       </Text>
       <LiveWaveform isActive={isListening} />
       <View style={styles.transcript}>
-        {transcript ? <LiveTranscript transcript={transcript} /> : <SpeechPrompt />}
+        <LiveTranscript />
       </View>
     </Sheet>
   );
