@@ -26,7 +26,11 @@ export const INTERRUPTION_RETRY_DELAY_MS = 5000;
 /** A request that ends sooner without a result has failed, whatever error it reports. */
 export const MIN_HEALTHY_REQUEST_DURATION_MS = 1000;
 
-/** iOS never reports a synthesis error, so the wait for the end of `text` is bounded. */
+/**
+ * iOS never reports a synthesis error, so the wait for the end of `text` is bounded. A digit takes
+ * as long as a word: "275" is spoken as "two hundred seventy-five".
+ */
 export function getSpeakingTimeout(text) {
-  return 2000 + 100 * text.length;
+  const digitCount = text.replace(/\D/g, '').length;
+  return 2000 + 100 * text.length + 500 * digitCount;
 }

@@ -49,7 +49,7 @@ export function selectNextExerciseText(state) {
 export function selectPreviewInstruction(state) {
   const preview = selectPreviewView(state);
   if (!preview) return null;
-  if (preview.isExpired || state.voice.isFinishPending) return 'Not saved';
+  if (preview.isExpired) return 'Not saved';
   if (!preview.canSave) return preview.question;
   if (state.voice.isSaving) return 'Saving';
   if (selectAutoConfirmPreview(state)) return 'Saving unless you cancel';

@@ -6,6 +6,7 @@ import { selectPreviewView } from '../../../store/voice/previewSelectors';
 import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { WarningLines } from '../WarningLines';
 import { BlockedCard } from './BlockedCard';
 import { LatestSet } from './LatestSet';
 import { LatestSetRow } from './LatestSetRow';
@@ -17,7 +18,7 @@ const RING_SIZE_RANGE = { min: 120, max: 240 };
 // What the header, the last set and the footer need beside the ring.
 const RESERVED_HEIGHT = 560;
 
-function FinishQuestion() {
+function FinishQuestion({ hasUnsavedSet }) {
   return (
     <Card style={styles.question}>
       <Text role="heading" variant="largeTitle" align="center">
@@ -26,6 +27,7 @@ function FinishQuestion() {
       <Text variant="heading" weight="medium" color="muted" align="center">
         Say “yes” to finish
       </Text>
+      {hasUnsavedSet && <WarningLines texts={['Your last set isn’t saved']} variant="headline" />}
     </Card>
   );
 }
@@ -49,10 +51,10 @@ export function HandsFreeStage() {
   }
   return (
     <View style={styles.stage}>
-      {isFinishPending && <FinishQuestion />}
-      {preview && <PendingSet preview={preview} />}
+      {isFinishPending && <FinishQuestion hasUnsavedSet={preview !== null} />}
+      {preview && !isFinishPending && <PendingSet preview={preview} />}
       {blockReason && <BlockedCard blockReason={blockReason} />}
-      {!(isShortScreen && preview) && <LatestSetRow />}
+      {!isShortScreen && <LatestSetRow />}
     </View>
   );
 }
