@@ -15,7 +15,9 @@ export function NoteSheet({ workoutId, unsavedNote, onClose }) {
   const { openSheet } = useOverlay();
   const { updateWorkoutNote } = useActions();
   const storedNote = useAppState(selectWorkoutLog, workoutId)?.workout.note ?? '';
-  const [note, setNote] = useState(unsavedNote ?? storedNote);
+  // Null until the lifter types, so that a note which syncs in meanwhile is not overwritten.
+  const [typedNote, setTypedNote] = useState(unsavedNote ?? null);
+  const note = typedNote ?? storedNote;
   const [saveNote, isSaving] = useAsyncAction(() => updateWorkoutNote(workoutId, note));
 
   async function saveAndClose() {
@@ -45,7 +47,7 @@ export function NoteSheet({ workoutId, unsavedNote, onClose }) {
         maxLength={MAX_NOTE_LENGTH}
         placeholder="How did it go?"
         value={note}
-        onChangeText={setNote}
+        onChangeText={setTypedNote}
       />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeNetwork } from '../../dev/fakes/createFakeDeviceServices';
 import {
   advanceTime,
   createEntry,
@@ -8,6 +9,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { createTestServer, FIRST_LOGIN } from '../support/syncDevices';
 import { selectOption, typeInto } from '../support/todaySteps';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -23,8 +25,9 @@ async function logAndFinish({ actions }) {
 }
 
 /** Opens the newest workout that `seed` stored, and returns the services. */
-async function renderDetail({ seed = logYesterday, isPremium = false } = {}) {
+async function renderDetail({ seed = logYesterday, isPremium = false, overrides } = {}) {
   const services = await renderApp({
+    services: overrides,
     seed: async (appStore, { billing }) => {
       if (isPremium) await billing.controls.subscribe({ plan: 'yearly' });
       await seed(appStore);
@@ -99,6 +102,23 @@ describe('the note', () => {
     await typeNote('Belt on the last set');
     await act(() => fireEvent(screen.getByLabelText('Note'), 'accessibilityEscape'));
     expect(await screen.findByText('Belt on the last set')).toBeOnTheScreen();
+  });
+
+  test('from another device survives dismissing an untouched sheet', async () => {
+    const { createClient, documents, uid } = createTestServer();
+    const cloud = createClient({ network: createFakeNetwork() });
+    const { appState } = await renderDetail({ overrides: { cloud } });
+    await act(() => cloud.signInWithPassword(FIRST_LOGIN.email, FIRST_LOGIN.password));
+    await press(/Add a note/);
+
+    const [workout] = documents.listRecords(uid, 'workouts');
+    const edit = { ...workout, note: 'From the tablet', updatedAt: workout.updatedAt + 1 };
+    documents.putRecord(uid, 'workouts', edit, documents.createSyncedAtMicros());
+    await act(async () => appState.controls.setActive(true));
+    await advanceTime(1000);
+    await act(() => fireEvent(screen.getByLabelText('Note'), 'accessibilityEscape'));
+    await advanceTime(1000);
+    expect(screen.getByText('From the tablet')).toBeOnTheScreen();
   });
 
   test('is discarded by Cancel', async () => {
