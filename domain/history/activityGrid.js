@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, addCalendarDays, getWeekStartDay } from '../../utils/cal
 import { groupBy, splitIntoChunks, sumBy } from '../../utils/collections';
 
 export const WEEKS_PER_PAGE = 23;
-export const MAX_ACTIVITY_LEVEL = 4;
+const MAX_ACTIVITY_LEVEL = 4;
 
 const DAYS_PER_PAGE = WEEKS_PER_PAGE * DAYS_PER_WEEK;
 

@@ -1,12 +1,9 @@
-import { DAYS_PER_WEEK } from '../../utils/calendar';
+import { DAYS_PER_WEEK, countCalendarDays } from '../../utils/calendar';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const FIRST_MONDAY_TIMESTAMP = Date.parse('1970-01-05');
+const REFERENCE_MONDAY = '1970-01-05';
 
-// A date without a time parses as UTC, in which every week has the same length. This runs once per
-// workout, where `getWeekStartDay` would be too slow.
 function getWeekIndex(day) {
-  return Math.floor((Date.parse(day) - FIRST_MONDAY_TIMESTAMP) / (DAYS_PER_WEEK * DAY_MS));
+  return Math.floor(countCalendarDays(REFERENCE_MONDAY, day) / DAYS_PER_WEEK);
 }
 
 /**

@@ -3,9 +3,6 @@ import { selectIsPremium } from '../premium/premiumSelectors';
 /** False in a build that has no cloud service. */
 export const selectIsAccountAvailable = (state) => state.account.isAvailable;
 
-/** False until the stored sign-in session has been restored or found absent. */
-export const selectIsAccountLoaded = (state) => state.account.isLoaded;
-
 /** `{ uid, email, isEmailVerified }`, or null when signed out. */
 export const selectAccountUser = (state) => state.account.user;
 

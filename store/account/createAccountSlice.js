@@ -80,6 +80,7 @@ export function createAccountSlice({ store, services, actions }) {
       account: {
         ...NO_ANSWER,
         isAvailable: Boolean(cloud),
+        /** False until the stored session has been restored or found absent. */
         isLoaded: !cloud,
         user: null,
         isDeleting: false,

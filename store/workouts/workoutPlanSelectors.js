@@ -20,7 +20,7 @@ export const selectWorkoutPlan = createSelector(
     workoutLog ? buildWorkoutPlan(workoutLog, routinesById.get(workoutLog.workout.routineId)) : [],
 );
 
-export function selectCurrentPlanItem(state) {
+function selectCurrentPlanItem(state) {
   return findCurrentPlanItem(selectWorkoutPlan(state), selectLatestSet(state));
 }
 

@@ -1,31 +1,19 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, beforeEach, test } from 'node:test';
+import { afterEach, beforeEach, test } from 'node:test';
 
-import { launchBrowser, openPreview } from '../../scripts/preview/browser.mjs';
-import { startPreviewServer } from '../../scripts/preview/previewServer.mjs';
 import { press, scrollDown, waitForText } from '../../scripts/screenshots/sceneSteps.mjs';
+import { setUpPreviewBrowser } from '../support/setUpPreviewBrowser.mjs';
 
 const WORKOUT_COUNT = 80;
 const MAX_SCROLL_COUNT = 40;
 
-let server;
-let browser;
+const openApp = setUpPreviewBrowser();
 let page;
 let errors;
 
-before(async () => {
-  server = await startPreviewServer();
-  browser = await launchBrowser();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
-
 // One workout a day, whose reps are its age in days.
 beforeEach(async () => {
-  ({ page, errors } = await openPreview(browser, server.url));
+  ({ page, errors } = await openApp());
   await page.evaluate(
     (workoutCount) =>
       window.repcallPreview.seed(async (appStore, { services, createEntry, logPastWorkout }) => {
