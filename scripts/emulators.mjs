@@ -5,13 +5,13 @@ import { EMULATOR_PROJECT_ID } from '../dev/cloud/emulatorConfig.js';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
-export const EMULATOR_ARGUMENTS = [
+const EMULATOR_ARGUMENTS = [
   '--config=firebase.dev.json',
   `--project=${EMULATOR_PROJECT_ID}`,
   '--only=auth,firestore,functions',
 ];
 
-export const EMULATOR_ENVIRONMENT = {
+const EMULATOR_ENVIRONMENT = {
   // firebase-admin would look for credentials at a cloud metadata address.
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',

@@ -27,7 +27,7 @@ export function singularizeWord(word) {
 }
 
 /** Returns the canonical `words` for the spelling at `index`, and the `length` of that spelling. */
-export function readNameSpelling(singularWords, index) {
+function readNameSpelling(singularWords, index) {
   const match = matchPhrase(SPELLING_TABLE, singularWords, index);
   return match
     ? { words: match.value.split(' '), length: match.length }

@@ -13,7 +13,7 @@ export function readImportFixture(fileName) {
 }
 
 /** Returns one row below `STRONG_HEADER`. The values are inserted as they are, without quoting. */
-export function createStrongRow({
+function createStrongRow({
   date = '2026-03-02 17:05:10',
   duration = '1h',
   name = 'Squat (Barbell)',
