@@ -19,7 +19,7 @@ describe('the end of an utterance', () => {
       ENDED,
     );
     expect(machine.effects).toMatchObject([
-      { type: 'deliverUtterance', transcripts: ['225 for 5'] },
+      { type: 'deliverUtterance', recognizedText: { transcripts: ['225 for 5'] } },
     ]);
   });
 
@@ -50,7 +50,7 @@ describe('the end of an utterance', () => {
     const machine = createListeningMachine(ENABLE_TAP, STARTED, createResult('220 for 5'));
     machine.expireTimer();
     machine.send(createResult('225 for 5', true), ENDED);
-    expect(machine.effects[0].transcripts).toEqual(['225 for 5']);
+    expect(machine.effects[0].recognizedText.transcripts).toEqual(['225 for 5']);
   });
 
   test('the interim text is delivered when neither a final result nor the end arrives', () => {
@@ -59,8 +59,7 @@ describe('the end of an utterance', () => {
     machine.expireTimer();
     expect(machine.effects).toContainEqual({
       type: 'deliverUtterance',
-      transcripts: ['225 for 5'],
-      segmentTranscripts: ['225 for 5'],
+      recognizedText: expect.objectContaining({ transcripts: ['225 for 5'] }),
     });
   });
 
@@ -68,7 +67,9 @@ describe('the end of an utterance', () => {
     const machine = createListeningMachine(ENABLE_TAP, STARTED);
     machine.expireTimer();
     machine.send(ENDED);
-    expect(machine.effects).toMatchObject([{ type: 'deliverUtterance', transcripts: [] }]);
+    expect(machine.effects).toMatchObject([
+      { type: 'deliverUtterance', recognizedText: { transcripts: [] } },
+    ]);
   });
 
   test('tap-to-talk turns off after one utterance', () => {

@@ -62,7 +62,7 @@ function deliverUtterance(state) {
   const mode = state.mode === 'tap' ? null : state.mode;
   return enterStatus({ ...state, mode, utterance: null }, 'processing', {
     timeoutMs: PROCESSING_TIMEOUT_MS,
-    effects: [{ type: 'deliverUtterance', ...getRecognizedText(state.utterance) }],
+    effects: [{ type: 'deliverUtterance', recognizedText: getRecognizedText(state.utterance) }],
   });
 }
 

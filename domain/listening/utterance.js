@@ -1,18 +1,25 @@
 // iOS 18 can restart its transcript after a pause without marking the old one as final.
 const UNMARKED_SEGMENT_PAUSE_MS = 1000;
 
+/** `closedSegments` are the texts before the last pause; `openSegment` has the alternatives since. */
 export function createUtterance(now) {
-  return { prefix: '', segment: [], isSegmentFinal: false, startedAt: now, changedAt: now };
+  return {
+    closedSegments: [],
+    openSegment: [],
+    isSegmentFinal: false,
+    startedAt: now,
+    changedAt: now,
+  };
 }
 
 /** Returns the recogniser's alternatives for the whole utterance, best first. */
-export function getTranscripts({ prefix, segment }) {
-  return segment.map((alternative) => `${prefix} ${alternative}`.trim());
+export function getTranscripts({ closedSegments, openSegment }) {
+  return openSegment.map((alternative) => [...closedSegments, alternative].join(' '));
 }
 
-/** Returns `{ transcripts, segmentTranscripts }`; the latter covers what followed the last pause. */
 export function getRecognizedText(utterance) {
-  return { transcripts: getTranscripts(utterance), segmentTranscripts: utterance.segment };
+  const { closedSegments, openSegment } = utterance;
+  return { transcripts: getTranscripts(utterance), closedSegments, openSegment };
 }
 
 function splitWords(text) {
@@ -24,7 +31,7 @@ function startsWithText(text, prefix) {
 }
 
 function isNewSegment(utterance, text, now) {
-  const [segmentText] = utterance.segment;
+  const [segmentText] = utterance.openSegment;
   if (!segmentText || startsWithText(text, segmentText)) return false;
   if (utterance.isSegmentFinal) return true;
 
@@ -42,11 +49,13 @@ function isNewSegment(utterance, text, now) {
  */
 export function addResult(utterance, { transcripts, isFinal }, now) {
   const [previousText = ''] = getTranscripts(utterance);
-  const prefix = isNewSegment(utterance, transcripts[0], now) ? previousText : utterance.prefix;
+  const closedSegments = isNewSegment(utterance, transcripts[0], now)
+    ? [...utterance.closedSegments, utterance.openSegment[0]]
+    : utterance.closedSegments;
   const merged = {
     ...utterance,
-    prefix: startsWithText(transcripts[0], prefix) ? '' : prefix,
-    segment: transcripts,
+    closedSegments: startsWithText(transcripts[0], closedSegments.join(' ')) ? [] : closedSegments,
+    openSegment: transcripts,
     isSegmentFinal: isFinal,
   };
   return getTranscripts(merged)[0] === previousText ? merged : { ...merged, changedAt: now };

@@ -29,12 +29,13 @@ export function createListeningRunner(
     if (timer === waitTimer) dispatch({ type });
   }
 
-  async function deliverUtterance({ transcripts, segmentTranscripts }) {
+  async function deliverUtterance({ recognizedText }) {
     const waitTimer = timer;
     const isOwnVoice =
-      state.mode === 'handsFree' && isEcho(transcripts[0], lastAnnouncement, clock.now());
+      state.mode === 'handsFree' &&
+      isEcho(recognizedText.transcripts[0], lastAnnouncement, clock.now());
     try {
-      if (!isOwnVoice) await onUtterance({ transcripts, segmentTranscripts });
+      if (!isOwnVoice) await onUtterance(recognizedText);
     } finally {
       dispatchIfStillWaiting(waitTimer, 'utteranceProcessed');
     }

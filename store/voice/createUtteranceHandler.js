@@ -33,9 +33,9 @@ export function createUtteranceHandler(session, commandHandlers) {
   // A copy restarts the wait for an answer.
   const repeatPreview = (introduction) => showPreview({ ...getVoice().preview }, introduction);
 
-  async function previewSets({ transcript, result, followsOtherSpeech }) {
+  async function previewSets({ transcript, result, needsConfirmation }) {
     const { entries, warnings, isRepeat } = result;
-    const allowsAutoConfirm = !followsOtherSpeech;
+    const allowsAutoConfirm = !needsConfirmation;
     const next = createPreview({ transcript, entries, warnings, isRepeat, allowsAutoConfirm });
     if (getVoice().mode !== 'handsFree') return showPreview(next);
 
@@ -68,11 +68,11 @@ export function createUtteranceHandler(session, commandHandlers) {
       const lastSets = selectLastSets(store.getState());
       showPreview(correctPreview(getVoice().preview, transcript, result, lastSets));
     },
-    correctLastSet({ transcript, result, followsOtherSpeech }) {
+    correctLastSet({ transcript, result, needsConfirmation }) {
       const lastSet = selectLatestSet(store.getState());
       if (!lastSet) return showMessage('This workout has no set to change yet.');
       const preview = createCorrectionPreview(transcript, lastSet, result);
-      showPreview({ ...preview, allowsAutoConfirm: !followsOtherSpeech });
+      showPreview({ ...preview, allowsAutoConfirm: !needsConfirmation });
     },
     confirmPreview: () =>
       canSave(getVoice().preview) ? actions.confirmPreview() : repeatPreview(),

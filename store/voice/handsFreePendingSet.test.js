@@ -144,6 +144,17 @@ describe('"finish workout" with a pending set', () => {
   });
 });
 
+test('talk that follows a set after a short pause is not kept with it', async () => {
+  const { speech, logSet, getVoice } = await startHandsFreeStore();
+  await logSet('bench 185 for 8');
+  for (const transcript of ['six reps', 'did you see the game', 'are you using this']) {
+    speech.say(transcript);
+    await advanceTime(1000);
+  }
+  await advanceTime(5000);
+  expect(getVoice().preview.transcript).toBe('six reps');
+});
+
 describe('a set that follows talk after a short pause', () => {
   async function sayAfter(earlierTranscript, transcript, options) {
     const voiceStore = await startHandsFreeStore(options);

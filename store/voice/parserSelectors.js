@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { dropEarlierSpeech } from '../../domain/dialogue/dropEarlierSpeech';
+import { dropAdjacentSpeech } from '../../domain/dialogue/dropAdjacentSpeech';
 import {
   getFocusedEntryIndex,
   getPendingEntry,
@@ -64,11 +64,10 @@ export function parseTranscripts(state, transcripts) {
 }
 
 /** Like `parseTranscripts`, for the result of `getRecognizedText`. */
-export function parseUtterance(state, { transcripts, segmentTranscripts }) {
-  const whole = parseTranscripts(state, transcripts);
-  const hasEarlierSegment = transcripts[0] !== segmentTranscripts[0];
-  if (state.voice.mode !== 'handsFree' || !hasEarlierSegment) return whole;
-  return dropEarlierSpeech(whole, parseTranscripts(state, segmentTranscripts));
+export function parseUtterance(state, recognizedText) {
+  return state.voice.mode === 'handsFree'
+    ? dropAdjacentSpeech(recognizedText, (transcripts) => parseTranscripts(state, transcripts))
+    : parseTranscripts(state, recognizedText.transcripts);
 }
 
 /** The phrases that the recogniser should favour, most likely first. */
