@@ -9,6 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // The SDK prints each failed request.
 setLogLevel('silent');
+// After a failed fetch, the Auth SDK leaves its 30 s timer running, which would keep Jest open.
+jest.useFakeTimers();
 
 const ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'test-key',
