@@ -32,7 +32,7 @@ function ListeningBar() {
   const { stopHandsFree } = useActions();
   const phase = useAppState(selectListeningPhase);
   const preview = useAppState(selectPreviewView);
-  // The bar does not change colour for each short read-back.
+  // The bar does not change color for each short read-back.
   const { icon, tone } = LISTENING_PHASES[phase === 'speaking' ? 'listening' : phase];
 
   return (
@@ -59,7 +59,7 @@ function ListeningBar() {
   );
 }
 
-/** Shows on Today that the microphone is on while the hands-free screen is minimised. */
+/** Shows on Today that the microphone is on while the hands-free screen is minimized. */
 export function HandsFreeBar() {
   return useAppState(selectIsHandsFreeOn) ? <ListeningBar /> : null;
 }

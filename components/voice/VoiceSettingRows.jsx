@@ -10,24 +10,24 @@ import { useAsyncAction } from '../ui/useAsyncAction';
 
 const SWITCHES = {
   autoConfirm: {
-    icon: 'checkmark-done',
+    icon: 'checkmark-done-outline',
     title: 'Auto-confirm',
     subtitle: 'Saves a clear set after 3\u00a0seconds',
   },
   readBack: {
-    icon: 'volume-high',
+    icon: 'volume-high-outline',
     title: 'Read sets back',
     subtitle: 'In hands-free. Questions and alerts are always spoken',
   },
   earbudMicrophone: {
-    icon: 'headset',
+    icon: 'headset-outline',
     title: 'Use earbud microphone',
     subtitle: 'Music drops to call quality while Repcall listens',
   },
   networkHandsFree: {
-    icon: 'globe',
+    icon: 'globe-outline',
     title: 'Hands-free over the internet',
-    subtitle: 'Without offline speech, sends all it hears to your phone’s speech service',
+    subtitle: 'Without offline speech, all audio goes to your phone’s speech service',
   },
 };
 
@@ -49,7 +49,7 @@ export function OfflineModelRow() {
 
   return (
     <ListRow
-      icon="cloud-download"
+      icon="cloud-download-outline"
       title="Download offline speech"
       subtitle="Log by voice in a gym with no signal"
       aria-label="Download offline speech"

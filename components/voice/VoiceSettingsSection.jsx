@@ -18,7 +18,7 @@ export function VoiceSettingsSection() {
       {capabilities.supportsHandsFree && <VoiceSwitchRow name="networkHandsFree" />}
       {capabilities.canDownloadModel && <OfflineModelRow />}
       <ListRow
-        icon="chatbubble-ellipses"
+        icon="chatbubble-ellipses-outline"
         title="What can I say?"
         onPress={() => openSheet(PhraseExamplesSheet)}
       />

@@ -4,19 +4,27 @@ import { SPACING } from '../../constants/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+/** `isCentered` centers the lines as one block, so that their icons stay aligned. */
 export function WarningLines({ texts, isCentered = true, variant = 'caption' }) {
-  return texts.map((text) => (
-    <View key={text} style={[styles.line, isCentered && styles.centered]}>
-      <Icon name="information-circle" size={17} color="warning" />
-      <Text variant={variant} color="warning" style={styles.text}>
-        {text}
-      </Text>
+  if (texts.length === 0) return null;
+
+  return (
+    <View style={[styles.lines, isCentered && styles.centered]}>
+      {texts.map((text) => (
+        <View key={text} style={styles.line}>
+          <Icon name="information-circle" size={17} color="warning" />
+          <Text variant={variant} color="warning" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: SPACING.xs, maxWidth: '100%' },
+  centered: { alignSelf: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  centered: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

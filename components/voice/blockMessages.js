@@ -11,12 +11,12 @@ export const BLOCK_MESSAGES = {
     icon: 'lock-closed',
     title: 'Speech recognition is restricted',
     message:
-      'Screen Time or your organisation blocks it on this phone. Look under Content & Privacy Restrictions.',
+      'Screen Time or your organization blocks it on this phone. Look under Content & Privacy Restrictions.',
   },
   offline: {
     icon: 'cloud-offline',
     title: 'Voice needs a connection',
-    message: 'This phone can’t recognise speech offline. You can still add sets by hand.',
+    message: 'This phone can’t recognize speech offline. You can still add sets by hand.',
   },
   networkNotAllowed: { title: 'Offline speech isn’t available' },
   serviceUnavailable: {

@@ -23,10 +23,15 @@ const CAUTIONS = {
   unknownWords: 'I missed some words.',
 };
 
+/** "275 pounds" */
+export function formatSpokenWeight(weight, unit) {
+  return formatCount(weight, UNIT_NAMES[unit]);
+}
+
 /** "5 reps at 275 pounds" or "3 sets of 10 at 225 pounds" */
 function formatSpokenNumbers({ setCount = 1, reps, weight, unit }) {
   const count = setCount > 1 ? `${setCount} sets of ${reps}` : formatCount(reps, 'rep');
-  return `${count} at ${formatCount(weight, UNIT_NAMES[unit])}`;
+  return `${count} at ${formatSpokenWeight(weight, unit)}`;
 }
 
 /** Like `formatSpokenNumbers`, with the weight converted to `unit`. */
@@ -70,11 +75,11 @@ const BLOCK_REASONS = {
   permission: 'The microphone isn’t allowed.',
   offline: 'Voice needs a connection.',
   networkNotAllowed: 'Offline speech isn’t available.',
-  serviceUnavailable: 'Speech recognition is switched off.',
+  serviceUnavailable: 'Speech recognition is turned off.',
   rateLimited: 'The speech service is busy.',
   failing: 'The microphone isn’t responding.',
 };
 
 export function formatBlockedReply(blockReason) {
-  return `I can’t listen any more. ${BLOCK_REASONS[blockReason]}`;
+  return `I can’t listen anymore. ${BLOCK_REASONS[blockReason]}`;
 }

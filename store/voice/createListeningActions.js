@@ -70,6 +70,11 @@ export function createListeningActions(session) {
     setVoice({ notice: null, isFinishPending: false, isSheetOpen: getVoice().preview !== null });
   }
 
+  function cancelSpokenFinish() {
+    closeVoiceNotice();
+    setVoice({ isFinishPending: false });
+  }
+
   /** Resolves to what hands-free needs before it starts: 'support', 'introduction' or null. */
   async function findHandsFreeRequirement() {
     const { supportsHandsFree } = await refreshSpeechCapabilities();
@@ -170,6 +175,7 @@ export function createListeningActions(session) {
       startTapToTalk,
       cancelTapToTalk,
       closeVoiceNotice,
+      cancelSpokenFinish,
       finishUtterance: () => dispatch({ type: 'finishUtterance' }),
       findHandsFreeRequirement,
       startHandsFree,

@@ -82,7 +82,7 @@ export function createUtteranceHandler(session, commandHandlers) {
       sendReply({ text, haptic: 'playImpact' });
     },
     continueWorkout: () =>
-      isPending(getVoice().preview) ? repeatPreview('Carrying on. ') : showMessage('Carrying on.'),
+      isPending(getVoice().preview) ? repeatPreview('Continuing. ') : showMessage('Continuing.'),
   };
 
   async function actOnUtterance(recognizedText) {

@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 
-import { canSave, isPending } from '../../domain/dialogue/preview';
+import { FINISH_HINTS, listIdleHints, listPreviewHints } from '../../domain/dialogue/hints';
+import { isPending } from '../../domain/dialogue/preview';
 import { formatCount } from '../../utils/formatNumber';
 import { selectExercise } from '../exercises/exerciseSelectors';
 import { selectNextPlanItem, selectWorkoutPlan } from '../workouts/workoutPlanSelectors';
@@ -61,22 +62,19 @@ export function selectHasHandsFreeEngine({ voice, settings }) {
   return Boolean(voice.capabilities.isOnDeviceAvailable) || settings.networkHandsFree;
 }
 
-const HINTS = {
-  pending: ['yes', 'cancel', 'make that 7'],
-  question: ['cancel'],
-  finish: ['yes', 'cancel'],
-  first: ['what’s next', 'stop listening'],
-  lb: ['same again', '230 for 5', 'undo'],
-  kg: ['same again', '100 for 5', 'undo'],
-};
-
 /** Phrases that fit the moment, for the hands-free screen. */
-export function selectHandsFreeHints(state) {
-  const { preview, isFinishPending } = state.voice;
-  if (isFinishPending) return HINTS.finish;
-  if (isPending(preview)) return canSave(preview) ? HINTS.pending : HINTS.question;
-  return selectLatestSet(state) ? HINTS[state.settings.unit] : HINTS.first;
-}
+export const selectHandsFreeHints = createSelector(
+  [selectTrainingState, (state) => state.voice.preview, (state) => state.voice.isFinishPending],
+  (state, preview, isFinishPending) => {
+    if (isFinishPending) return FINISH_HINTS;
+    if (isPending(preview)) return listPreviewHints(preview);
+    return listIdleHints({
+      latestSet: selectLatestSet(state),
+      hasOpenTarget: selectNextPlanItem(state) !== null,
+      settings: state.settings,
+    });
+  },
+);
 
 /** The text that replaces the hints, or null. */
 export function selectHandsFreeCaption({ voice: { status, caption, preview, isFinishPending } }) {

@@ -68,7 +68,7 @@ test('a recogniser that keeps failing is reported aloud, even with read-back off
   speech.setFault('busy', true);
   speech.emitError('audio-capture');
   await advanceTime(60_000);
-  expect(getSpokenTexts()).toEqual(['I can’t listen any more. The microphone isn’t responding.']);
+  expect(getSpokenTexts()).toEqual(['I can’t listen anymore. The microphone isn’t responding.']);
 });
 
 test('losing and regaining the connection are both reported', async () => {
@@ -78,7 +78,7 @@ test('losing and regaining the connection are both reported', async () => {
   services.network.controls.setOnline(true);
   await advanceTime(10_000);
   expect(getSpokenTexts()).toEqual([
-    'I can’t listen any more. Voice needs a connection.',
+    'I can’t listen anymore. Voice needs a connection.',
     'Listening again.',
   ]);
 });

@@ -1,5 +1,6 @@
 import { createStructuredSelector } from 'reselect';
 
+import { suggestNextSet } from '../../domain/dialogue/hints';
 import { canAutoConfirm } from '../../domain/dialogue/preview';
 import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
 
@@ -44,7 +45,8 @@ export const selectTrainingState = createStructuredSelector({
 /** An example of what to say next, shown until the first word arrives. */
 export function selectSpeechPrompt(state) {
   if (state.voice.preview) return 'Say what to change, such as “make that seven”';
-  const isKilograms = state.settings.unit === 'kg';
-  if (selectLatestSet(state)) return `Try “same again” or “${isKilograms ? 100 : 230} for 5”`;
-  return `Try “bench press, three sets of ten at ${isKilograms ? 'eighty' : 'two twenty-five'}”`;
+  const latestSet = selectLatestSet(state);
+  if (latestSet) return `Try “same again” or “${suggestNextSet(latestSet, state.settings)}”`;
+  const weight = state.settings.unit === 'kg' ? 'eighty' : 'two twenty-five';
+  return `Try “bench press, three sets of ten at ${weight}”`;
 }

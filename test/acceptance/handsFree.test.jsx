@@ -92,9 +92,30 @@ test('a set that was not saved stays on screen, where a tap saves it', async () 
   expect(screen.getByText('Set 1 saved')).toBeOnTheScreen();
 });
 
-test('minimised, Today shows that the microphone is on and sets still arrive', async () => {
+describe('the question whether to finish', () => {
+  async function askToFinish() {
+    const services = await startHandsFree();
+    for (const transcript of ['squat 275 for 5', 'yes', 'finish workout']) {
+      await say(services, transcript);
+    }
+  }
+
+  test('is confirmed by a tap', async () => {
+    await askToFinish();
+    await press('Finish');
+    expect(screen.getByText(/Workout complete/i)).toBeOnTheScreen();
+  });
+
+  test('is declined by a tap', async () => {
+    await askToFinish();
+    await press('Keep going');
+    expect(screen.queryByText('Finish workout?')).not.toBeOnTheScreen();
+  });
+});
+
+test('minimized, Today shows that the microphone is on and sets still arrive', async () => {
   const services = await startHandsFree();
-  await press('Minimise');
+  await press('Minimize');
   await say(services, 'squat 275 for 5');
   await say(services, 'yes');
   expect(screen.getByText('Microphone is on')).toBeOnTheScreen();
@@ -103,7 +124,7 @@ test('minimised, Today shows that the microphone is on and sets still arrive', a
 
 test('listening pauses while a sheet with steppers is open', async () => {
   const { speech } = await startHandsFree();
-  await press('Minimise');
+  await press('Minimize');
   await press('Add set');
   await advanceTime(TRANSITION_MS);
   expect(speech.controls.isListening()).toBe(false);

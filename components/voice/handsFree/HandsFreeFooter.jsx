@@ -58,7 +58,7 @@ export function HandsFreeFooter() {
       {!isBlocked && !isShortScreen && <MicrophoneLevel />}
       {!isBlocked && <Message />}
       <Button
-        label="Stop listening"
+        label={isBlocked ? 'Turn off hands-free' : 'Stop listening'}
         icon="mic-off-outline"
         variant="secondary"
         onPress={() => stopHandsFree()}

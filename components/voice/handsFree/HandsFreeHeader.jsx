@@ -23,7 +23,7 @@ export function HandsFreeHeader({ onMinimize }) {
         label="What can I say?"
         onPress={() => openSheet(PhraseExamplesSheet)}
       />
-      <IconButton icon="chevron-down" label="Minimise" onPress={onMinimize} />
+      <IconButton icon="chevron-down" label="Minimize" onPress={onMinimize} />
     </View>
   );
 }

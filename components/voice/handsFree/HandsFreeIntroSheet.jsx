@@ -29,7 +29,7 @@ const STEPS = [
   },
 ];
 
-/** Shown on first use, and whenever hands-free has no recogniser that it may use. */
+/** Shown on first use, and whenever hands-free has no recognizer that it may use. */
 export function HandsFreeIntroSheet({ onStart, onClose }) {
   const { updateSettings } = useActions();
   const { isOnDeviceAvailable, canDownloadModel } = useAppState(selectVoiceField, 'capabilities');

@@ -4,10 +4,8 @@ import { SPACING } from '../../../constants/tokens';
 import { useAppState } from '../../../context/StoreContext';
 import { selectPreviewView } from '../../../store/voice/previewSelectors';
 import { selectVoiceField } from '../../../store/voice/voiceSelectors';
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { WarningLines } from '../WarningLines';
 import { BlockedCard } from './BlockedCard';
+import { FinishQuestion } from './FinishQuestion';
 import { LatestSet } from './LatestSet';
 import { LatestSetRow } from './LatestSetRow';
 import { PendingSet } from './PendingSet';
@@ -17,20 +15,6 @@ import { useIsShortScreen } from './useIsShortScreen';
 const RING_SIZE_RANGE = { min: 120, max: 240 };
 // What the header, the last set and the footer need beside the ring.
 const RESERVED_HEIGHT = 560;
-
-function FinishQuestion({ hasUnsavedSet }) {
-  return (
-    <Card style={styles.question}>
-      <Text role="heading" variant="largeTitle" align="center">
-        Finish workout?
-      </Text>
-      <Text variant="heading" weight="medium" color="muted" align="center">
-        Say “yes” to finish
-      </Text>
-      {hasUnsavedSet && <WarningLines texts={['Your last set isn’t saved']} variant="headline" />}
-    </Card>
-  );
-}
 
 /** The middle of the hands-free screen: whatever needs the lifter, or else the last set. */
 export function HandsFreeStage() {
@@ -61,5 +45,4 @@ export function HandsFreeStage() {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.lg },
-  question: { gap: SPACING.sm, paddingVertical: SPACING.xxl },
 });

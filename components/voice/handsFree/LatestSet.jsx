@@ -10,6 +10,7 @@ import {
   selectNextExerciseText,
 } from '../../../store/voice/handsFreeSelectors';
 import { selectSpeechPrompt } from '../../../store/voice/voiceSelectors';
+import { IconBadge } from '../../ui/IconBadge';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { LargeSet } from './LargeSet';
@@ -18,11 +19,14 @@ function FirstSetPrompt({ nextExerciseText }) {
   const prompt = useAppState(selectSpeechPrompt);
   return (
     <View style={styles.block}>
-      <Text variant="overline">Ready when you are</Text>
+      <IconBadge icon="mic" size={80} />
+      <Text variant="overline" style={styles.overline}>
+        Ready when you are
+      </Text>
       <Text role="heading" variant="largeTitle" align="center">
         Say your first set
       </Text>
-      <Text variant="heading" weight="medium" color="muted" align="center">
+      <Text variant="heading" weight="medium" color="muted" align="center" style={styles.prompt}>
         {nextExerciseText ?? prompt}
       </Text>
     </View>
@@ -57,4 +61,8 @@ export function LatestSet() {
   );
 }
 
-const styles = StyleSheet.create({ block: { alignItems: 'center', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  block: { alignItems: 'center', gap: SPACING.sm },
+  overline: { marginTop: SPACING.md },
+  prompt: { maxWidth: 300 },
+});

@@ -42,7 +42,7 @@ function LargeEntry({ item: { entry, name, flaggedFields, warningTexts, isRecord
 
 function ListedEntry({ item: { entry, name, warningTexts } }) {
   return (
-    <View>
+    <View style={styles.listedEntry}>
       <Text variant="headline" color="accent" align="center">
         {entry.isWarmup ? `${name} warm-up` : name}
       </Text>
@@ -79,5 +79,6 @@ export function PendingSet({ preview }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
+  listedEntry: { gap: SPACING.xxs, paddingBottom: SPACING.xs },
   pills: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -13,13 +13,13 @@ const CENTER = 50;
 const STROKE_WIDTH = 5;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const MIN_LABELLED_SIZE = 110;
+const MIN_LABELED_SIZE = 110;
 
 function Ring({ startedAt, endsAt, size }) {
   const { colors } = useTheme();
   const remainingMs = useRestCountdown(endsAt);
   const isOver = remainingMs <= 0;
-  const share = isOver ? 1 : Math.min(1, remainingMs / (endsAt - startedAt));
+  const remainingFraction = isOver ? 1 : Math.min(1, remainingMs / (endsAt - startedAt));
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
   const fontSize = Math.round(size * 0.26);
 
@@ -36,7 +36,7 @@ function Ring({ startedAt, endsAt, size }) {
           {...circle}
           stroke={isOver ? colors.success : colors.accent}
           strokeLinecap="round"
-          strokeDasharray={`${share * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
+          strokeDasharray={`${remainingFraction * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
@@ -48,7 +48,7 @@ function Ring({ startedAt, endsAt, size }) {
       >
         {isOver ? 'Go' : formatTimer(remainingMs)}
       </Text>
-      {size >= MIN_LABELLED_SIZE && (
+      {size >= MIN_LABELED_SIZE && (
         <Text variant="overline" maxFontSizeMultiplier={1.2}>
           {isOver ? 'Rest over' : 'Rest'}
         </Text>

@@ -7,6 +7,7 @@ import { SetForm } from '../../workout/SetForm';
 import { ConfirmButton } from '../ConfirmButton';
 import { SaveErrorNotice } from '../SaveErrorNotice';
 import { EntryActions } from './EntryActions';
+import { QuotedTranscript } from './QuotedTranscript';
 
 /** Edits one entry of `preview` in place. A preview's only entry can be confirmed from here. */
 export function EntryEditor({ preview, entryIndex, onBack }) {
@@ -38,7 +39,6 @@ export function EntryEditor({ preview, entryIndex, onBack }) {
   return (
     <Sheet
       title={item.exercise?.name ?? 'Pick exercise'}
-      subtitle={transcript && `“${transcript}”`}
       action={<PickExerciseButton onSelect={({ id }) => pickPreviewExercise(entryIndex, id)} />}
       onDismiss={dismissVoiceSheet}
       footer={
@@ -48,6 +48,7 @@ export function EntryEditor({ preview, entryIndex, onBack }) {
         </>
       }
     >
+      <QuotedTranscript transcript={transcript} align="left" />
       <EntryActions item={item} />
       <SetForm draft={draft} onChange={(changes) => editPreviewEntry(entryIndex, changes)} />
     </Sheet>

@@ -23,7 +23,7 @@ const STATUS_LABELS = {
 // The newest words matter most, so a long transcript loses its beginning.
 const MAX_VISIBLE_WORD_COUNT = 16;
 
-/** The last word is muted, because the recogniser may still revise it. */
+/** The last word is muted, because the recognizer may still revise it. */
 function LiveTranscript() {
   const transcript = useAppState(selectVoiceField, 'liveTranscript');
   if (!transcript) return <SpeechPrompt />;

@@ -9,12 +9,14 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useAsyncAction } from '../../ui/useAsyncAction';
 import { ManualSetSheet } from '../../workout/ManualSetSheet';
 import { BLOCK_MESSAGES } from '../blockMessages';
+import { FinishButtons } from '../FinishButtons';
 import { PhraseExamplesSheet } from '../PhraseExamplesSheet';
+import { QuotedTranscript } from './QuotedTranscript';
+
+const UNTRACKED_MESSAGE = 'Repcall logs barbell and dumbbell lifts. Nothing was saved.';
 
 const MESSAGES = {
   ...BLOCK_MESSAGES,
@@ -27,12 +29,12 @@ const MESSAGES = {
   cardio: {
     icon: 'walk',
     title: "Cardio isn't tracked",
-    message: 'Repcall logs barbell and dumbbell lifts. Nothing was saved.',
+    message: UNTRACKED_MESSAGE,
   },
   bodyweight: {
     icon: 'body',
     title: "Bodyweight isn't tracked",
-    message: 'Repcall logs barbell and dumbbell lifts. Nothing was saved.',
+    message: UNTRACKED_MESSAGE,
   },
   plates: {
     icon: 'barbell',
@@ -42,17 +44,6 @@ const MESSAGES = {
   answer: { icon: 'chatbubble-ellipses', tone: 'accent' },
   finish: { icon: 'flag', tone: 'accent', title: 'Finish workout?' },
 };
-
-function FinishButtons() {
-  const { closeVoiceNotice, confirmSpokenFinish } = useActions();
-  const [finishWorkout, isFinishing] = useAsyncAction(confirmSpokenFinish);
-  return (
-    <ButtonRow>
-      <Button label="Keep going" variant="secondary" onPress={closeVoiceNotice} />
-      <Button label="Finish" onPress={finishWorkout} isLoading={isFinishing} />
-    </ButtonRow>
-  );
-}
 
 function RecoveryButtons({ code }) {
   const { links } = useServices();
@@ -98,18 +89,14 @@ export function NoticeView({ notice: { code, transcript, text } }) {
   const { dismissVoiceSheet } = useActions();
   const { icon, tone = 'warning', title = text, offersExamples } = MESSAGES[code];
   const message = code === 'finish' ? text : MESSAGES[code].message;
-  useAnnouncement(title);
+  useAnnouncement([title, message].filter(Boolean).join('\n'));
 
   return (
     <Sheet
       onDismiss={dismissVoiceSheet}
       footer={code === 'finish' ? <FinishButtons /> : <RecoveryButtons code={code} />}
     >
-      {Boolean(transcript) && (
-        <Text variant="caption" color="muted" align="center" numberOfLines={3}>
-          {`“${transcript}”`}
-        </Text>
-      )}
+      <QuotedTranscript transcript={transcript} />
       <EmptyState icon={icon} tone={tone} title={title} message={message} style={styles.message} />
       {offersExamples && (
         <Button

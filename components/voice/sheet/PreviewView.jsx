@@ -1,18 +1,18 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING, RADII } from '../../../constants/tokens';
+import { RADII, SIZES, SPACING } from '../../../constants/tokens';
 import { useActions, useAppState } from '../../../context/StoreContext';
 import { selectIsHandsFreeOn } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ConfirmButton } from '../ConfirmButton';
 import { SaveErrorNotice } from '../SaveErrorNotice';
 import { EntryEditor } from './EntryEditor';
 import { EntryRow } from './EntryRow';
+import { QuotedTranscript } from './QuotedTranscript';
 import { SingleEntry } from './SingleEntry';
 import { usePickExercise } from './usePickExercise';
 
@@ -76,11 +76,7 @@ export const PreviewView = memo(function PreviewView({ preview }) {
 
   return (
     <Sheet onDismiss={dismissVoiceSheet} footer={footer}>
-      {Boolean(transcript) && (
-        <Text variant="caption" color="muted" align="center" numberOfLines={4}>
-          {`“${transcript}”`}
-        </Text>
-      )}
+      <QuotedTranscript transcript={transcript} />
       {items.length === 1 ? (
         <SingleEntry
           item={items[0]}

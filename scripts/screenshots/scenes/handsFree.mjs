@@ -44,6 +44,13 @@ export const SCENES = [
   createIntroductionScene('introduction-android', 'android14'),
   createIntroductionScene('unsupported', 'android12'),
   createScene('first-set', { seed: null }),
+  createScene('first-set-routine', {
+    seed: async ({ actions }, { getExerciseId }) => {
+      const items = [{ exerciseId: getExerciseId('Bench Press'), targetSets: 4, targetReps: 5 }];
+      const routineId = await actions.saveRoutine({ name: 'Push A', items });
+      await actions.startWorkout({ routineId });
+    },
+  }),
   createScene('resting', {}),
   createScene('rest-over', {
     finish: (page) => page.evaluate('repcallPreview.services.clock.controls.offsetMs = 125000'),
@@ -58,6 +65,7 @@ export const SCENES = [
     transcripts: ['incline dumbbell press three sets of twelve at 102.5 kilos'],
   }),
   createScene('pending-several', { transcripts: ['230 for 5 then 205 for 10'] }),
+  createScene('correction', { transcripts: ['make that seven'] }),
   createScene('question', { transcripts: ['squat 275 pounds'] }),
   createScene('not-saved', {
     transcripts: ['230 for 5'],
@@ -87,5 +95,5 @@ export const SCENES = [
       await waitForText(page, 'Repcall can’t hear you');
     },
   }),
-  createScene('minimized', { finish: (page) => press(page, 'Minimise') }),
+  createScene('minimized', { finish: (page) => press(page, 'Minimize') }),
 ];

@@ -60,6 +60,10 @@ export const SCENES = [
   }),
   createScene('several-entries', { transcript: SEVERAL_SETS }),
   createScene('edit', { transcript: BENCH_PRESS, finish: (page) => press(page, 'Edit') }),
+  createScene('edit-one-of-several', {
+    transcript: SEVERAL_SETS,
+    finish: (page) => press(page, 'Edit'),
+  }),
   createScene('correction', { transcript: 'make that seven' }),
   createScene('save-failed', {
     transcript: BENCH_PRESS,
