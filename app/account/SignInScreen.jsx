@@ -17,6 +17,7 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
 import { selectAccountUser, selectIsAccountAvailable } from '../../store/account/accountSelectors';
@@ -24,12 +25,12 @@ import { selectAccountUser, selectIsAccountAvailable } from '../../store/account
 const STEPS = {
   password: {
     title: 'Sign in',
-    getMessage: () => 'Back up your log, sync your devices and restore Premium.',
+    getMessage: () => 'Back up your log, sync your devices and restore\u00a0Premium.',
     Form: PasswordStep,
   },
   createAccount: {
     title: 'Create account',
-    getMessage: () => 'One account for all your devices. We’ll e-mail you a link to verify it.',
+    getMessage: () => 'One account for all your devices. We’ll email you a link to verify it.',
     Form: CreateAccountStep,
     previousStep: 'password',
   },
@@ -41,13 +42,13 @@ const STEPS = {
   },
   enterCode: {
     title: 'Enter your code',
-    getMessage: (email) => `We sent it to ${email}. It works for 10 minutes.`,
+    getMessage: (email) => `We sent it to ${email}. It works for 10\u00a0minutes.`,
     Form: CodeForm,
     previousStep: 'requestCode',
   },
   reset: {
     title: 'Reset password',
-    getMessage: () => 'We’ll e-mail you a link to choose a new one.',
+    getMessage: () => 'We’ll email you a link to choose a new one.',
     Form: ResetStep,
     previousStep: 'password',
   },
@@ -71,6 +72,8 @@ export function SignInScreen({ navigation }) {
 
   const goBack = () => (previousStep ? setStep(previousStep) : navigation.goBack());
   usePreviousStep(Boolean(previousStep), goBack);
+  // A step replaces the content without a navigation, so a screen reader would say nothing.
+  useAnnouncement(isAvailable ? title : null);
 
   useEffect(() => {
     if (shouldClose) navigation.goBack();
@@ -85,11 +88,16 @@ export function SignInScreen({ navigation }) {
   }
 
   const createButton = step === 'password' && (
-    <Button label="Create account" variant="text" onPress={() => setStep('createAccount')} />
+    <Button
+      label="Create account"
+      variant="text"
+      onPress={() => setStep('createAccount')}
+      style={styles.createButton}
+    />
   );
 
   return (
-    <Screen header={<ScreenHeader onBack={goBack} actions={createButton} />}>
+    <Screen header={<ScreenHeader onBack={goBack} actions={createButton} />} contentKey={step}>
       <View>
         <ScreenHeader overline={overline} title={title} />
         <Text color="muted" style={styles.message}>
@@ -102,5 +110,6 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  createButton: { paddingHorizontal: SPACING.xs },
   message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
 });

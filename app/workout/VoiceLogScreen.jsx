@@ -1,5 +1,5 @@
+import { EmptyVoiceLog } from '../../components/history/EmptyVoiceLog';
 import { VoiceLogList } from '../../components/history/VoiceLogList';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { FREE_HISTORY_DAY_COUNT } from '../../constants/premium';
@@ -27,13 +27,7 @@ export function VoiceLogScreen({ navigation }) {
       {isEmpty ? (
         <>
           {title}
-          <EmptyState
-            icon="chatbubble-ellipses-outline"
-            title="Nothing said yet"
-            message="Log a set by voice, and what Repcall heard shows up here. It keeps the words, never the audio."
-            actionLabel="Go to Today"
-            onAction={() => navigation.popTo('Tabs', { screen: 'Today' })}
-          />
+          <EmptyVoiceLog title="Nothing said yet" />
         </>
       ) : (
         <VoiceLogList header={title} lockedCount={lockedCount} />

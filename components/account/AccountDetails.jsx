@@ -7,19 +7,33 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { formatLastSync } from './describeSyncStatus';
+import { describeSyncStatus, formatLastSync } from './describeSyncStatus';
 import { SyncStatusCard } from './SyncStatusCard';
 import { VerifyEmailNotice } from './VerifyEmailNotice';
+
+function SyncDetails({ summary: { lastSyncedAt, pendingCount } }) {
+  const today = useAppState(selectToday);
+
+  return (
+    <ListGroup label="Sync" footer="Includes exercises, routines and the voice log.">
+      <ListRow icon="time-outline" title="Last sync" value={formatLastSync(lastSyncedAt, today)} />
+      <ListRow
+        icon="cloud-upload-outline"
+        title="Pending"
+        value={pendingCount > 0 ? formatCount(pendingCount, 'change') : 'None'}
+      />
+    </ListGroup>
+  );
+}
 
 export function AccountDetails({ user }) {
   const actions = useActions();
   const { openSheet, showDialog } = useOverlay();
   const summary = useAppState(selectSyncSummary);
-  const today = useAppState(selectToday);
   const [signOut] = useAsyncAction(actions.signOut, 'Couldn’t sign out. Try again.');
-  const pendingText = formatCount(summary.pendingCount, 'change');
 
   function confirmSignOut() {
+    const pendingText = formatCount(summary.pendingCount, 'change');
     const hasUnsyncedChanges = summary.pendingCount > 0 && summary.lastSyncedAt !== null;
     const reminder = hasUnsyncedChanges ? ` ${pendingText} will sync when you sign back in.` : '';
     showDialog({
@@ -33,21 +47,10 @@ export function AccountDetails({ user }) {
   return (
     <>
       <SyncStatusCard summary={summary} />
-      <ListGroup label="Sync" footer="Workouts, exercises, routines and voice logs all sync.">
-        <ListRow
-          icon="time-outline"
-          title="Last sync"
-          value={formatLastSync(summary.lastSyncedAt, today)}
-        />
-        <ListRow
-          icon="cloud-upload-outline"
-          title="Pending"
-          value={summary.pendingCount > 0 ? pendingText : 'None'}
-        />
-      </ListGroup>
       {!user.isEmailVerified && <VerifyEmailNotice />}
+      {!describeSyncStatus(summary).isLocked && <SyncDetails summary={summary} />}
       <ListGroup label="Sign-in">
-        <ListRow icon="mail-outline" title="E-mail" subtitle={user.email} />
+        <ListRow icon="mail-outline" title="Email" subtitle={user.email} />
         <ListRow
           icon="log-out-outline"
           title="Sign out"

@@ -11,7 +11,7 @@ const PASSWORD_REPLACED_DIALOG = {
   icon: 'key',
   title: 'Your old password was removed',
   message:
-    'This address wasn’t verified yet, so we also signed out its other devices. Sign in with a code from now on, or set a new password with “Forgot password?”.',
+    'This address wasn’t verified yet, so we also signed out its other devices. Sign in with a code from now on, or reset your password.',
   cancelLabel: 'OK',
 };
 

@@ -23,9 +23,8 @@ const SIGN_IN_SUBTITLES = {
 function SyncRow({ summary }) {
   const navigation = useNavigation();
   const today = useAppState(selectToday);
-  const { icon, tone, title, message, action } = describeSyncStatus(summary);
+  const { icon, tone, title, message, isLocked } = describeSyncStatus(summary);
   const { status, progress, pendingCount, lastSyncedAt } = summary;
-  const isLocked = action === 'subscribe' && lastSyncedAt === null;
   const figures = `${formatNumber(pendingCount)} pending · Last sync: ${formatLastSync(lastSyncedAt, today)}`;
 
   let subtitle = figures;

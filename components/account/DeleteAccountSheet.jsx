@@ -54,11 +54,7 @@ export function DeleteAccountSheet({ email, onClose }) {
       <ListGroup variant="inset">
         <SwitchRow
           title="Also wipe this device"
-          subtitle={
-            shouldWipe
-              ? 'Every workout, routine and voice log here is erased.'
-              : 'Your workouts stay on this phone.'
-          }
+          subtitle="Erases your log from this phone too. Otherwise it stays here."
           value={shouldWipe}
           disabled={request.isPending}
           onChange={setShouldWipe}

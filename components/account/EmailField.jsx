@@ -3,7 +3,7 @@ import { TextField } from '../ui/TextField';
 export function EmailField({ request, email, onChangeEmail, ...props }) {
   return (
     <TextField
-      label="E-mail"
+      label="Email"
       placeholder="name@example.com"
       value={email}
       onChangeText={request.bindField('email', onChangeEmail)}

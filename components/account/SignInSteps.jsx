@@ -2,6 +2,7 @@
 import { useActions } from '../../context/StoreContext';
 import { useLegalDocuments } from '../premium/useLegalDocuments';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { showErrorToast, showToast } from '../ui/toast';
 import { EmailForm } from './EmailForm';
 import { OrDivider } from './OrDivider';
@@ -15,7 +16,7 @@ export function PasswordStep({ onChangeStep, ...emailProps }) {
       <Button label="Forgot password?" variant="text" onPress={() => onChangeStep('reset')} />
       <OrDivider />
       <Button
-        label="E-mail me a code instead"
+        label="Email me a code instead"
         icon="mail-outline"
         variant="secondary"
         onPress={() => onChangeStep('requestCode')}
@@ -31,7 +32,7 @@ export function CreateAccountStep({ email, onChangeEmail }) {
   async function createAccount(...credentials) {
     const wasEmailSent = await actions.createAccount(...credentials);
     if (wasEmailSent) showToast('Account created. Check your inbox to verify it.');
-    else showErrorToast('Account created, but the verification e-mail didn’t go out.');
+    else showErrorToast('Account created, but the verification email didn’t go out.');
   }
 
   return (
@@ -71,5 +72,16 @@ export function ResetStep({ onChangeStep, ...emailProps }) {
 }
 
 export function ResetSentStep({ onChangeStep }) {
-  return <Button label="Back to sign in" onPress={() => onChangeStep('password')} />;
+  return (
+    <>
+      <Notice
+        icon="mail"
+        title="Don’t see it?"
+        message="Look in your spam folder, or check the address and send it again."
+        actionLabel="Send it again"
+        onAction={() => onChangeStep('reset')}
+      />
+      <Button label="Back to sign in" onPress={() => onChangeStep('password')} />
+    </>
+  );
 }

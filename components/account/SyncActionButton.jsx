@@ -30,7 +30,7 @@ export function SyncActionButton({ action, isSyncing }) {
       onPress: () => verifyEntitlement(),
     },
     subscribe: {
-      label: 'See Premium plans',
+      label: 'See Premium',
       onPress: () => navigation.navigate('Paywall', { feature: 'sync' }),
     },
     choose: { label: 'Merge or replace', onPress: () => openSheet(OwnershipSheet) },

@@ -13,7 +13,7 @@ export function VerifyEmailNotice() {
   return (
     <Notice
       icon="mail"
-      title="Verify your e-mail"
+      title="Verify your email"
       message="Open the link we sent you to confirm that this address is yours."
       actionLabel={isPending ? 'Sending…' : 'Send the link again'}
       onAction={() => resendLink()}

@@ -3,21 +3,21 @@ import { formatDuration } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 
 const MESSAGES = {
-  invalidEmail: 'Enter an e-mail address like name@example.com.',
+  invalidEmail: 'Enter an email address like name@example.com.',
   passwordMissing: 'Enter your password.',
   weakPassword: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   codeIncomplete: `Enter all ${SIGN_IN_CODE_LENGTH} digits.`,
   invalidInput: 'That wasn’t accepted. Check what you typed and try again.',
-  invalidCredentials: 'That e-mail and password don’t match. Try again, or get a code by e-mail.',
+  invalidCredentials: 'That email and password don’t match. Try again, or get a code by email.',
   emailInUse: 'This address already has an account. Sign in instead.',
   accountDisabled: 'This account has been disabled.',
   rateLimited: 'Too many tries. Wait a few minutes and try again.',
   codeExpired: 'That code no longer works. Send a new one.',
-  mailFailed: 'We couldn’t send the e-mail. Check the address and try again.',
+  mailFailed: 'We couldn’t send the email. Check the address and try again.',
   signedOut: 'Your sign-in has expired. Sign in again to continue.',
   storeUnavailable: 'The store didn’t confirm your subscription. Try again in a few minutes.',
   unreachable: 'Accounts are unavailable right now. Try again later. Logging still works.',
-  offline: 'You’re offline. Connect to the internet and try again.',
+  offline: 'You’re offline. Reconnect and try again.',
   writeFailed: 'Your phone is out of space. Free some up and try again.',
 };
 

@@ -29,17 +29,21 @@ function describePause({ proofErrorCode, lastSyncedAt }) {
     title: 'Sync needs Premium',
     message: 'Back up your log and keep it the same on all your devices.',
     action: 'subscribe',
+    isLocked: true,
   };
 }
 
 function describeProgress({ progress }) {
-  const syncing = { icon: 'sync', tone: 'accent', action: 'sync' };
-  if (!progress) return { ...syncing, title: 'Syncing…', message: 'Checking for changes.' };
+  const syncing = { icon: 'sync', tone: 'accent' };
+  if (!progress) {
+    return { ...syncing, title: 'Syncing…', message: 'Checking for changes.', action: 'sync' };
+  }
   const { direction, doneCount, totalCount } = progress;
   return {
     ...syncing,
     title: direction === 'upload' ? 'Backing up your log…' : 'Downloading your log…',
     message: `${formatNumber(doneCount)} of ${formatCount(totalCount, 'item')}. You can keep logging.`,
+    action: null,
   };
 }
 
@@ -100,8 +104,9 @@ const DESCRIBERS = {
 };
 
 /**
- * Returns `{ icon, tone, title, message, action }` for the sync summary of a signed-in lifter.
- * `action` is 'sync', 'verify', 'subscribe', 'choose' or null.
+ * Returns `{ icon, tone, title, message, action, isLocked }` for the sync summary of a signed-in
+ * lifter. `action` is 'sync', 'verify', 'subscribe', 'choose' or null. `isLocked` is true for a free
+ * account that has never synced.
  */
 export function describeSyncStatus(summary) {
   return DESCRIBERS[summary.status](summary);

@@ -13,7 +13,7 @@ import { PeriodPager } from './PeriodPager';
 
 const MONDAY_INDEX = 1;
 const DAY_CIRCLE_SIZE = 38;
-// The library reads its theme only once, so the parts below apply the app's colours themselves.
+// The library reads its theme only once, so the parts below apply the app's colors themselves.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function addCalendarMonths(month, monthCount) {

@@ -4,14 +4,14 @@ import { SPACING } from '../../constants/tokens';
 import { formatCount } from '../../utils/formatNumber';
 import { LockedRow } from '../premium/LockedRow';
 
-/** Stands in for the `count` items that the free tier hides, if any. `itemName` is singular. */
-export function OlderItemsRow({ count, itemName }) {
+/** Stands in for the `count` items that the free tier hides, if any. */
+export function OlderItemsRow({ count, singular, plural }) {
   if (count === 0) return null;
 
   return (
     <LockedRow
       feature="history"
-      title={formatCount(count, `older ${itemName}`)}
+      title={formatCount(count, singular, plural)}
       subtitle={`Still saved. See ${count === 1 ? 'it' : 'them'} with Premium.`}
       style={styles.row}
     />

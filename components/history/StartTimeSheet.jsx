@@ -24,10 +24,10 @@ const PERIOD_OPTIONS = [
 const ERROR_MESSAGES = {
   invalidHour: 'Enter an hour from 1 to 12.',
   invalidMinute: 'Enter minutes from 00 to 59.',
-  futureTime: 'That’s still to come. Pick an earlier time.',
+  futureTime: 'That’s in the future. Pick an earlier time.',
 };
 
-const FREE_TIER_HINT = `Going back more than ${FREE_HISTORY_DAY_COUNT} days needs Premium.`;
+const FREE_TIER_HINT = `Older than ${FREE_HISTORY_DAY_COUNT} days needs Premium.`;
 
 function TimeField(props) {
   return (

@@ -80,10 +80,13 @@ const styles = StyleSheet.create({
   time: { flexGrow: 1 },
   body: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    // The button moves below a text that needs the full width.
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  texts: { flex: 1, alignSelf: 'center', gap: SPACING.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

@@ -5,8 +5,8 @@ import { useAppState } from '../../context/StoreContext';
 import { selectVoiceLogPage } from '../../store/history/voiceLogSelectors';
 import { selectToday } from '../../store/workouts/workoutSelectors';
 import { formatDay, formatRelativeDay } from '../../utils/formatDate';
-import { EmptyState } from '../ui/EmptyState';
 import { SectionLabel } from '../ui/SectionLabel';
+import { EmptyVoiceLog } from './EmptyVoiceLog';
 import { OlderItemsRow } from './OlderItemsRow';
 import { PagedList } from './PagedList';
 import { VoiceLogCard } from './VoiceLogCard';
@@ -41,14 +41,8 @@ export function VoiceLogList({ header, lockedCount }) {
       pageSize={PAGE_SIZE}
       renderRow={renderRow}
       header={header}
-      emptyState={
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          title="Nothing said lately"
-          message="Say a set and it will show up here."
-        />
-      }
-      footer={<OlderItemsRow count={lockedCount} itemName="voice log" />}
+      emptyState={<EmptyVoiceLog title="Nothing said lately" />}
+      footer={<OlderItemsRow count={lockedCount} singular="older entry" plural="older entries" />}
       loadingMessage="Loading older entries…"
     />
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
@@ -17,6 +17,8 @@ import { Text } from '../ui/Text';
 import { ExerciseSummaryRow } from '../workout/ExerciseSummaryRow';
 
 const MAX_EXERCISE_ROW_COUNT = 5;
+// Below this width, the facts fit on one line only without the last, which is the set count.
+const MIN_WIDTH_FOR_ALL_FACTS = 360;
 
 function listFacts(workoutLog, unit, isActive) {
   const durationMs = isActive ? null : getWorkoutDuration(workoutLog);
@@ -35,6 +37,8 @@ export const WorkoutCard = memo(function WorkoutCard({ workoutLog, isActive = fa
   const unit = useAppState(selectUnit);
   const { workout, exerciseLogs, recordCount } = workoutLog;
   const facts = listFacts(workoutLog, unit, isActive);
+  const { width } = useWindowDimensions();
+  const visibleFacts = width < MIN_WIDTH_FOR_ALL_FACTS ? facts.slice(0, -1) : facts;
   const records = recordCount > 0 ? [formatCount(recordCount, 'personal record')] : [];
   const remainingCount = exerciseLogs.length - MAX_EXERCISE_ROW_COUNT;
 
@@ -57,7 +61,7 @@ export const WorkoutCard = memo(function WorkoutCard({ workoutLog, isActive = fa
           {recordCount > 0 && <Pill icon="trophy" label={formatCount(recordCount, 'PR')} />}
         </View>
         <Text variant="caption" color="muted">
-          {facts.map(preventLineBreaks).join(' · ')}
+          {visibleFacts.map(preventLineBreaks).join(' · ')}
         </Text>
       </View>
       <View style={styles.exercises}>

@@ -9,8 +9,8 @@ import {
 } from '../../store/workouts/workoutSelectors';
 import { formatDay } from '../../utils/formatDate';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { showErrorToast } from '../ui/toast';
@@ -19,12 +19,14 @@ import { ManualSetSheet } from '../workout/ManualSetSheet';
 import { NewRecordsCard } from '../workout/NewRecordsCard';
 import { WorkoutExerciseList } from '../workout/WorkoutExerciseList';
 import { WorkoutStats } from '../workout/WorkoutStats';
+import { useOpenToday } from './useOpenToday';
 import { WorkoutActions } from './WorkoutActions';
 import { WorkoutNoteRow } from './WorkoutNoteRow';
 import { WorkoutStartRow } from './WorkoutStartRow';
 
 export function WorkoutDetail({ workoutLog }) {
   const navigation = useNavigation();
+  const openToday = useOpenToday();
   const { openSheet } = useOverlay();
   const { resumeWorkout } = useActions();
   const title = useAppState(selectWorkoutTitle, workoutLog);
@@ -33,7 +35,6 @@ export function WorkoutDetail({ workoutLog }) {
   const { workout, day, sets } = workoutLog;
   const hasSets = sets.length > 0;
 
-  const openToday = () => navigation.popTo('Tabs', { screen: 'Today' });
   const addSet = () => openSheet(ManualSetSheet, { workoutId: workout.id });
   const [resumeAndOpenToday] = useAsyncAction(async () => {
     if (await resumeWorkout()) openToday();
@@ -63,17 +64,21 @@ export function WorkoutDetail({ workoutLog }) {
       />
       {hasSets && <WorkoutStats workoutLog={workoutLog} />}
       {workoutLog.recordCount > 0 && <NewRecordsCard workoutLog={workoutLog} />}
-      <ListGroup>
-        {/* Moving a workout finishes it, so one in progress keeps its start. */}
-        {!isActive && <WorkoutStartRow workoutLog={workoutLog} />}
-        <WorkoutNoteRow workout={workout} />
-      </ListGroup>
       <WorkoutExerciseList workoutId={workout.id} />
       {hasSets ? (
         <Button variant="secondary" icon="add" label="Add set" onPress={addSet} />
       ) : (
-        <Notice title="No sets yet" message="This workout shows in History once it has a set." />
+        <EmptyState
+          icon="barbell-outline"
+          title="No sets yet"
+          message="This workout shows in History once it has a set."
+        />
       )}
+      <ListGroup label="Details">
+        {/* Moving a workout finishes it, so one in progress keeps its start. */}
+        {!isActive && <WorkoutStartRow workoutLog={workoutLog} />}
+        <WorkoutNoteRow workout={workout} />
+      </ListGroup>
     </Screen>
   );
 }

@@ -82,7 +82,7 @@ export function WorkoutList() {
         </>
       }
       emptyState={<NoRecentWorkouts />}
-      footer={<OlderItemsRow count={lockedCount} itemName="workout" />}
+      footer={<OlderItemsRow count={lockedCount} singular="older workout" />}
       loadingMessage="Loading older workouts…"
     />
   );

@@ -31,7 +31,7 @@ function createCodeMail(email, code) {
     text: [
       `Enter this code in Repcall to sign in: ${code}`,
       `It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
-      "If you didn't ask for it, you can ignore this e-mail.",
+      "If you didn't ask for it, you can ignore this email.",
     ].join('\n\n'),
   };
 }

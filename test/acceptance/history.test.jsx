@@ -155,7 +155,7 @@ describe('adding a past workout', () => {
     await openForm();
     await selectOption('Friday, January 15');
     await press('Add workout');
-    expect(screen.getByText('That’s still to come. Pick an earlier time.')).toBeOnTheScreen();
+    expect(screen.getByText('That’s in the future. Pick an earlier time.')).toBeOnTheScreen();
   });
 
   test('offers no day after today', async () => {

@@ -8,8 +8,8 @@ import { FIRST_LOGIN } from '../support/syncDevices';
 const NEW_LOGIN = { email: 'new@example.com', password: 'new-password' };
 
 async function requestCode(email) {
-  await press('E-mail me a code instead');
-  fillField('E-mail', email);
+  await press('Email me a code instead');
+  fillField('Email', email);
   await press('Send code');
 }
 
@@ -46,7 +46,7 @@ describe('password', () => {
     const interceptor = jest.fn();
     services.cloud.controls.setInterceptor(interceptor);
     await submitLogin({ email: 'lifter', password: 'password' });
-    expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Enter an email address/)).toBeOnTheScreen();
     expect(interceptor).not.toHaveBeenCalled();
   });
 
@@ -97,7 +97,7 @@ describe('password', () => {
 
   test('a reset link is mailed to the typed address', async () => {
     const { server } = await renderSignIn();
-    fillField('E-mail', FIRST_LOGIN.email);
+    fillField('Email', FIRST_LOGIN.email);
     await press('Forgot password?');
     await press('Send reset link');
     expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('password', () => {
 });
 
 describe('new account', () => {
-  test('gets a verification e-mail', async () => {
+  test('gets a verification email', async () => {
     const { server } = await renderSignIn();
     await press('Create account');
     await submitLogin(NEW_LOGIN, 'Create account');
@@ -124,7 +124,7 @@ describe('new account', () => {
   });
 });
 
-describe('e-mailed code', () => {
+describe('emailed code', () => {
   test('signs in at the sixth digit', async () => {
     const { server } = await renderSignIn();
     await requestCode(NEW_LOGIN.email);

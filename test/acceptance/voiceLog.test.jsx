@@ -89,7 +89,7 @@ describe('an entry that is 15 days old', () => {
   test('is behind a locked row on the free tier', async () => {
     await reopenAfter15Days(await renderApp({ seed: logByVoice }));
     expect(screen.queryByText(`“${TRANSCRIPT}”`)).toBeNull();
-    await press(/1 older voice log/);
+    await press(/1 older entry/);
     expect(await screen.findByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
   });
 

@@ -24,7 +24,7 @@ export function fillField(label, text) {
 }
 
 export async function submitLogin({ email, password }, buttonName = 'Sign in') {
-  fillField('E-mail', email);
+  fillField('Email', email);
   fillField('Password', password);
   await press(buttonName);
 }

@@ -43,15 +43,15 @@ async function openSignIn(page, loginOptions) {
 }
 
 async function submitPassword(page, { email = EMAIL, password = PASSWORD } = {}) {
-  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
   await press(page, 'Sign in');
 }
 
 async function requestCode(page, loginOptions) {
   await openSignIn(page, loginOptions);
-  await press(page, 'E-mail me a code instead');
-  await fillField(page, 'E-mail', EMAIL);
+  await press(page, 'Email me a code instead');
+  await fillField(page, 'Email', EMAIL);
   await press(page, 'Send code');
 }
 
@@ -113,7 +113,11 @@ export const SCENES = [
     'Still working',
   ]),
   defineScene('sign-in-create', [openSignIn, pressStep('Create account')]),
-  defineScene('sign-in-request-code', [openSignIn, pressStep('E-mail me a code instead')]),
+  defineScene('sign-in-request-code', [openSignIn, pressStep('Email me a code instead')]),
+  defineScene('sign-in-enter-code', [
+    requestCode,
+    (page) => fillField(page, '6-digit code', '482'),
+  ]),
   defineScene('sign-in-wrong-code', [
     requestCode,
     (page) => fillField(page, '6-digit code', '111111'),
@@ -126,10 +130,11 @@ export const SCENES = [
       fillField(page, '6-digit code', await page.evaluate('cloudServer.accounts.mails[0].code')),
     'password was removed',
   ]),
+  defineScene('sign-in-reset', [openSignIn, pressStep('Forgot password?')]),
   defineScene('sign-in-reset-sent', [
     openSignIn,
     pressStep('Forgot password?'),
-    (page) => fillField(page, 'E-mail', EMAIL),
+    (page) => fillField(page, 'Email', EMAIL),
     pressStep('Send reset link'),
     'Check your inbox',
   ]),
@@ -145,6 +150,9 @@ export const SCENES = [
   ]),
   defineHistoryScene('account-settings-failed', [
     (page) => showSettings(page, 'Couldn’t sync', FAILED_UPLOAD),
+  ]),
+  defineHistoryScene('account-settings-free', [
+    (page) => showSettings(page, 'Sync needs Premium', { loginOptions: {} }),
   ]),
   defineHistoryScene('account-synced', [showSyncedAccount]),
   defineHistoryScene('account-progress', [(page) => showAccount(page, /^400 of/, STALLED_UPLOAD)]),

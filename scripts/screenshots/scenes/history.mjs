@@ -172,6 +172,16 @@ export const SCENES = [
     run: pressAfter(openFirstWorkout, /^.?\s*Note/),
   },
   {
+    name: 'workout-detail-date',
+    seed: seedOneWorkout,
+    run: pressAfter(openFirstWorkout, /Date and time/),
+  },
+  {
+    name: 'workout-detail-in-progress',
+    seed: seedVoiceLogs,
+    run: pressAfter(openVoiceLog, /^Options for/, 'Open workout'),
+  },
+  {
     name: 'workout-detail-deleted',
     history: 'month',
     run: pressAfter(openFirstWorkout, 'Workout options', 'Delete workout'),
