@@ -2,10 +2,29 @@ import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, THEMES } from '../constants/tokens';
+import { SPACING } from '../constants/tokens';
 import { EmptyState } from './ui/EmptyState';
+import { ThemeProvider, useTheme } from '../context/ThemeContext';
 
-/** Works outside every provider: without a ThemeProvider the kit uses the dark theme. */
+function ErrorScreen({ onReload }) {
+  const { colors, isDark } = useTheme();
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title="Something went wrong"
+        message="Every set you logged is still saved on this phone. Reload to continue."
+        actionLabel="Reload"
+        onAction={onReload}
+      />
+    </View>
+  );
+}
+
+/** Sits outside the store, so its screen follows the system theme and not the theme setting. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -20,21 +39,13 @@ export class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <View style={styles.screen}>
-        <StatusBar style="light" />
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title="Something went wrong"
-          message="Every set you logged is saved on this phone."
-          actionLabel="Reload"
-          onAction={() => this.setState({ hasError: false })}
-        />
-      </View>
+      <ThemeProvider>
+        <ErrorScreen onReload={() => this.setState({ hasError: false })} />
+      </ThemeProvider>
     );
   }
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: SPACING.lg, backgroundColor: THEMES.dark.colors.background },
+  screen: { flex: 1, padding: SPACING.lg },
 });

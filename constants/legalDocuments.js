@@ -62,7 +62,7 @@ const TERMS_SECTIONS = [
     ],
   },
   {
-    heading: 'Cancelling and refunds',
+    heading: 'Canceling and refunds',
     paragraphs: [
       'Cancel in your store account’s subscription settings. Premium then lasts to the end of the period you paid for. Deleting the app or your Repcall account doesn’t cancel it. Refunds follow the store’s policy.',
       'When Premium ends, nothing is deleted. Workouts older than 14 days are hidden, and the other Premium features pause until you subscribe again.',

@@ -11,7 +11,8 @@ export function LegalScreen({ navigation, route }) {
   const { title, sections } = LEGAL_DOCUMENTS[route.params.document];
 
   return (
-    <Screen header={<ScreenHeader overline="Repcall" title={title} onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader compactTitle={title} onBack={navigation.goBack} />}>
+      <ScreenHeader overline="Repcall" title={title} />
       {sections.map(({ heading, paragraphs }) => (
         <Card key={heading} style={styles.section}>
           <Text role="heading" variant="headline">

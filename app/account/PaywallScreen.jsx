@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BenefitList } from '../../components/premium/BenefitList';
@@ -29,12 +29,25 @@ export function PaywallScreen({ navigation, route }) {
   const openLegalDocument = useLegalDocuments();
   const [chosenPlan, setChosenPlan] = useState(null);
   const { height, fontScale } = useWindowDimensions();
+  const scrollRef = useRef(null);
+  const plansOffsetRef = useRef(0);
   usePaywallExit();
 
   const feature = route.params?.feature;
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const offer = plans?.find(({ plan }) => plan === chosenPlan) ?? plans?.[0];
   const isBlocked = BLOCKING_OUTCOMES.includes(outcome);
+  const arePlansShown = !errorCode && !isBlocked;
+
+  function storePlansOffset({ nativeEvent }) {
+    plansOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  // A notice in the footer shortens the scroll view, which would hide the last plans.
+  function revealPlans() {
+    if (outcome && arePlansShown)
+      scrollRef.current?.scrollTo({ y: plansOffsetRef.current, animated: false });
+  }
 
   function getMainButtonProps() {
     if (isBlocked) {
@@ -79,16 +92,20 @@ export function PaywallScreen({ navigation, route }) {
         <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
       }
       footer={footer}
+      scrollRef={scrollRef}
+      scrollProps={{ onLayout: revealPlans }}
     >
       <PaywallHeadline feature={feature} />
       {!isCompact && <BenefitList feature={feature} />}
-      {!errorCode && !isBlocked && (
-        <PlanPicker
-          offers={plans}
-          selectedPlan={offer?.plan}
-          disabled={operation !== null}
-          onChange={setChosenPlan}
-        />
+      {arePlansShown && (
+        <View onLayout={storePlansOffset}>
+          <PlanPicker
+            offers={plans}
+            selectedPlan={offer?.plan}
+            disabled={operation !== null}
+            onChange={setChosenPlan}
+          />
+        </View>
       )}
       {isCompact && <BenefitList feature={feature} />}
     </Screen>
@@ -96,7 +113,7 @@ export function PaywallScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  close: { alignSelf: 'flex-end', marginTop: SPACING.sm, marginBottom: -SPACING.sm },
+  close: { alignSelf: 'flex-end', marginTop: SPACING.sm },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,7 +54,13 @@ export function ExerciseDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader onBack={navigation.goBack} actions={editButton} />}
+      header={
+        <ScreenHeader
+          compactTitle={exercise.name}
+          onBack={navigation.goBack}
+          actions={editButton}
+        />
+      }
       isScrollable={false}
     >
       {isHistoryLoaded ? (

@@ -29,19 +29,22 @@ export function ExerciseFormScreen({ navigation, route }) {
 
   const [deleteExercise] = useAsyncAction(async () => {
     await actions.deleteExercise(exerciseId);
-    showUndoToast('Exercise deleted. Its sets are kept', () => actions.restoreExercise(exerciseId));
+    showUndoToast('Exercise deleted. Its sets are kept.', () =>
+      actions.restoreExercise(exerciseId),
+    );
     closeScreen(EXERCISE_SCREEN_COUNT);
   });
 
+  const title = exercise ? 'Edit exercise' : 'New exercise';
   const saveLabel = exercise?.deleted ? 'Restore exercise' : 'Save exercise';
   return (
     <Screen
-      header={<ScreenHeader onBack={navigation.goBack} />}
-      footer={<Button label={saveLabel} isLoading={form.isSaving} onPress={form.submit} />}
+      header={<ScreenHeader compactTitle={title} onBack={navigation.goBack} />}
+      footer={<Button label={saveLabel} isLoading={form.isSaving} onPress={form.submitDraft} />}
     >
       <ScreenHeader
         overline={exercise?.isCustom === false ? 'Built-in exercise' : 'Your own exercise'}
-        title={exercise ? 'Edit exercise' : 'New exercise'}
+        title={title}
       />
       <ExerciseFields form={form} />
       {exercise && !exercise.deleted && (

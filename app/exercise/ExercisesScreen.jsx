@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExerciseLibraryRow } from '../../components/exercise/ExerciseLibraryRow';
 import { MuscleGroupFilter } from '../../components/exercise/MuscleGroupFilter';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen, useListContentStyle } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -16,6 +15,7 @@ import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
 import { selectExerciseRows } from '../../store/exercises/exerciseListSelectors';
 import { selectExercises } from '../../store/exercises/exerciseSelectors';
+import { NoExerciseMatch } from '../../components/exercise/NoExerciseMatch';
 
 function renderRow({ item }) {
   if (!item.exercise) return <SectionLabel label={item.label} />;
@@ -62,15 +62,7 @@ export function ExercisesScreen({ navigation }) {
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={useListContentStyle()}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title="No match"
-            message="Try another name or muscle group, or add it as your own exercise."
-            actionLabel="Create exercise"
-            onAction={openForm}
-          />
-        }
+        ListEmptyComponent={<NoExerciseMatch onCreate={openForm} />}
       />
     </Screen>
   );

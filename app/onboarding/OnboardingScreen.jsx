@@ -29,7 +29,9 @@ export function OnboardingScreen() {
 
   const header = (
     <View style={styles.header}>
-      {isPermissionStep && <IconButton icon="chevron-back" label="Back" onPress={showUnitStep} />}
+      {isPermissionStep && (
+        <IconButton icon="chevron-back" label="Back" onPress={showUnitStep} style={styles.back} />
+      )}
       <StepDots stepCount={2} stepIndex={isPermissionStep ? 1 : 0} />
     </View>
   );
@@ -58,11 +60,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
+    justifyContent: 'center',
     height: SIZES.touchTarget,
     marginTop: SPACING.md,
-    paddingHorizontal: SPACING.sm,
   },
+  back: { position: 'absolute', left: 0 },
   content: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
   button: { marginHorizontal: SPACING.sm },
 });

@@ -19,6 +19,8 @@ import { SPACING } from '../../constants/tokens';
 import { useActions } from '../../context/StoreContext';
 import { areDraftsEqual, findInvalidDraftFields } from '../../domain/routines/routineDraft';
 import { formatRoutineSize } from '../../domain/routines/routineSummary';
+import { Card } from '../../components/ui/Card';
+import { IconBadge } from '../../components/ui/IconBadge';
 
 export function RoutineEditorScreen({ navigation, route }) {
   const { routineId, workoutId } = route.params ?? {};
@@ -67,9 +69,12 @@ export function RoutineEditorScreen({ navigation, route }) {
       />
       <SectionLabel label="Exercises" detail={items.length > 1 ? 'Drag to reorder' : null} />
       {items.length === 0 && (
-        <Text color="muted" style={styles.hint}>
-          Add your exercises in the order you train them.
-        </Text>
+        <Card style={styles.hint}>
+          <IconBadge icon="barbell-outline" />
+          <Text color="muted" style={styles.hintText}>
+            Add your exercises in the order you train them.
+          </Text>
+        </Card>
       )}
     </View>
   );
@@ -104,5 +109,6 @@ export function RoutineEditorScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   listHeader: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   listFooter: { gap: SPACING.sm },
-  hint: { paddingHorizontal: SPACING.xs },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  hintText: { flex: 1 },
 });

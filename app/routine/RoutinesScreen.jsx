@@ -63,6 +63,7 @@ export function RoutinesScreen({ navigation }) {
     <Screen
       header={
         <ScreenHeader
+          compactTitle="Routines"
           onBack={navigation.goBack}
           actions={
             isPremium &&

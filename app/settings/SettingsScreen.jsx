@@ -13,7 +13,7 @@ export function SettingsScreen({ navigation }) {
   const { device } = useServices();
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader compactTitle="Settings" onBack={navigation.goBack} />}>
       <ScreenHeader overline={`Repcall ${device.appVersion}`} title="Settings" />
       <GeneralSettingsSection />
       <VoiceSettingsSection />

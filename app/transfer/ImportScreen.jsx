@@ -29,10 +29,12 @@ export function ImportScreen({ navigation }) {
   const flow = useAppState(selectImportFlow);
   const Step = STEP_COMPONENTS[flow.step];
   const isDiscardable = DISCARDABLE_STEPS.includes(flow.step);
-  const leave = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   usePreviousStep(isDiscardable, resetImport);
   useEffect(() => resetImport, [resetImport]);
 
-  return <Step flow={flow} onBack={isDiscardable ? resetImport : leave} onDone={leave} />;
+  return (
+    <Step flow={flow} onBack={isDiscardable ? resetImport : closeScreen} onDone={closeScreen} />
+  );
 }

@@ -2,17 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
-import { EQUIPMENT_TYPES, MUSCLE_GROUPS } from '../../constants/training';
-import { capitalize } from '../../utils/formatText';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-
-const EQUIPMENT_OPTIONS = EQUIPMENT_TYPES.map((value) => ({ value, label: capitalize(value) }));
+import { EquipmentPicker } from './EquipmentPicker';
+import { MuscleGroupPicker } from './MuscleGroupPicker';
 
 function Field({ label, children }) {
   return (
@@ -78,7 +75,7 @@ export function ExerciseFields({ form }) {
     <View style={styles.fields}>
       <TextField
         label="Name"
-        placeholder="Landmine Twist"
+        placeholder="For example, Landmine Twist"
         value={draft.name}
         error={errors.name}
         onChangeText={(name) => updateDraft({ name })}
@@ -87,22 +84,14 @@ export function ExerciseFields({ form }) {
         maxLength={MAX_NAME_LENGTH}
       />
       <Field label="Muscle group">
-        <ChipRow isWrapping>
-          {MUSCLE_GROUPS.map((muscleGroup) => (
-            <Chip
-              key={muscleGroup}
-              label={capitalize(muscleGroup)}
-              isSelected={muscleGroup === draft.muscleGroup}
-              onPress={() => updateDraft({ muscleGroup })}
-            />
-          ))}
-        </ChipRow>
+        <MuscleGroupPicker
+          value={draft.muscleGroup}
+          onChange={(muscleGroup) => updateDraft({ muscleGroup })}
+        />
         <FieldError message={errors.muscleGroup} />
       </Field>
       <Field label="Equipment">
-        <SegmentedControl
-          label="Equipment"
-          options={EQUIPMENT_OPTIONS}
+        <EquipmentPicker
           value={draft.equipment}
           onChange={(equipment) => updateDraft({ equipment })}
         />

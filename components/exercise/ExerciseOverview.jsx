@@ -62,7 +62,7 @@ function SpokenNamesCard({ exercise }) {
   return (
     <Card style={styles.spokenNames}>
       <SectionLabel label="You can say" isInCard />
-      <ChipRow isWrapping>
+      <ChipRow>
         {[...new Set([exercise.name.toLowerCase(), ...exercise.aliases])].map((spokenName) => (
           <Chip key={spokenName} label={spokenName} />
         ))}
@@ -89,8 +89,8 @@ export function ExerciseOverview({ exercise }) {
           subtitle="See how this lift grows with Premium."
         />
       )}
-      {!exercise.deleted && <SpokenNamesCard exercise={exercise} />}
       {exerciseLog?.bests.heaviest && <RepBestsCard bests={exerciseLog.bests} unit={unit} />}
+      {!exercise.deleted && <SpokenNamesCard exercise={exercise} />}
       {exerciseLog && <SectionLabel label="Past sets" />}
     </View>
   );

@@ -11,7 +11,6 @@ import { formatSet } from '../../domain/training/formatTraining';
 import { selectExerciseRows } from '../../store/exercises/exerciseListSelectors';
 import { selectUnit } from '../../store/settings/settingsSelectors';
 import { selectLastSet } from '../../store/workouts/exerciseLogSelectors';
-import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
@@ -20,6 +19,7 @@ import { Sheet } from '../ui/Sheet';
 import { describeExercise } from './describeExercise';
 import { MuscleGroupFilter } from './MuscleGroupFilter';
 import { NewExerciseSheet } from './NewExerciseSheet';
+import { NoExerciseMatch } from './NoExerciseMatch';
 
 function ExerciseOption({ exercise, onSelect }) {
   const lastSet = useAppState(selectLastSet, exercise.id);
@@ -62,7 +62,7 @@ export function ExercisePickerSheet({
   }
 
   function renderRow({ item }) {
-    if (!item.exercise) return <SectionLabel label={item.label} />;
+    if (!item.exercise) return <SectionLabel label={item.label} style={styles.label} />;
     return <ExerciseOption exercise={item.exercise} onSelect={selectExercise} />;
   }
 
@@ -94,20 +94,13 @@ export function ExercisePickerSheet({
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title="No match"
-            message="Try another name or muscle group, or add your own."
-            actionLabel="Create exercise"
-            onAction={createExercise}
-          />
-        }
+        ListEmptyComponent={<NoExerciseMatch onCreate={createExercise} />}
       />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { paddingBottom: SPACING.xs },
   option: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -38,7 +38,7 @@ export function NewExerciseSheet({ name, unsavedDraft, onCreate, onClose }) {
       title="New exercise"
       action={<IconButton icon="close" label="Close" onPress={closeAndConfirmDiscard} />}
       onDismiss={confirmDiscard}
-      footer={<Button label="Save exercise" isLoading={form.isSaving} onPress={form.submit} />}
+      footer={<Button label="Save exercise" isLoading={form.isSaving} onPress={form.submitDraft} />}
     >
       <ExerciseFields form={form} />
     </Sheet>

@@ -11,6 +11,8 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { SetText } from '../workout/SetText';
+import { SetNumber } from '../workout/SetNumber';
+import { listSetRows } from '../../domain/training/setRows';
 
 /** One workout's sets of one exercise. It opens that workout. */
 export function PastSetsCard({ exerciseLog }) {
@@ -34,14 +36,10 @@ export function PastSetsCard({ exerciseLog }) {
         <Icon name="chevron-forward" size={16} color="muted" />
       </View>
       <View style={styles.sets}>
-        {sets.map((set, index) => (
+        {listSetRows(sets).map(({ set, number }, index) => (
           <View key={index} style={[styles.line, styles.set]}>
+            <SetNumber number={number} isWarmup={set.isWarmup} />
             <SetText set={set} unit={unit} />
-            {set.isWarmup && (
-              <Text aria-label="warm-up" variant="footnote" weight="bold" color="warning">
-                W
-              </Text>
-            )}
             {set === record?.set && (
               <View aria-label="personal record">
                 <Icon name="trophy" size={14} color="accent" />
@@ -58,6 +56,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginTop: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   day: { flex: 1 },
-  sets: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  set: { minWidth: '50%', paddingRight: SPACING.sm },
+  sets: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  set: { minWidth: '50%', gap: SPACING.xs, paddingRight: SPACING.xs },
 });

@@ -22,13 +22,15 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
 
   // A spoken name that was typed but not added yet is saved too.
   const completeDraft = { ...draft, aliases: appendAlias(draft.aliases, aliasText) };
-  const [save, isSaving] = useAsyncAction(async () => onSave(await saveExercise(completeDraft)));
+  const [saveDraft, isSaving] = useAsyncAction(async () =>
+    onSave(await saveExercise(completeDraft)),
+  );
 
-  function submit() {
+  function submitDraft() {
     const hasErrors = Object.keys(findDraftErrors(completeDraft, exercises)).length > 0;
     setIsErrorShown(hasErrors);
     if (hasErrors) haptics.playWarning();
-    else save();
+    else saveDraft();
   }
 
   function addAlias() {
@@ -46,6 +48,6 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
     updateDraft: (changes) => setDraft({ ...draft, ...changes }),
     setAliasText,
     addAlias,
-    submit,
+    submitDraft,
   };
 }

@@ -77,7 +77,13 @@ export function UnitStep({ unit: selectedUnit, onChange }) {
 function createStyles({ colors }) {
   return {
     step: { gap: SPACING.xl },
-    appIcon: { width: 72, height: 72, borderRadius: RADII.card },
+    appIcon: {
+      width: 72,
+      height: 72,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      borderRadius: RADII.card,
+    },
     texts: { gap: SPACING.sm },
     options: { flexDirection: 'row', gap: SPACING.md },
     option: { flex: 1, gap: SPACING.xs, borderWidth: 2, borderColor: colors.surface },

@@ -8,7 +8,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { useSubscriptionManagement } from './useSubscriptionManagement';
 
 const NOTICES = {
-  cancelled: { tone: 'info', message: 'Purchase cancelled. You weren’t charged.' },
+  cancelled: { tone: 'info', message: 'Purchase canceled. You weren’t charged.' },
   pending: {
     tone: 'info',
     icon: 'time',

@@ -20,7 +20,7 @@ function FreePlanSection() {
     <>
       <ListGroup label="Subscription">
         <ListRow
-          icon="sparkles"
+          icon="sparkles-outline"
           title="Get Premium"
           subtitle={`The free plan shows your last ${FREE_HISTORY_DAY_COUNT} days`}
           onPress={() => requirePremium()}
@@ -48,7 +48,7 @@ function SubscriberSection({ subscription: { source, planName, status } }) {
       label="Subscription"
       footer={!isManagedHere && 'Change or cancel it in the store where you subscribed.'}
     >
-      <ListRow icon="sparkles" title={`Premium · ${planName}`} subtitle={status} />
+      <ListRow icon="sparkles-outline" title={`Premium · ${planName}`} subtitle={status} />
       {isManagedHere && (
         <ListRow icon="card-outline" title="Manage subscription" onPress={openManagement} />
       )}

@@ -5,7 +5,8 @@ import Body from 'react-native-body-highlighter';
 import { SPACING } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
-const FIGURE_SCALE = 0.45;
+// The width of the library's drawing at scale 1.
+const DRAWING_WIDTH = 200;
 
 // The library's names for the parts of each muscle group.
 const BODY_PARTS = {
@@ -28,7 +29,7 @@ const UNTRACKED_PARTS = 'adductors ankles feet forearm hair hands head knees nec
 // Hexadecimal opacities of the accent, for a third, two thirds and all of the largest share.
 const LEVEL_OPACITIES = ['66', 'AA', 'FF'];
 
-const Figures = memo(function Figures(levels) {
+const Figures = memo(function Figures({ scale, ...levels }) {
   const { colors } = useTheme();
   const shades = [colors.divider, ...LEVEL_OPACITIES.map((opacity) => colors.accent + opacity)];
   const parts = [
@@ -40,28 +41,29 @@ const Figures = memo(function Figures(levels) {
 
   return (
     <View aria-hidden style={styles.figures}>
-      <Body data={parts} side="front" scale={FIGURE_SCALE} border="none" />
-      <Body data={parts} side="back" scale={FIGURE_SCALE} border="none" />
+      <Body data={parts} side="front" scale={scale} border="none" />
+      <Body data={parts} side="back" scale={scale} border="none" />
     </View>
   );
 });
 
-/** Shades the front and back of a body by `split`, largest share first. It redraws only when a shade changes. */
-export function BodyFigure({ split }) {
+/**
+ * Shades the front and back of a body, each `width` wide, by `split`, largest share first. It
+ * redraws only when a shade changes.
+ */
+export function BodyFigure({ split, width }) {
   const levels = split.map(({ muscleGroup, share }) => [
     muscleGroup,
     Math.ceil((share / split[0].share) * LEVEL_OPACITIES.length),
   ]);
-  return <Figures {...Object.fromEntries(levels)} />;
+  return <Figures scale={width / DRAWING_WIDTH} {...Object.fromEntries(levels)} />;
 }
 
 const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-    // The drawings have empty space above and below.
-    marginVertical: -SPACING.md,
+    // The drawings have empty space around them.
+    margin: -SPACING.sm,
     pointerEvents: 'none',
   },
 });

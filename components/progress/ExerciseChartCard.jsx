@@ -21,7 +21,7 @@ const METRIC_LABELS = { e1rm: 'Estimated 1RM', volume: 'Volume' };
 const METRIC_OPTIONS = Object.entries(METRIC_LABELS).map(([value, label]) => ({ value, label }));
 const RANGE_OPTIONS = Object.keys(RANGE_DAY_COUNTS).map((value) => ({ value, label: value }));
 const RANGE_NAMES = { '4w': '4 weeks', '12w': '12 weeks', '1y': 'year' };
-const READOUT_HEIGHT = 44;
+const READOUT_HEIGHT = 46;
 
 function SeriesChart({ label, seriesLb }) {
   const unit = useAppState(selectUnit);
@@ -96,13 +96,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
     minHeight: READOUT_HEIGHT,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   empty: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: READOUT_HEIGHT + CHART_HEIGHT,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.sm,
   },
 });

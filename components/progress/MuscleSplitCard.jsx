@@ -12,12 +12,11 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
 import { BodyFigure } from './BodyFigure';
 
-const NAME_WIDTH = 88;
-const PERCENT_WIDTH = 38;
-const MAX_FONT_SCALE = 1.5;
+// Each figure takes this share of the window width, which leaves the bars about half of the card.
+const FIGURE_WIDTH_SHARE = 0.2;
+const MAX_FIGURE_WIDTH = 90;
 
 function MuscleRow({ muscleGroup, setCount, share, largestShare }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const name = capitalize(muscleGroup);
   const percent = `${Math.round(share * 100)}%`;
 
@@ -27,30 +26,22 @@ function MuscleRow({ muscleGroup, setCount, share, largestShare }) {
       aria-label={`${name}: ${percent}, ${formatCount(setCount, 'set')}`}
       style={styles.row}
     >
-      <Text
-        weight="medium"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={{ minWidth: NAME_WIDTH * fontScale }}
-      >
-        {name}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.5}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={1.5}>
+          {percent}
+        </Text>
+      </View>
       <ProgressBar progress={share / largestShare} style={styles.bar} />
-      <Text
-        variant="caption"
-        color="muted"
-        align="right"
-        isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={{ minWidth: PERCENT_WIDTH * fontScale }}
-      >
-        {percent}
-      </Text>
     </View>
   );
 }
 
 export function MuscleSplitCard() {
   const split = useAppState(selectMuscleSplitThisWeek);
+  const figureWidth = Math.min(useWindowDimensions().width * FIGURE_WIDTH_SHARE, MAX_FIGURE_WIDTH);
   const setCount = sumBy(split, (muscle) => muscle.setCount);
 
   return (
@@ -59,14 +50,14 @@ export function MuscleSplitCard() {
       {split.length === 0 ? (
         <Text color="muted">Log a set this week to see which muscles you train most.</Text>
       ) : (
-        <>
+        <View style={styles.columns}>
           <View style={styles.rows}>
             {split.map((muscle) => (
               <MuscleRow key={muscle.muscleGroup} {...muscle} largestShare={split[0].share} />
             ))}
           </View>
-          <BodyFigure split={split} />
-        </>
+          <BodyFigure split={split} width={figureWidth} />
+        </View>
       )}
     </Card>
   );
@@ -74,7 +65,9 @@ export function MuscleSplitCard() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  rows: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  bar: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  rows: { flex: 1, gap: SPACING.sm },
+  row: { gap: SPACING.xxs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  bar: { height: 6 },
 });

@@ -14,9 +14,11 @@ export function AddExerciseButton({ items, onAdd }) {
   const latestExerciseLogs = useAppState(selectLatestExerciseLogs);
 
   function addExercise({ id, name }) {
-    if (items.some((item) => item.exerciseId === id))
+    if (items.some((item) => item.exerciseId === id)) {
       showToast(`${name} is already in this routine`);
-    else onAdd(createRoutineItem(id, latestExerciseLogs[id]));
+      return;
+    }
+    onAdd(createRoutineItem(id, latestExerciseLogs[id]));
   }
 
   function openPicker() {

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { SIZES, SPACING } from '../../constants/tokens';
@@ -35,12 +35,10 @@ export function RoutineItemRow({ item, moves, onPress }) {
         onLongPress={startDragging}
         style={styles.content}
       >
-        <View style={styles.texts}>
-          <Text variant="headline">{exercise.name}</Text>
-          <Text variant="caption" weight="semibold" color="accent">
-            {targets}
-          </Text>
-        </View>
+        <Text variant="headline">{exercise.name}</Text>
+        <Text variant="caption" weight="semibold" color="accent">
+          {targets}
+        </Text>
       </Touchable>
       <Pressable
         accessible={false}
@@ -57,7 +55,6 @@ export function RoutineItemRow({ item, moves, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginBottom: SPACING.sm },
-  content: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
-  texts: { gap: SPACING.xxs },
+  content: { flex: 1, gap: SPACING.xxs, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
   handle: { width: SIZES.touchTarget + SPACING.md, alignItems: 'center', justifyContent: 'center' },
 });

@@ -26,9 +26,9 @@ export function useStartRoutine() {
       return;
     }
     showDialog({
-      icon: 'barbell',
+      icon: 'barbell-outline',
       title: 'You’re mid-workout',
-      message: `Follow ${routine.name} from here, or finish this workout first. Your sets are kept either way.`,
+      message: `Follow ${routine.name} from here, or finish this workout first. Your sets are kept.`,
       actions: [
         { label: 'Use in this workout', onPress: () => startWorkout(routine.id) },
         {

@@ -9,12 +9,12 @@ export function AboutSettingsSection() {
     <ListGroup label="About">
       <ListRow
         icon="shield-checkmark-outline"
-        title="Privacy policy"
+        title="Privacy Policy"
         onPress={() => openLegalDocument('privacy')}
       />
       <ListRow
         icon="document-text-outline"
-        title="Terms of use"
+        title="Terms of Use"
         onPress={() => openLegalDocument('terms')}
       />
     </ListGroup>

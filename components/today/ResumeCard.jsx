@@ -18,7 +18,7 @@ export function ResumeCard({ workoutLog }) {
   const title = useAppState(selectWorkoutTitle, workoutLog);
   const unit = useAppState(selectUnit);
   const [resumeLatestWorkout] = useAsyncAction(async () => {
-    if (!(await resumeWorkout())) showToast('That workout is too old to resume.');
+    if (!(await resumeWorkout())) showToast('That workout is too old to resume');
   });
 
   return (

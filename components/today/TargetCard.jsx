@@ -11,6 +11,7 @@ import { selectPreviousExerciseLog } from '../../store/workouts/exerciseLogSelec
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ManualSetSheet } from '../workout/ManualSetSheet';
+import { Icon } from '../ui/Icon';
 
 /** An exercise of the routine that has no set yet. */
 export const TargetCard = memo(function TargetCard({ exerciseId, status, targetText }) {
@@ -25,23 +26,24 @@ export const TargetCard = memo(function TargetCard({ exerciseId, status, targetT
       onPress={() => openSheet(ManualSetSheet, { exerciseId })}
       style={styles.card}
     >
-      <View style={styles.header}>
-        <Text variant="headline" style={styles.name}>
-          {name}
+      <View style={styles.titles}>
+        <Text variant="headline">{name}</Text>
+        <Text variant="caption" color="muted">
+          {previousLog ? `${targetText} · last ${formatSet(previousLog.topSet, unit)}` : targetText}
         </Text>
+      </View>
+      <View style={styles.status}>
         <Text variant="caption" color="muted">
           {status}
         </Text>
+        <Icon name="add-circle-outline" size={21} color="accent" />
       </View>
-      <Text variant="caption" color="muted">
-        {previousLog ? `${targetText} · last ${formatSet(previousLog.topSet, unit)}` : targetText}
-      </Text>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  name: { flex: 1 },
+  card: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 14 },
+  titles: { flex: 1, gap: SPACING.xs },
+  status: { alignItems: 'flex-end', gap: SPACING.xs, paddingTop: SPACING.xxs },
 });

@@ -15,17 +15,17 @@ export function DataSettingsSection() {
   return (
     <ListGroup label="Your data">
       <ListRow
-        icon="download"
+        icon="download-outline"
         title="Import"
         subtitle="From Strong, Hevy or FitNotes"
         onPress={() => navigation.navigate('Import')}
       />
       <ListRow
-        icon="share"
+        icon="share-outline"
         title="Export"
         subtitle="All workouts, as CSV or PDF"
         aria-label="Export"
-        trailing={isPremium ? null : <Pill label="Premium" icon="lock-closed" tone="accent" />}
+        trailing={isPremium ? null : <Pill label="Premium" icon="lock-closed" />}
         onPress={() => openExport()}
       />
     </ListGroup>

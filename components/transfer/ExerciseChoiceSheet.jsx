@@ -1,20 +1,16 @@
 import { useState } from 'react';
 
-import { EQUIPMENT_TYPES, MUSCLE_GROUPS } from '../../constants/training';
+import { EQUIPMENT_TYPES } from '../../constants/training';
 import { useOverlay } from '../../context/OverlayContext';
 import { useActions } from '../../context/StoreContext';
-import { capitalize } from '../../utils/formatText';
 import { ExercisePickerSheet } from '../exercise/ExercisePickerSheet';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
-
-const EQUIPMENT_OPTIONS = EQUIPMENT_TYPES.map((value) => ({ value, label: capitalize(value) }));
+import { EquipmentPicker } from '../exercise/EquipmentPicker';
+import { MuscleGroupPicker } from '../exercise/MuscleGroupPicker';
 
 /** Decides what one exercise name of the file becomes. `source` is from `resolveExercises`. */
 export function ExerciseChoiceSheet({ source, onClose }) {
@@ -28,7 +24,7 @@ export function ExerciseChoiceSheet({ source, onClose }) {
   // The exercise that an earlier import created for this name is edited on its own page.
   const canCreate = !isExisting || source.exercise.id !== source.derivedId;
 
-  function choose(choice) {
+  function applyChoice(choice) {
     chooseImportExercise(source.key, choice);
     onClose();
   }
@@ -36,7 +32,7 @@ export function ExerciseChoiceSheet({ source, onClose }) {
   function pickExercise() {
     openSheet(ExercisePickerSheet, {
       title: 'Count as',
-      onSelect: (exercise) => choose({ exerciseId: exercise.id }),
+      onSelect: (exercise) => applyChoice({ exerciseId: exercise.id }),
     });
   }
 
@@ -48,7 +44,7 @@ export function ExerciseChoiceSheet({ source, onClose }) {
           <Button
             label="Add as a new exercise"
             disabled={muscleGroup === null}
-            onPress={() => choose({ equipment, muscleGroup })}
+            onPress={() => applyChoice({ equipment, muscleGroup })}
           />
         )
       }
@@ -66,29 +62,15 @@ export function ExerciseChoiceSheet({ source, onClose }) {
             tone="neutral"
             title="Leave it out"
             hasChevron={false}
-            onPress={() => choose({ isExcluded: true })}
+            onPress={() => applyChoice({ isExcluded: true })}
           />
         )}
       </ListGroup>
       {canCreate && (
         <>
           <SectionLabel label="Or add it, with its muscle group" />
-          <ChipRow isWrapping>
-            {MUSCLE_GROUPS.map((group) => (
-              <Chip
-                key={group}
-                label={capitalize(group)}
-                isSelected={group === muscleGroup}
-                onPress={() => setMuscleGroup(group)}
-              />
-            ))}
-          </ChipRow>
-          <SegmentedControl
-            label="Equipment"
-            options={EQUIPMENT_OPTIONS}
-            value={equipment}
-            onChange={setEquipment}
-          />
+          <MuscleGroupPicker value={muscleGroup} onChange={setMuscleGroup} />
+          <EquipmentPicker value={equipment} onChange={setEquipment} />
         </>
       )}
     </Sheet>

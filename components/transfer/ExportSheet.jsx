@@ -55,16 +55,16 @@ export function ExportSheet({ workoutId, onClose }) {
   const isEmpty = isHistoryLoaded && summary.setCount === 0;
   useAnnouncement(task?.label);
 
-  function cancel() {
+  function cancelExport() {
     isClosedRef.current = true;
   }
 
-  function close() {
-    cancel();
+  function cancelAndClose() {
+    cancelExport();
     onClose();
   }
 
-  useEffect(() => cancel, []);
+  useEffect(() => cancelExport, []);
 
   async function runExport({ format, title }) {
     const onProgress = (fraction) =>
@@ -87,7 +87,7 @@ export function ExportSheet({ workoutId, onClose }) {
     <Sheet
       title={workoutId ? 'Export workout' : 'Export'}
       subtitle={isHistoryLoaded ? describeScope(summary, workoutId) : 'Loading your history…'}
-      onDismiss={cancel}
+      onDismiss={cancelExport}
     >
       {isEmpty && (
         <EmptyState
@@ -107,7 +107,7 @@ export function ExportSheet({ workoutId, onClose }) {
         <Card variant="inset" style={styles.progress}>
           <Text variant="label">{task.label}</Text>
           <ProgressBar label="Export progress" progress={task.progress} />
-          <Button label="Cancel" variant="text" isCompact onPress={close} />
+          <Button label="Cancel" variant="text" onPress={cancelAndClose} />
         </Card>
       ) : (
         <ListGroup variant="inset">
@@ -128,5 +128,10 @@ export function ExportSheet({ workoutId, onClose }) {
 
 // The height of the two rows that the card replaces, so that the sheet keeps its size.
 const styles = StyleSheet.create({
-  progress: { minHeight: 125, justifyContent: 'center', gap: SPACING.md },
+  progress: {
+    minHeight: 125,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });

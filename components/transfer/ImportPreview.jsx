@@ -54,7 +54,7 @@ export function ImportPreview({ flow: { preview, isPreviewStale, options, fileNa
 
   return (
     <Screen
-      header={<ScreenHeader onBack={onBack} />}
+      header={<ScreenHeader compactTitle={heading.title} onBack={onBack} />}
       footer={<Button {...action} isLoading={isPreviewStale} />}
     >
       <ScreenHeader {...heading} />

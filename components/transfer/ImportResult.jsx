@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { FREE_HISTORY_DAY_COUNT } from '../../constants/premium';
 import { useAppState } from '../../context/StoreContext';
 import { selectFirstVisibleDay } from '../../store/premium/premiumSelectors';
@@ -24,6 +26,7 @@ export function ImportResult({ flow: { preview }, onDone }) {
 
   return (
     <Screen
+      contentStyle={styles.content}
       footer={
         <>
           <Button label="Done" onPress={onDone} />
@@ -36,6 +39,7 @@ export function ImportResult({ flow: { preview }, onDone }) {
         tone="success"
         title={TITLE}
         message={`Imported from ${app}, and counted toward your records.${skippedText}`}
+        style={styles.message}
       />
       <ImportStats preview={preview} />
       {firstVisibleDay !== null && firstDay < firstVisibleDay && (
@@ -47,3 +51,8 @@ export function ImportResult({ flow: { preview }, onDone }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  message: { flexGrow: 0 },
+});

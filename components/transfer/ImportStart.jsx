@@ -20,7 +20,7 @@ export function ImportStart({ onBack }) {
 
   return (
     <Screen
-      header={<ScreenHeader onBack={onBack} />}
+      header={<ScreenHeader compactTitle="Import" onBack={onBack} />}
       footer={<Button label="Choose a file" icon="document-outline" onPress={pickImportFile} />}
     >
       <ScreenHeader

@@ -14,7 +14,7 @@ export function useUndoImport(lastImport) {
 
   return () =>
     showDialog({
-      icon: 'arrow-undo',
+      icon: 'arrow-undo-outline',
       tone: 'danger',
       title: 'Undo this import?',
       message: `This removes ${formatCount(lastImport.setCount, 'imported set')}, with any changes you made. Sets you logged in Repcall stay.`,

@@ -60,7 +60,7 @@ function createStyles({ colors }) {
       gap: 6,
       minWidth: SIZES.touchTarget,
       minHeight: 36,
-      paddingHorizontal: 14,
+      paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.xs,
       borderRadius: RADII.full,
       backgroundColor: colors.control,

@@ -98,6 +98,8 @@ function createStyles({ colors }) {
       width: '100%',
       maxWidth: 340,
       maxHeight: '90%',
+      borderWidth: 1,
+      borderColor: colors.divider,
       borderRadius: RADII.sheet,
       backgroundColor: colors.surface,
     },

@@ -6,7 +6,6 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { fill: 'accent', color: 'onAccent' },
   secondary: { fill: 'control', color: 'text' },
   plain: { color: 'muted' },
 };

@@ -4,7 +4,7 @@ import { RADII } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
 /** `progress` is 0 to 1. Without `label` the bar is decorative. */
-export function ProgressBar({ progress, label, color = 'accent', style }) {
+export function ProgressBar({ progress, label, style }) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
@@ -19,7 +19,7 @@ export function ProgressBar({ progress, label, color = 'accent', style }) {
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors.control }, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,24 @@ import { useStyles } from '../../context/ThemeContext';
 import { useBottomInset } from '../navigation/useBottomInset';
 import { BottomFade } from './BottomFade';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { ScreenScrollContext } from './useScreenScroll';
+
+// The offset at which a large title has left the viewport.
+const TITLE_SCROLL_OFFSET = 56;
+const SCROLL_THROTTLE_MS = 50;
+
+function useScrollState(contentKey) {
+  const [scrolledContent, setScrolledContent] = useState(null);
+  const isScrolled = scrolledContent !== null && scrolledContent.key === contentKey;
+
+  return useMemo(() => {
+    function onScroll({ nativeEvent }) {
+      const isPastTitle = nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET;
+      if (isPastTitle !== isScrolled) setScrolledContent(isPastTitle ? { key: contentKey } : null);
+    }
+    return { isScrolled, onScroll };
+  }, [contentKey, isScrolled]);
+}
 
 /** Returns the `contentContainerStyle` of a list in a Screen with `isScrollable={false}`. */
 export function useListContentStyle() {
@@ -34,6 +52,12 @@ export function Screen({
   const innerScrollRef = useRef(null);
   const scrollRef = outerScrollRef ?? innerScrollRef;
   useFocusedInputScroll(scrollRef);
+  const scrollState = useScrollState(contentKey);
+
+  function handleScroll(event) {
+    scrollState.onScroll(event);
+    scrollProps?.onScroll?.(event);
+  }
 
   return (
     <KeyboardAvoidingView
@@ -43,21 +67,27 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.column, { paddingTop: insets.top }]}>
-        {header && <View style={styles.header}>{header}</View>}
-        {isScrollable ? (
-          <ScrollView
-            key={contentKey}
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
-            {...scrollProps}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
+        <ScreenScrollContext value={scrollState}>
+          {header && (
+            <View style={[styles.header, scrollState.isScrolled && styles.divider]}>{header}</View>
+          )}
+          {isScrollable ? (
+            <ScrollView
+              key={contentKey}
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+              scrollEventThrottle={SCROLL_THROTTLE_MS}
+              {...scrollProps}
+              onScroll={handleScroll}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+        </ScreenScrollContext>
         {footer && (
           <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>
             <BottomFade />
@@ -74,7 +104,13 @@ function createStyles({ colors }) {
     screen: { flex: 1, backgroundColor: colors.background },
     column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
     fill: { flex: 1 },
-    header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    header: {
+      paddingHorizontal: SPACING.lg,
+      paddingBottom: SPACING.sm - 1,
+      borderBottomWidth: 1,
+      borderBottomColor: 'transparent',
+    },
+    divider: { borderBottomColor: colors.divider },
     content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
     footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   };

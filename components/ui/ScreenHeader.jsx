@@ -1,24 +1,41 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { SPACING } from '../../constants/tokens';
+import { DURATIONS, SPACING } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useScreenScroll } from './useScreenScroll';
 
 const MAX_LARGE_TITLE_LENGTH = 26;
 
+// Hidden from screen readers, which still reach the large title.
+function CompactTitle({ title }) {
+  if (!useScreenScroll().isScrolled) return null;
+
+  return (
+    <Animated.View aria-hidden entering={FadeIn.duration(DURATIONS.fast)} style={styles.titles}>
+      <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {title}
+      </Text>
+    </Animated.View>
+  );
+}
+
 /**
  * `actions` sit beside the title, or in the row of the back button when `onBack` is given.
- * A string `overline` is styled here; an element is rendered as it is.
+ * A string `overline` is styled here; an element is rendered as it is. `compactTitle` shows
+ * beside the back button once the large title in the Screen's content has scrolled away.
  */
-export function ScreenHeader({ overline, title, subtitle, onBack, actions }) {
+export function ScreenHeader({ overline, title, subtitle, compactTitle, onBack, actions }) {
   const actionRow = actions && <View style={styles.actions}>{actions}</View>;
   const titleVariant = title?.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, Boolean(title) && styles.withTitle]}>
       {onBack && (
         <View style={styles.navigationRow}>
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          {Boolean(compactTitle) && <CompactTitle title={compactTitle} />}
           {actionRow}
         </View>
       )}
@@ -43,8 +60,14 @@ export function ScreenHeader({ overline, title, subtitle, onBack, actions }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  navigationRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { gap: SPACING.gutter, paddingTop: SPACING.md },
+  withTitle: { paddingBottom: SPACING.xs },
+  navigationRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

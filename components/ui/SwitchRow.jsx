@@ -8,14 +8,19 @@ import { ListRow } from './ListRow';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
+const OFF_THUMB_SCALE = 0.75;
 const TRACK_PADDING = 3;
+const TIMING = { duration: DURATIONS.fast };
 
 /** A ListRow that toggles wherever it is tapped. */
 export function SwitchRow({ value, onChange, title, ...props }) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATIONS.fast }) }],
+  const thumbTransform = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(value ? 1 : OFF_THUMB_SCALE, TIMING) },
+    ],
   }));
 
   function toggleValue() {
@@ -33,7 +38,7 @@ export function SwitchRow({ value, onChange, title, ...props }) {
       onPress={toggleValue}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbPosition]} />
+          <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbTransform]} />
         </View>
       }
       {...props}
@@ -47,7 +52,7 @@ function createStyles({ colors }) {
       width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
       padding: TRACK_PADDING,
       borderRadius: RADII.full,
-      backgroundColor: colors.control,
+      backgroundColor: colors.divider,
     },
     trackOn: { backgroundColor: colors.accent },
     thumb: {

@@ -73,7 +73,7 @@ function createStyles({ colors }) {
       flexDirection: 'row',
       alignItems: 'center',
       borderWidth: 1.5,
-      borderColor: colors.control,
+      borderColor: colors.divider,
       borderRadius: RADII.tile,
       backgroundColor: colors.control,
     },

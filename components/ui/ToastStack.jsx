@@ -85,6 +85,8 @@ function createStyles({ colors, shadows }) {
       maxWidth: SIZES.maxContentWidth,
       minHeight: 60,
       paddingHorizontal: SPACING.lg,
+      borderWidth: 1,
+      borderColor: colors.divider,
       borderRadius: RADII.card,
       backgroundColor: colors.raised,
       boxShadow: shadows.floating,

@@ -5,7 +5,7 @@ import { showErrorToast } from './toast';
 function describeError(error) {
   return error.code === 'writeFailed'
     ? 'Couldn’t save. Free up some space on your phone and try again.'
-    : 'That didn’t work. Please try again.';
+    : 'That didn’t work. Try again.';
 }
 
 /**

@@ -32,7 +32,6 @@ export function useScrollIntoView(contentKey) {
   }
 
   const scrollProps = {
-    scrollEventThrottle: 100,
     onScroll: ({ nativeEvent }) => {
       viewportRef.current.top = nativeEvent.contentOffset.y;
     },

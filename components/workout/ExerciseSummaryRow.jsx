@@ -9,7 +9,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** One line for an ExerciseLog: set count, name, record mark and top set. */
+/** One row for an ExerciseLog: set count, name, record mark and top set. */
 export function ExerciseSummaryRow({ exerciseLog, nameColor = 'text' }) {
   const { exerciseId, sets, topSet, record } = exerciseLog;
   const { name } = useAppState(selectExercise, exerciseId);
@@ -24,7 +24,7 @@ export function ExerciseSummaryRow({ exerciseLog, nameColor = 'text' }) {
         <Text
           color={record ? 'text' : nameColor}
           weight={record ? 'semibold' : 'regular'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.name}
         >
           {name}

@@ -16,6 +16,7 @@ import { NewSetFlash } from './NewSetFlash';
 import { SetText } from './SetText';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useDeleteSet } from './useDeleteSet';
+import { SetNumber } from './SetNumber';
 
 const SOURCES = {
   voice: { icon: 'mic-outline', description: 'logged by voice' },
@@ -55,14 +56,7 @@ export const SetRow = memo(function SetRow(props) {
           onPress={() => openSheet(EditSetSheet, { set })}
           style={styles.row}
         >
-          <Text
-            variant="caption"
-            weight="bold"
-            color={set.isWarmup ? 'warning' : 'muted'}
-            style={styles.number}
-          >
-            {set.isWarmup ? 'W' : number}
-          </Text>
+          <SetNumber number={number} isWarmup={set.isWarmup} />
           <View style={styles.details}>
             <View style={styles.result}>
               <SetText set={set} unit={unit} />
@@ -93,7 +87,6 @@ function createStyles({ colors }) {
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.xs,
     },
-    number: { minWidth: 18 },
     details: {
       flex: 1,
       flexDirection: 'row',

@@ -117,7 +117,7 @@ describe('the paywall', () => {
   });
 
   test.each([
-    ['cancel', 'Purchase cancelled. You weren’t charged.'],
+    ['cancel', 'Purchase canceled. You weren’t charged.'],
     ['error', 'The purchase didn’t go through'],
     ['pending', 'Waiting for your payment'],
   ])('explains the purchase outcome %s', async (purchaseOutcome, expectedText) => {

@@ -58,6 +58,7 @@ function createChartScene(name, dayCounts, range = '12w') {
 export const SCENES = [
   { name: 'progress-empty', run: (page) => press(page, /^Progress/) },
   { name: 'progress-one-workout', seed: seedOneWorkout, run: openProgress },
+  { name: 'progress-rest-week', seed: seedFinishedSets([7]), run: openProgress },
   { name: 'progress-ten-years', history: 'tenYears', run: openProgress },
   {
     name: 'progress-records',
@@ -119,6 +120,14 @@ export const SCENES = [
       await openForm(page);
       await page.getByLabel('Name', { exact: true }).fill('bench press');
       await press(page, 'Save exercise');
+    },
+  },
+  {
+    name: 'exercise-deleted',
+    run: async (page) => {
+      await openExercise(page);
+      await press(page, 'Edit exercise');
+      await press(page, 'Delete exercise');
     },
   },
   {

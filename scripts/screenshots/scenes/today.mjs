@@ -78,6 +78,27 @@ export const SCENES = [
     },
     run: (page) => waitForText(page, 'couldn’t be read'),
   },
+  {
+    name: 'today-rest-over',
+    seed: async ({ actions }, { createEntry }) => {
+      await actions.updateSettings({ unit: 'kg', restSeconds: 1 });
+      const entries = [createEntry('Squat', 5, 142.5, { unit: 'kg', setCount: 2 })];
+      await actions.addSets({ entries, source: 'voice' });
+    },
+    run: (page) => waitForText(page, 'Rest over'),
+  },
+  {
+    name: 'set-save-failed',
+    run: async (page) => {
+      await press(page, 'Add set');
+      await page.evaluate(() => {
+        window.repcallPreview.services.storage.setItem = () =>
+          Promise.reject(new Error('disk is full'));
+      });
+      await press(page, 'Save set');
+      await waitForText(page, 'Couldn’t save');
+    },
+  },
   { name: 'set-manual', ...routineWorkout, run: pressInOrder('Add set') },
   {
     name: 'set-invalid',
@@ -108,6 +129,16 @@ export const SCENES = [
       await press(page, 'Settings');
       await waitForText(page, 'General');
       await scrollDown(page);
+    },
+  },
+  {
+    name: 'settings-notifications-off',
+    run: async (page) => {
+      await page.evaluate(() => {
+        window.repcallPreview.services.notifications.requestPermission = async () => false;
+      });
+      await press(page, 'Settings');
+      await page.getByRole('switch', { name: 'Alert when rest is over' }).click();
     },
   },
   { name: 'settings-increment', run: pressInOrder('Settings', /^Weight increment/) },

@@ -85,12 +85,12 @@ async function interruptImport(page, isRejected) {
   await waitForText(page, isRejected ? 'The import stopped' : '36%');
 }
 
-function createFileScene(name, text, expectedText) {
+function createFileScene(name, text, expectedText, fileName) {
   return {
     name,
     run: async (page) => {
       await openImport(page);
-      await chooseFile(page, text);
+      await chooseFile(page, text, fileName);
       await waitForText(page, expectedText);
     },
   };
@@ -150,6 +150,7 @@ export const SCENES = [
     'import-nothing-tracked',
     'Date,Exercise,Category,Weight (kgs),Reps\n2026-03-02,Leg Press,Legs,120,10',
     'Nothing to import',
+    'FitNotes_Export.csv',
   ),
   createScene('import-preview', openPreview),
   createScene('import-preview-left-out', openPreview, (page) => scrollDown(page, 430)),
