@@ -16,6 +16,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { SPACING } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
+import { CompactTitle } from '../../components/ui/CompactTitle';
 
 // The store already holds a subscription in these states, so Buy would only add a second one.
 const BLOCKING_OUTCOMES = ['pending', 'suspended'];
@@ -89,7 +90,10 @@ export function PaywallScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
+        <View style={styles.header}>
+          <CompactTitle title="Repcall Premium" />
+          <IconButton icon="close" label="Close" onPress={navigation.goBack} />
+        </View>
       }
       footer={footer}
       scrollRef={scrollRef}
@@ -113,7 +117,13 @@ export function PaywallScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  close: { alignSelf: 'flex-end', marginTop: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.xs,
+  },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

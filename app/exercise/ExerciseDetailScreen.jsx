@@ -26,7 +26,7 @@ function ListFooter({ exerciseId }) {
   const { openSheet } = useOverlay();
   const exerciseLog = useAppState(selectLatestExerciseLog, exerciseId);
   const lockedCount = useAppState(selectLockedExerciseLogCount, exerciseId);
-  if (exerciseLog) return <OlderItemsRow count={lockedCount} itemName="workout" />;
+  if (exerciseLog) return <OlderItemsRow count={lockedCount} singular="older workout" />;
 
   return (
     <EmptyState

@@ -81,11 +81,11 @@ export function RoutineEditorScreen({ navigation, route }) {
 
   const listFooter = (
     <View style={styles.listFooter}>
+      <FieldError message={hasError('items') ? 'Add at least one exercise.' : null} />
       <AddExerciseButton
         items={items}
         onAdd={(item) => setItems((current) => [...current, item])}
       />
-      <FieldError message={hasError('items') ? 'Add at least one exercise.' : null} />
     </View>
   );
 

@@ -69,11 +69,12 @@ function AliasField({ form }) {
 
 /** `form` is the result of `useExerciseForm`. */
 export function ExerciseFields({ form }) {
-  const { draft, errors, updateDraft } = form;
+  const { draft, errors, updateDraft, nameInputRef } = form;
 
   return (
     <View style={styles.fields}>
       <TextField
+        ref={nameInputRef}
         label="Name"
         placeholder="For example, Landmine Twist"
         value={draft.name}
@@ -84,11 +85,11 @@ export function ExerciseFields({ form }) {
         maxLength={MAX_NAME_LENGTH}
       />
       <Field label="Muscle group">
+        <FieldError message={errors.muscleGroup} />
         <MuscleGroupPicker
           value={draft.muscleGroup}
           onChange={(muscleGroup) => updateDraft({ muscleGroup })}
         />
-        <FieldError message={errors.muscleGroup} />
       </Field>
       <Field label="Equipment">
         <EquipmentPicker

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppState } from '../../context/StoreContext';
@@ -19,6 +19,7 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
   const [draft, setDraft] = useState(initialDraft);
   const [aliasText, setAliasText] = useState('');
   const [isErrorShown, setIsErrorShown] = useState(false);
+  const nameInputRef = useRef(null);
 
   // A spoken name that was typed but not added yet is saved too.
   const completeDraft = { ...draft, aliases: appendAlias(draft.aliases, aliasText) };
@@ -27,8 +28,11 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
   );
 
   function submitDraft() {
-    const hasErrors = Object.keys(findDraftErrors(completeDraft, exercises)).length > 0;
+    const errors = findDraftErrors(completeDraft, exercises);
+    const hasErrors = Object.keys(errors).length > 0;
     setIsErrorShown(hasErrors);
+    // Focus scrolls the field and its error back into view.
+    if (errors.name) nameInputRef.current.focus();
     if (hasErrors) haptics.playWarning();
     else saveDraft();
   }
@@ -45,6 +49,7 @@ export function useExerciseForm({ exercise, name = '', onSave }) {
     errors: isErrorShown ? findDraftErrors(completeDraft, exercises) : NO_ERRORS,
     hasChanges: JSON.stringify(completeDraft) !== JSON.stringify(initialDraft),
     isSaving,
+    nameInputRef,
     updateDraft: (changes) => setDraft({ ...draft, ...changes }),
     setAliasText,
     addAlias,

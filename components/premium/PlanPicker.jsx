@@ -102,6 +102,7 @@ function createStyles({ colors }) {
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: SPACING.sm,
+      rowGap: SPACING.xxs,
     },
     price: { maxWidth: '55%' },
     priceSkeleton: {

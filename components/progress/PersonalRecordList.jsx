@@ -18,6 +18,7 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { SetText } from '../workout/SetText';
+import { keepOnOneLine } from '../ui/keepOnOneLine';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -27,7 +28,8 @@ function PersonalRecordRow({ exerciseId, heaviest, bestE1rm, isNew }) {
   const unit = useAppState(selectUnit);
   const today = useAppState(selectToday);
   const day = formatRelativeDay(getWorkoutDay(heaviest.workout), today);
-  const detail = bestE1rm ? `${day} · est. 1RM ${formatTotal(bestE1rm.valueLb, unit)}` : day;
+  const estimate = bestE1rm && keepOnOneLine(`est. 1RM ${formatTotal(bestE1rm.valueLb, unit)}`);
+  const detail = estimate ? `${day} · ${estimate}` : day;
 
   return (
     <Touchable

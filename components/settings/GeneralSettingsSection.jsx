@@ -8,10 +8,10 @@ import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ChoiceRow } from './ChoiceRow';
 import { useSettings } from './useSettings';
+import { THEME_PREFERENCES } from '../../domain/training/settings';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 const INCREMENTS = [0.5, 1, 1.25, 2, 2.5, 5, 10];
-const THEME_PREFERENCES = ['system', 'light', 'dark'];
 
 export function GeneralSettingsSection() {
   const [settings, saveSettings] = useSettings();

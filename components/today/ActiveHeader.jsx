@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { ElapsedTime } from '../workout/ElapsedTime';
 import { RestPill } from '../workout/RestPill';
 import { WorkoutActions } from './WorkoutActions';
+import { keepOnOneLine } from '../ui/keepOnOneLine';
 
 export function ActiveHeader({ workoutLog }) {
   const { workout, sets, volumeLb, recordCount } = workoutLog;
@@ -20,7 +21,7 @@ export function ActiveHeader({ workoutLog }) {
 
   const overline = (
     <View style={styles.overline}>
-      <Text variant="overline" numberOfLines={1} style={styles.title}>
+      <Text variant="overline" numberOfLines={1} style={styles.shrinking}>
         {title}
       </Text>
       <Text variant="overline">·</Text>
@@ -37,8 +38,8 @@ export function ActiveHeader({ workoutLog }) {
       />
       <View style={styles.statusRow}>
         <View style={styles.totals}>
-          <Text variant="caption" color="muted">
-            {`${formatTotal(volumeLb, unit)} · ${formatCount(sets.length, 'set')}`}
+          <Text variant="caption" color="muted" style={styles.shrinking}>
+            {`${formatTotal(volumeLb, unit)} · ${keepOnOneLine(formatCount(sets.length, 'set'))}`}
           </Text>
           {recordCount > 0 && <Pill icon="trophy" label={formatCount(recordCount, 'PR')} />}
         </View>
@@ -50,10 +51,11 @@ export function ActiveHeader({ workoutLog }) {
 
 const styles = StyleSheet.create({
   overline: { flexDirection: 'row', gap: SPACING.xs },
-  title: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   statusRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
     marginVertical: -SPACING.xs,
     paddingHorizontal: SPACING.xs,
@@ -61,8 +63,7 @@ const styles = StyleSheet.create({
   totals: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
 });

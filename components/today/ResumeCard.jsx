@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { keepOnOneLine } from '../ui/keepOnOneLine';
 
 /** Offers to continue `workoutLog`, the workout that was finished most recently. */
 export function ResumeCard({ workoutLog }) {
@@ -26,7 +27,7 @@ export function ResumeCard({ workoutLog }) {
       <View style={styles.titles}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">
-          {`Finished · ${formatCount(workoutLog.sets.length, 'set')} · ${formatTotal(workoutLog.volumeLb, unit)}`}
+          {`Finished · ${formatCount(workoutLog.sets.length, 'set')} · ${keepOnOneLine(formatTotal(workoutLog.volumeLb, unit))}`}
         </Text>
       </View>
       <Button label="Resume" variant="secondary" isCompact onPress={resumeLatestWorkout} />

@@ -36,7 +36,7 @@ export const TargetCard = memo(function TargetCard({ exerciseId, status, targetT
         <Text variant="caption" color="muted">
           {status}
         </Text>
-        <Icon name="add-circle-outline" size={21} color="accent" />
+        <Icon name="add-circle-outline" size={21} color="muted" />
       </View>
     </Card>
   );

@@ -1,8 +1,8 @@
 import { useAppState } from '../../context/StoreContext';
 import { getDisplayTotal } from '../../domain/training/formatTraining';
 import { selectUnit } from '../../store/settings/settingsSelectors';
-import { formatCompactNumber, formatNumber } from '../../utils/formatNumber';
-import { StatRow } from '../ui/StatRow';
+import { formatCompactNumber } from '../../utils/formatNumber';
+import { StatRow, createCountStat } from '../ui/StatRow';
 
 export function ImportStats({ preview: { workoutCount, setCount, volumeLb } }) {
   const unit = useAppState(selectUnit);
@@ -11,8 +11,8 @@ export function ImportStats({ preview: { workoutCount, setCount, volumeLb } }) {
   return (
     <StatRow
       stats={[
-        { label: workoutCount === 1 ? 'Workout' : 'Workouts', value: formatNumber(workoutCount) },
-        { label: setCount === 1 ? 'Set' : 'Sets', value: formatNumber(setCount) },
+        createCountStat(workoutCount, 'Workout'),
+        createCountStat(setCount, 'Set'),
         { label: 'Volume', value: `${volume} ${unit}` },
       ]}
     />

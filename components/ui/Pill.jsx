@@ -17,7 +17,8 @@ export function Pill({ label, icon, tone = 'accent', iconColor, style }) {
         variant="footnote"
         weight="bold"
         color={color}
-        isTabular
+        // Tabular figures also widen hyphens, so they apply only to a label with a number.
+        isTabular={/\d/.test(label)}
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >

@@ -14,16 +14,23 @@ const TITLE_SCROLL_OFFSET = 56;
 const SCROLL_THROTTLE_MS = 50;
 
 function useScrollState(contentKey) {
-  const [scrolledContent, setScrolledContent] = useState(null);
-  const isScrolled = scrolledContent !== null && scrolledContent.key === contentKey;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [previousContentKey, setPreviousContentKey] = useState(contentKey);
 
-  return useMemo(() => {
-    function onScroll({ nativeEvent }) {
-      const isPastTitle = nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET;
-      if (isPastTitle !== isScrolled) setScrolledContent(isPastTitle ? { key: contentKey } : null);
-    }
-    return { isScrolled, onScroll };
-  }, [contentKey, isScrolled]);
+  // A new key remounts the scroll view at the top, without a scroll event.
+  if (contentKey !== previousContentKey) {
+    setPreviousContentKey(contentKey);
+    setIsScrolled(false);
+  }
+
+  return useMemo(
+    () => ({
+      isScrolled,
+      onScroll: ({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET),
+    }),
+    [isScrolled],
+  );
 }
 
 /** Returns the `contentContainerStyle` of a list in a Screen with `isScrollable={false}`. */

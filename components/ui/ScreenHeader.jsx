@@ -1,25 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { DURATIONS, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useScreenScroll } from './useScreenScroll';
+import { CompactTitle } from './CompactTitle';
 
 const MAX_LARGE_TITLE_LENGTH = 26;
-
-// Hidden from screen readers, which still reach the large title.
-function CompactTitle({ title }) {
-  if (!useScreenScroll().isScrolled) return null;
-
-  return (
-    <Animated.View aria-hidden entering={FadeIn.duration(DURATIONS.fast)} style={styles.titles}>
-      <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {title}
-      </Text>
-    </Animated.View>
-  );
-}
 
 /**
  * `actions` sit beside the title, or in the row of the back button when `onBack` is given.

@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
+import { formatNumber } from '../../utils/formatNumber';
+
+export function createCountStat(count, singular) {
+  return { label: count === 1 ? singular : `${singular}s`, value: formatNumber(count) };
+}
 
 /** A card of figures side by side. `stats` is `[{ label, value }]`. */
 export function StatRow({ stats, variant }) {

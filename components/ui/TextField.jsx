@@ -8,6 +8,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useInputColorProps } from './useInputColorProps';
 
+const MULTILINE_LINE_COUNT = 5;
+
 /** Other props, `ref` included, go to the TextInput. `trailing` renders inside the box. */
 export function TextField({
   label,
@@ -93,6 +95,11 @@ function createStyles({ colors }) {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+    multiline: {
+      minHeight: MULTILINE_LINE_COUNT * TYPOGRAPHY.headline.lineHeight + 2 * SPACING.md,
+      paddingVertical: SPACING.md,
+      lineHeight: TYPOGRAPHY.headline.lineHeight,
+      textAlignVertical: 'top',
+    },
   };
 }

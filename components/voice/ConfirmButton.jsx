@@ -11,7 +11,7 @@ import { useActions, useAppState } from '../../context/StoreContext';
 import { useStyles } from '../../context/ThemeContext';
 import { selectVoiceField } from '../../store/voice/voiceSelectors';
 import { Button } from '../ui/Button';
-import { useRestCountdown } from '../workout/useRestCountdown';
+import { useCountdown } from '../workout/useCountdown';
 
 function CountdownFill({ remainingMs }) {
   const styles = useStyles(createStyles);
@@ -26,7 +26,7 @@ function CountdownFill({ remainingMs }) {
 }
 
 function CountdownButton({ countdown, ...props }) {
-  const seconds = Math.max(1, useRestCountdown(countdown.endsAt) / 1000);
+  const seconds = Math.max(1, useCountdown(countdown.endsAt) / 1000);
   return (
     <Button
       {...props}

@@ -10,14 +10,14 @@ import { formatTimer } from '../../utils/formatDate';
 import { Pill } from '../ui/Pill';
 import { Touchable } from '../ui/Touchable';
 import { RestSheet } from './RestSheet';
-import { useRestCountdown } from './useRestCountdown';
+import { useCountdown } from './useCountdown';
 
 const REST_OVER_DISPLAY_MS = 60_000;
 
 function RestCountdown({ endsAt }) {
   const { openSheet } = useOverlay();
   const { haptics } = useServices();
-  const remainingMs = useRestCountdown(endsAt);
+  const remainingMs = useCountdown(endsAt);
   // True for one tick, so a rest that ended in the background is not signalled late.
   const hasJustEnded = remainingMs === 0;
 

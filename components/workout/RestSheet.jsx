@@ -9,7 +9,7 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { useRestCountdown } from './useRestCountdown';
+import { useCountdown } from './useCountdown';
 
 const ADJUSTMENT_SECONDS = 15;
 
@@ -19,7 +19,7 @@ export function RestSheet({ onClose }) {
   const { haptics } = useServices();
   const startedAt = useAppState(selectRestStartedAt);
   const endsAt = useAppState(selectRestEndsAt) ?? 0;
-  const remainingMs = useRestCountdown(endsAt);
+  const remainingMs = useCountdown(endsAt);
   const isOver = remainingMs <= 0;
 
   useEffect(() => {

@@ -3,20 +3,21 @@ import { formatTotal } from '../../domain/training/formatTraining';
 import { getWorkoutDuration } from '../../domain/training/workoutStatus';
 import { selectUnit } from '../../store/settings/settingsSelectors';
 import { formatDuration } from '../../utils/formatDate';
-import { formatNumber } from '../../utils/formatNumber';
-import { StatRow } from '../ui/StatRow';
+import { StatRow, createCountStat } from '../ui/StatRow';
 
+/** A workout that was added by hand or imported has no duration, and shows its exercise count. */
 export function WorkoutStats({ workoutLog }) {
   const unit = useAppState(selectUnit);
   const durationMs = getWorkoutDuration(workoutLog);
-  const setCount = workoutLog.sets.length;
 
   return (
     <StatRow
       stats={[
-        { label: 'Time', value: durationMs === null ? '–' : formatDuration(durationMs) },
+        durationMs === null
+          ? createCountStat(workoutLog.exerciseLogs.length, 'Exercise')
+          : { label: 'Time', value: formatDuration(durationMs) },
         { label: 'Volume', value: formatTotal(workoutLog.volumeLb, unit) },
-        { label: setCount === 1 ? 'Set' : 'Sets', value: formatNumber(setCount) },
+        createCountStat(workoutLog.sets.length, 'Set'),
       ]}
     />
   );

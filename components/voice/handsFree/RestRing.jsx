@@ -6,7 +6,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { selectRestEndsAt, selectRestStartedAt } from '../../../store/rest/restSelectors';
 import { formatTimer } from '../../../utils/formatDate';
 import { Text } from '../../ui/Text';
-import { useRestCountdown } from '../../workout/useRestCountdown';
+import { useCountdown } from '../../workout/useCountdown';
 
 // The ring is drawn in a 100 × 100 box and scaled to its size.
 const CENTER = 50;
@@ -17,7 +17,7 @@ const MIN_LABELED_SIZE = 110;
 
 function Ring({ startedAt, endsAt, size }) {
   const { colors } = useTheme();
-  const remainingMs = useRestCountdown(endsAt);
+  const remainingMs = useCountdown(endsAt);
   const isOver = remainingMs <= 0;
   const remainingFraction = isOver ? 1 : Math.min(1, remainingMs / (endsAt - startedAt));
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
