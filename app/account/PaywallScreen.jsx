@@ -41,7 +41,7 @@ export function PaywallScreen({ navigation, route }) {
   const arePlansShown = !errorCode && !isBlocked;
 
   function storePlansOffset({ nativeEvent }) {
-    plansOffsetRef.current = nativeEvent.layout.y;
+    plansOffsetRef.current = nativeEvent.layout.y - SPACING.sm;
   }
 
   // A notice in the footer shortens the scroll view, which would hide the last plans.

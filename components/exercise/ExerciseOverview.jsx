@@ -20,6 +20,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { StatRow } from '../ui/StatRow';
 import { describeExercise } from './describeExercise';
 import { RepBestsCard } from './RepBestsCard';
+import { keepOnOneLine } from '../ui/keepOnOneLine';
 
 const NO_VALUE = '–';
 
@@ -47,7 +48,7 @@ function ExerciseHeader({ exercise, exerciseLog, isPremium }) {
   const hasTrend = isPremium && trendPercent !== null;
   return (
     <ScreenHeader
-      overline={`${overline} · ${formatCount(exerciseLog.workoutCount, 'workout')}`}
+      overline={`${overline} · ${keepOnOneLine(formatCount(exerciseLog.workoutCount, 'workout'))}`}
       title={exercise.name}
       subtitle={
         hasTrend

@@ -23,7 +23,7 @@ export function useLibraryLinks() {
       onPress: () => requirePremium('routines', () => navigation.navigate('Routines')),
     },
     {
-      icon: 'barbell',
+      icon: 'barbell-outline',
       label: 'Exercises',
       subtitle: `${exerciseCount} in your library`,
       onPress: () => navigation.navigate('Exercises'),

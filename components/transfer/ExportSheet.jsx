@@ -23,7 +23,7 @@ const FORMATS = [
     format: 'csv',
     title: 'CSV',
     icon: 'grid-outline',
-    subtitle: 'One row per set, for spreadsheets',
+    subtitle: 'For spreadsheets',
   },
   {
     format: 'pdf',

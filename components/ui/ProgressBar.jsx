@@ -17,7 +17,7 @@ export function ProgressBar({ progress, label, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.control }, style]}
+      style={[styles.track, { backgroundColor: colors.divider }, style]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,13 +15,9 @@ const SCROLL_THROTTLE_MS = 50;
 
 function useScrollState(contentKey) {
   const [isScrolled, setIsScrolled] = useState(false);
-  const [previousContentKey, setPreviousContentKey] = useState(contentKey);
 
   // A new key remounts the scroll view at the top, without a scroll event.
-  if (contentKey !== previousContentKey) {
-    setPreviousContentKey(contentKey);
-    setIsScrolled(false);
-  }
+  useEffect(() => () => setIsScrolled(false), [contentKey]);
 
   return useMemo(
     () => ({

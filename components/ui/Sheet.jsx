@@ -21,7 +21,11 @@ export function Sheet({ title, subtitle, action, footer, isFullHeight, onDismiss
   useFocusedInputScroll(scrollRef);
 
   return (
-    <View role="dialog" aria-label={title} style={[styles.sheet, isFullHeight && { height }]}>
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[styles.sheet, isFullHeight && { height, paddingBottom: 0 }]}
+    >
       {Boolean(title) && (
         <View style={styles.header}>
           <View style={styles.titles}>

@@ -34,7 +34,7 @@ export function SummaryHeader({ workoutLog }) {
       </Text>
       <Text variant="caption" color="muted" align="center">
         {formatLongDay(workoutLog.day)}
-        {changePercent !== null && ` · ${describeVolumeChange(changePercent)}`}
+        {changePercent !== null && `\n${describeVolumeChange(changePercent)}`}
       </Text>
     </View>
   );
