@@ -54,7 +54,7 @@ export function DeleteAccountSheet({ email, onClose }) {
       <ListGroup variant="inset">
         <SwitchRow
           title="Also wipe this device"
-          subtitle="Erases your log from this phone too. Otherwise it stays here."
+          subtitle="If this is off, your log stays on this phone."
           value={shouldWipe}
           disabled={request.isPending}
           onChange={setShouldWipe}

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
-import { preventLineBreaks } from '../../domain/history/preventLineBreaks';
 import { formatTotal } from '../../domain/training/formatTraining';
 import { getWorkoutDuration } from '../../domain/training/workoutStatus';
 import { selectUnit } from '../../store/settings/settingsSelectors';
 import { selectWorkoutTitle } from '../../store/workouts/workoutPlanSelectors';
 import { formatDay, formatDuration } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';

@@ -10,7 +10,7 @@ export function FinishButtons() {
 
   return (
     <ButtonRow>
-      <Button label="Keep going" variant="secondary" onPress={cancelSpokenFinish} />
+      <Button label="Not yet" variant="secondary" onPress={cancelSpokenFinish} />
       <Button label="Finish" onPress={finishWorkout} isLoading={isFinishing} />
     </ButtonRow>
   );

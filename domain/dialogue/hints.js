@@ -8,11 +8,18 @@ const EXAMPLE_WEIGHTS = { lb: 95, kg: 40 };
 export const FINISH_HINTS = ['yes', 'cancel'];
 
 /** "230 for 5": the reps of `set`, one `increment` heavier. */
-export function suggestNextSet(set, { unit, increment }) {
+function suggestHeavierSet(set, { unit, increment }) {
   const stepCount = Math.round(getDisplayWeight(set, unit) / increment) + 1;
   const weight = Number((stepCount * increment).toFixed(2));
   // "A for B" reads the larger number as the weight.
   return weight > set.reps ? `${weight} for ${set.reps}` : `${set.reps} at ${weight}`;
+}
+
+/** The phrase to suggest after `latestSet`. */
+export function suggestNextPhrase({ latestSet, currentExerciseId, settings }) {
+  // Once a routine has advanced, the numbers of `latestSet` would go to another exercise.
+  const isSameExercise = latestSet.exerciseId === currentExerciseId;
+  return isSameExercise ? suggestHeavierSet(latestSet, settings) : 'what’s next';
 }
 
 /** Lists the answers to a pending `preview`: a confirmation, or a value for its first error. */
@@ -31,8 +38,12 @@ export function listPreviewHints(preview) {
 }
 
 /** Lists what to say between sets. `latestSet` is null before the workout's first set. */
-export function listIdleHints({ latestSet, hasOpenTarget, settings }) {
-  if (latestSet) return ['same again', suggestNextSet(latestSet, settings), 'undo'];
-  const firstHint = hasOpenTarget ? 'what’s next' : `squat ${EXAMPLE_WEIGHTS[settings.unit]} for 5`;
+export function listIdleHints(context) {
+  const { latestSet, currentExerciseId, settings } = context;
+  if (latestSet) return ['same again', suggestNextPhrase(context), 'undo'];
+  // Before the first set, only a routine supplies a current exercise.
+  const firstHint = currentExerciseId
+    ? 'what’s next'
+    : `squat ${EXAMPLE_WEIGHTS[settings.unit]} for 5`;
   return [firstHint, 'stop listening'];
 }

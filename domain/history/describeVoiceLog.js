@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from '../../utils/formatNumber';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { formatEntryNumbers } from '../dialogue/previewText';
-import { preventLineBreaks } from './preventLineBreaks';
 
 function describeChanges({ exerciseId, reps, weight, unit, isWarmup }, exercisesById) {
   const values = [

@@ -15,6 +15,18 @@ test('with a routine, the first hint asks for the next exercise', async () => {
   expect(select(selectHandsFreeHints)[0]).toBe('what’s next');
 });
 
+test('after a routine has advanced, no hint repeats the previous exercise’s numbers', async () => {
+  const { select, actions, logSet } = await startHandsFreeStore();
+  const items = ['Deadlift', 'Barbell Row'].map((name) => ({
+    exerciseId: getExerciseId(name),
+    targetSets: 1,
+    targetReps: 5,
+  }));
+  await actions.startWorkout({ routineId: await actions.saveRoutine({ name: 'Pull', items }) });
+  await logSet('315 for 5');
+  expect(select(selectHandsFreeHints)).toEqual(['same again', 'what’s next', 'undo']);
+});
+
 test.each([
   ['bench 225 for 5', 'lb', 'Bench Press 5 × 230'],
   ['lateral raise 20 reps at 10', 'lb', 'Lateral Raise 20 × 15'],

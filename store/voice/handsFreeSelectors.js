@@ -9,6 +9,7 @@ import { selectLatestSet } from '../workouts/workoutSelectors';
 import { selectPreviewView } from './previewSelectors';
 import {
   selectAutoConfirmPreview,
+  selectHintContext,
   selectRecordAmongSets,
   selectTrainingState,
 } from './voiceSelectors';
@@ -64,15 +65,10 @@ export function selectHasHandsFreeEngine({ voice, settings }) {
 
 /** Phrases that fit the moment, for the hands-free screen. */
 export const selectHandsFreeHints = createSelector(
-  [selectTrainingState, (state) => state.voice.preview, (state) => state.voice.isFinishPending],
-  (state, preview, isFinishPending) => {
+  [selectHintContext, (state) => state.voice.preview, (state) => state.voice.isFinishPending],
+  (context, preview, isFinishPending) => {
     if (isFinishPending) return FINISH_HINTS;
-    if (isPending(preview)) return listPreviewHints(preview);
-    return listIdleHints({
-      latestSet: selectLatestSet(state),
-      hasOpenTarget: selectNextPlanItem(state) !== null,
-      settings: state.settings,
-    });
+    return isPending(preview) ? listPreviewHints(preview) : listIdleHints(context);
   },
 );
 

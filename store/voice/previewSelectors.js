@@ -9,6 +9,7 @@ import {
 } from '../../domain/dialogue/previewText';
 import { QUESTIONS } from '../../domain/dialogue/readBack';
 import { formatSet } from '../../domain/training/formatTraining';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { selectExercise } from '../exercises/exerciseSelectors';
 import { selectPredictedRecord, selectPreviousExerciseLog } from '../workouts/exerciseLogSelectors';
 import { selectTrainingState } from './voiceSelectors';
@@ -36,7 +37,7 @@ function buildPreviewView(state, preview) {
       entryIndex,
       exercise,
       name,
-      title: `${name} · ${formatEntryNumbers(entry)}`,
+      title: `${name} · ${preventLineBreaks(formatEntryNumbers(entry))}`,
       warningTexts: [...new Set(warnings.map((warning) => describeWarning(warning, entry)))],
       flaggedFields: listFlaggedFields(warnings),
       canSwap: warnings.some((warning) => warning.canSwap),

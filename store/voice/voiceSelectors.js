@@ -1,7 +1,8 @@
 import { createStructuredSelector } from 'reselect';
 
-import { suggestNextSet } from '../../domain/dialogue/hints';
+import { suggestNextPhrase } from '../../domain/dialogue/hints';
 import { canAutoConfirm } from '../../domain/dialogue/preview';
+import { selectCurrentExerciseId } from '../workouts/workoutPlanSelectors';
 import { selectActiveWorkoutLog, selectLatestSet } from '../workouts/workoutSelectors';
 
 export const selectIsHandsFreeOn = (state) => state.voice.mode === 'handsFree';
@@ -42,11 +43,18 @@ export const selectTrainingState = createStructuredSelector({
   isHistoryLoaded: (state) => state.isHistoryLoaded,
 });
 
+/** What the suggested phrases depend on. */
+export const selectHintContext = createStructuredSelector({
+  latestSet: selectLatestSet,
+  currentExerciseId: selectCurrentExerciseId,
+  settings: (state) => state.settings,
+});
+
 /** An example of what to say next, shown until the first word arrives. */
 export function selectSpeechPrompt(state) {
   if (state.voice.preview) return 'Say what to change, such as “make that seven”';
-  const latestSet = selectLatestSet(state);
-  if (latestSet) return `Try “same again” or “${suggestNextSet(latestSet, state.settings)}”`;
+  const context = selectHintContext(state);
+  if (context.latestSet) return `Try “same again” or “${suggestNextPhrase(context)}”`;
   const weight = state.settings.unit === 'kg' ? 'eighty' : 'two twenty-five';
   return `Try “bench press, three sets of ten at ${weight}”`;
 }

@@ -108,7 +108,7 @@ describe('the question whether to finish', () => {
 
   test('is declined by a tap', async () => {
     await askToFinish();
-    await press('Keep going');
+    await press('Not yet');
     expect(screen.queryByText('Finish workout?')).not.toBeOnTheScreen();
   });
 });

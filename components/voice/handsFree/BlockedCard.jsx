@@ -7,21 +7,30 @@ import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconBadge } from '../../ui/IconBadge';
 import { ListGroup } from '../../ui/ListGroup';
 import { Text } from '../../ui/Text';
 import { BLOCK_MESSAGES } from '../blockMessages';
 import { OfflineModelRow, VoiceSwitchRow } from '../VoiceSettingRows';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** The choices come first here, because trying again rarely helps. */
 function EngineChoice() {
   const { retryHandsFree } = useActions();
   const { canDownloadModel } = useAppState(selectVoiceField, 'capabilities');
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.choice}>
-      <Text role="heading" variant="heading" color="danger" align="center">
-        {BLOCK_MESSAGES.networkNotAllowed.title}
-      </Text>
+      <View style={styles.heading}>
+        {!isShortScreen && <IconBadge icon="cloud-offline" tone="danger" size={64} />}
+        <Text role="heading" variant="heading" align="center">
+          {BLOCK_MESSAGES.networkNotAllowed.title}
+        </Text>
+        <Text color="muted" align="center">
+          Choose another way to keep listening.
+        </Text>
+      </View>
       <ListGroup>
         {canDownloadModel && <OfflineModelRow />}
         <VoiceSwitchRow name="networkHandsFree" />
@@ -54,6 +63,7 @@ export function BlockedCard({ blockReason }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: SPACING.sm },
   choice: { gap: SPACING.md },
   message: { paddingVertical: SPACING.sm },
 });

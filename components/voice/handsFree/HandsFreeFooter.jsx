@@ -7,7 +7,8 @@ import {
   selectHandsFreeHints,
   selectListeningPhase,
 } from '../../../store/voice/handsFreeSelectors';
-import { selectHasPreview, selectVoiceField } from '../../../store/voice/voiceSelectors';
+import { selectPreviewView } from '../../../store/voice/previewSelectors';
+import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
@@ -30,9 +31,10 @@ function Hints() {
 
 function Message() {
   const caption = useAppState(selectHandsFreeCaption);
-  const hasPreview = useAppState(selectHasPreview);
+  const preview = useAppState(selectPreviewView);
   const isShortScreen = useIsShortScreen();
-  if (!caption) return isShortScreen && hasPreview ? null : <Hints />;
+  // On a short screen, the Confirm button takes the space of the hints.
+  if (!caption) return isShortScreen && preview?.canSave ? null : <Hints />;
 
   return (
     <View style={styles.message}>
