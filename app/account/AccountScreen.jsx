@@ -11,7 +11,7 @@ export function AccountScreen({ navigation }) {
   const overline = useLocalLogOverline();
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader compactTitle="Account" onBack={navigation.goBack} />}>
       <ScreenHeader overline={overline} title="Account" />
       {user ? (
         <AccountDetails user={user} />

@@ -97,7 +97,10 @@ export function SignInScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<ScreenHeader onBack={goBack} actions={createButton} />} contentKey={step}>
+    <Screen
+      header={<ScreenHeader compactTitle={title} onBack={goBack} actions={createButton} />}
+      contentKey={step}
+    >
       <View>
         <ScreenHeader overline={overline} title={title} />
         <Text color="muted" style={styles.message}>

@@ -23,7 +23,10 @@ export function VoiceLogScreen({ navigation }) {
   const title = <ScreenHeader overline={overline} title="Voice log" />;
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />} isScrollable={isEmpty}>
+    <Screen
+      header={<ScreenHeader compactTitle="Voice log" onBack={navigation.goBack} />}
+      isScrollable={isEmpty}
+    >
       {isEmpty ? (
         <>
           {title}

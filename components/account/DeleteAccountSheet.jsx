@@ -28,7 +28,7 @@ export function DeleteAccountSheet({ email, onClose }) {
   async function deleteAccount() {
     await actions.deleteAccount();
     if (!shouldWipe) showToast('Account deleted. Your log is still on this phone.');
-    else if (await wipeDevice()) showToast('Account deleted and this phone’s log erased.');
+    else if (await wipeDevice()) showToast('Account deleted and this phone’s log erased');
     onClose();
   }
 

@@ -44,7 +44,7 @@ export function CreateAccountStep({ email, onChangeEmail }) {
         submitLabel="Create account"
         onSubmit={createAccount}
       />
-      <Button label="Privacy policy" variant="text" onPress={() => openLegalDocument('privacy')} />
+      <Button label="Privacy Policy" variant="text" onPress={() => openLegalDocument('privacy')} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useAppState } from '../../context/StoreContext';
 import { selectIsHistoryLoaded } from '../../store/workouts/workoutSelectors';
 import { LoadingState } from '../ui/LoadingState';
 import { useListContentStyle } from '../ui/Screen';
+import { useScreenScroll } from '../ui/useScreenScroll';
 
 // FlashList would otherwise keep the previous first row in view and hide a new one above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -29,6 +30,7 @@ export function PagedList({
   ref,
 }) {
   const navigation = useNavigation();
+  const { onScroll } = useScreenScroll();
   const [rowLimit, setRowLimit] = useState(pageSize);
   const { rows, hasMore } = useAppState(selectPage, rowLimit);
   const isHistoryLoaded = useAppState(selectIsHistoryLoaded);
@@ -50,6 +52,7 @@ export function PagedList({
       ListFooterComponent={
         isHistoryLoaded && !hasMore ? footer : <LoadingState message={loadingMessage} />
       }
+      onScroll={onScroll}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

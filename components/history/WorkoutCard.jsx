@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppState } from '../../context/StoreContext';
@@ -14,11 +14,10 @@ import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 import { ExerciseSummaryRow } from '../workout/ExerciseSummaryRow';
 
 const MAX_EXERCISE_ROW_COUNT = 5;
-// Below this width, the facts fit on one line only without the last, which is the set count.
-const MIN_WIDTH_FOR_ALL_FACTS = 360;
 
 function listFacts(workoutLog, unit, isActive) {
   const durationMs = isActive ? null : getWorkoutDuration(workoutLog);
@@ -37,8 +36,8 @@ export const WorkoutCard = memo(function WorkoutCard({ workoutLog, isActive = fa
   const unit = useAppState(selectUnit);
   const { workout, exerciseLogs, recordCount } = workoutLog;
   const facts = listFacts(workoutLog, unit, isActive);
-  const { width } = useWindowDimensions();
-  const visibleFacts = width < MIN_WIDTH_FOR_ALL_FACTS ? facts.slice(0, -1) : facts;
+  // A narrow screen omits the set count, so that the facts fit on one line.
+  const visibleFacts = useIsNarrowScreen() ? facts.slice(0, -1) : facts;
   const records = recordCount > 0 ? [formatCount(recordCount, 'personal record')] : [];
   const remainingCount = exerciseLogs.length - MAX_EXERCISE_ROW_COUNT;
 

@@ -43,6 +43,7 @@ export function WorkoutDetail({ workoutLog }) {
 
   const header = (
     <ScreenHeader
+      compactTitle={title}
       onBack={navigation.goBack}
       actions={<WorkoutActions workoutId={workout.id} title={title} hasSets={hasSets} />}
     />

@@ -8,9 +8,10 @@ import { useStyles } from '../../context/ThemeContext';
 import { selectIsHandsFreeOn } from '../../store/voice/voiceSelectors';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { useIsShortScreen } from './useIsShortScreen';
 
-const BUTTON_SIZE = 80;
-const HALO_WIDTH = 7;
+const REGULAR_SIZES = { button: 80, halo: 7, icon: 36 };
+const COMPACT_SIZES = { button: 64, halo: 5, icon: 30 };
 
 export function MicButton() {
   const styles = useStyles(createStyles);
@@ -18,6 +19,7 @@ export function MicButton() {
   const { haptics } = useServices();
   const { startTapToTalk } = useActions();
   const isHandsFreeOn = useAppState(selectIsHandsFreeOn);
+  const sizes = useIsShortScreen() ? COMPACT_SIZES : REGULAR_SIZES;
 
   function handlePress() {
     haptics.playImpact();
@@ -26,9 +28,13 @@ export function MicButton() {
   }
 
   return (
-    <Touchable aria-label="Log by voice" onPress={handlePress} style={styles.halo}>
-      <View style={styles.button}>
-        <Icon name="mic" size={36} color="onAccent" />
+    <Touchable
+      aria-label="Log by voice"
+      onPress={handlePress}
+      style={[styles.halo, { padding: sizes.halo }]}
+    >
+      <View style={[styles.button, { width: sizes.button, height: sizes.button }]}>
+        <Icon name="mic" size={sizes.icon} color="onAccent" />
       </View>
     </Touchable>
   );
@@ -36,10 +42,8 @@ export function MicButton() {
 
 function createStyles({ colors }) {
   return {
-    halo: { padding: HALO_WIDTH, borderRadius: RADII.full, backgroundColor: colors.accentTint },
+    halo: { borderRadius: RADII.full, backgroundColor: colors.accentTint },
     button: {
-      width: BUTTON_SIZE,
-      height: BUTTON_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADII.full,

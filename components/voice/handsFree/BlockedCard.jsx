@@ -12,7 +12,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Text } from '../../ui/Text';
 import { BLOCK_MESSAGES } from '../blockMessages';
 import { OfflineModelRow, VoiceSwitchRow } from '../VoiceSettingRows';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 /** The choices come first here, because trying again rarely helps. */
 function EngineChoice() {

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../../constants/tokens';
 import { useActions, useAppState } from '../../../context/StoreContext';
@@ -12,13 +12,12 @@ import { selectVoiceField } from '../../../store/voice/voiceSelectors';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { LiveWaveform } from '../LiveWaveform';
-import { useIsShortScreen } from './useIsShortScreen';
-
-const MIN_WIDTH_FOR_THREE_HINTS = 360;
+import { useIsShortScreen } from '../useIsShortScreen';
 
 function Hints() {
-  const hintCount = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_HINTS ? 3 : 2;
+  const hintCount = useIsNarrowScreen() ? 2 : 3;
   const hints = useAppState(selectHandsFreeHints).slice(0, hintCount);
   return (
     <View style={[styles.message, styles.hints]}>

@@ -10,7 +10,7 @@ import { LatestSet } from './LatestSet';
 import { LatestSetRow } from './LatestSetRow';
 import { PendingSet } from './PendingSet';
 import { RestRing } from './RestRing';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 const RING_SIZE_RANGE = { min: 120, max: 240 };
 // What the header, the last set and the footer need beside the ring.

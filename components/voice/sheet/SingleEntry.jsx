@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../../constants/tokens';
 import { useStyles } from '../../../context/ThemeContext';
@@ -6,15 +6,13 @@ import { formatValue } from '../../../domain/dialogue/previewText';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { WarningLines } from '../WarningLines';
 import { EntryActions } from './EntryActions';
 import { usePickExercise } from './usePickExercise';
 
 // "1,000" and "102.5" no longer fit a tile at full size on a small phone.
 const MAX_LARGE_VALUE_LENGTH = 3;
-
-// Below this width, the title of a common lift no longer fits on one line as a heading.
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 function ValueTile({ value, label, isFlagged, onPress }) {
   const styles = useStyles(createStyles);
@@ -46,7 +44,7 @@ function ValueTile({ value, label, isFlagged, onPress }) {
 /** The preview of one entry, with a tile for each number. */
 export function SingleEntry({ item, isCorrection, onEdit }) {
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const pickExercise = usePickExercise();
   const { entry, exercise, title, warningTexts, flaggedFields, isRecord, comparisonText } = item;
   const labels = {
@@ -64,7 +62,7 @@ export function SingleEntry({ item, isCorrection, onEdit }) {
         style={styles.title}
       >
         <Text
-          variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'headline' : 'heading'}
+          variant={isNarrowScreen ? 'headline' : 'heading'}
           weight="bold"
           color={flaggedFields.includes('exerciseId') ? 'warning' : 'text'}
           align="center"

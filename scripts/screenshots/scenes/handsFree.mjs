@@ -53,7 +53,10 @@ export const SCENES = [
   }),
   createScene('resting', {}),
   createScene('rest-over', {
-    finish: (page) => page.evaluate('repcallPreview.services.clock.controls.offsetMs = 125000'),
+    finish: async (page) => {
+      await page.evaluate('repcallPreview.services.clock.controls.offsetMs = 125000');
+      await waitForText(page, 'Rest over');
+    },
   }),
   createScene('next-exercise', { transcripts: ['230 for 5', 'yes'] }),
   createScene('auto-confirm', {

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 700;
 
-/** Whether the hands-free screen has to leave out its secondary parts to fit. */
+/** Whether the voice controls have to shrink, or omit secondary parts, to fit. */
 export function useIsShortScreen() {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
