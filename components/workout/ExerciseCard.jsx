@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  plates: { flex: 1 },
+  plates: { flex: 1, paddingVertical: SPACING.xs },
 });
