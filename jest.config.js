@@ -45,6 +45,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps the modules of every whole-app test file that it has run, until it is restarted.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{constants,utils,domain,store,dev,functions,plugins,test/simulation}/**/*.test.js',
