@@ -9,8 +9,8 @@ import { BottomFade } from './BottomFade';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { ScreenScrollContext } from './useScreenScroll';
 
-// The offset at which a large title has left the viewport.
-const TITLE_SCROLL_OFFSET = 56;
+// The offset at which a large title starts to slide under the pinned header.
+const TITLE_SCROLL_OFFSET = 24;
 const SCROLL_THROTTLE_MS = 50;
 
 function useScrollState(contentKey) {
