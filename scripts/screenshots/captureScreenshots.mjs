@@ -22,7 +22,7 @@ const { values: options } = parseArgs({
   options: {
     only: { type: 'string', default: '' },
     themes: { type: 'string', default: 'dark,light' },
-    sizes: { type: 'string', default: '320x568,390x844,430x932' },
+    sizes: { type: 'string', default: '390x844' },
     jobs: { type: 'string', default: '2' },
     scale: { type: 'string', default: '1' },
     output: { type: 'string', default: 'screenshots' },
