@@ -51,7 +51,10 @@ module.exports = {
     createNodeProject('unit', [
       '<rootDir>/{constants,utils,domain,store,dev,functions,plugins,test/simulation}/**/*.test.js',
     ]),
-    createNodeProject('emulator', ['<rootDir>/test/emulator/**/*.test.js']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/test/emulator/**/*.test.js']),
+      setupFilesAfterEnv: ['<rootDir>/test/support/dropClosedConnections.js'],
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -14,3 +14,13 @@ export async function scrollDown(page, distance = 5000) {
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, distance);
 }
+
+/** Relaunches on a storage that answers only the read of the recent workouts. */
+export function suspendHistoryLoad(page) {
+  return page.evaluate(() => {
+    const { storage } = window.repcallPreview.services;
+    let readCount = 0;
+    const multiGet = (keys) => (readCount++ === 0 ? storage.multiGet(keys) : new Promise(() => {}));
+    return window.repcallPreview.replaceServices({ storage: { ...storage, multiGet } });
+  });
+}

@@ -1,4 +1,4 @@
-import { press, scrollDown, waitForText } from '../sceneSteps.mjs';
+import { press, scrollDown, suspendHistoryLoad, waitForText } from '../sceneSteps.mjs';
 
 const openHistory = (page) => press(page, /^History/);
 
@@ -19,16 +19,6 @@ async function openVoiceLog(page) {
 async function waitForHistory(page) {
   await openHistory(page);
   await waitForText(page, 'in a row');
-}
-
-/** Relaunches on a storage that answers only the read of the recent workouts. */
-function suspendHistoryLoad(page) {
-  return page.evaluate(() => {
-    const { storage } = window.repcallPreview.services;
-    let readCount = 0;
-    const multiGet = (keys) => (readCount++ === 0 ? storage.multiGet(keys) : new Promise(() => {}));
-    return window.repcallPreview.replaceServices({ storage: { ...storage, multiGet } });
-  });
 }
 
 const seedOneWorkout = (appStore, { createEntry, logPastWorkout }) =>

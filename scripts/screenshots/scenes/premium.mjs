@@ -25,6 +25,20 @@ export const SCENES = [
   { name: 'paywall-history', history: 'month', run: openPaywall },
   { name: 'paywall-routines', run: (page) => press(page, /^Routines/) },
   {
+    name: 'paywall-export',
+    run: (page) => press(page, /^History/).then(() => press(page, 'Export')),
+  },
+  {
+    name: 'paywall-charts',
+    history: 'month',
+    run: async (page) => {
+      await press(page, /^Progress/);
+      await press(page, /record \d/);
+      await press(page, /Strength and volume charts/);
+    },
+  },
+  { name: 'paywall-terms', run: (page) => openPaywall(page).then(() => press(page, 'Terms')) },
+  {
     name: 'paywall-loading',
     run: async (page) => {
       await callSandbox(page, 'configure', { responseDelayMs: 60_000 });

@@ -1,4 +1,4 @@
-import { press, scrollDown, waitForText } from '../sceneSteps.mjs';
+import { press, scrollDown, suspendHistoryLoad, waitForText } from '../sceneSteps.mjs';
 
 async function openProgress(page) {
   await press(page, /^Progress/);
@@ -56,6 +56,11 @@ function createChartScene(name, dayCounts, range = '12w') {
 }
 
 export const SCENES = [
+  {
+    name: 'progress-loading',
+    history: 'month',
+    run: (page) => suspendHistoryLoad(page).then(() => press(page, /^Progress/)),
+  },
   { name: 'progress-empty', run: (page) => press(page, /^Progress/) },
   { name: 'progress-one-workout', seed: seedOneWorkout, run: openProgress },
   { name: 'progress-rest-week', seed: seedFinishedSets([7]), run: openProgress },
