@@ -18,7 +18,8 @@ import {
 import { selectLatestExerciseLog } from '../../store/workouts/exerciseLogSelectors';
 import { selectIsHistoryLoaded } from '../../store/workouts/workoutSelectors';
 
-const PAGE_SIZE = 20;
+// The first page lies below the chart, off screen, yet is drawn before the screen appears.
+const PAGE_SIZE = 5;
 
 const renderRow = ({ item }) => <PastSetsCard exerciseLog={item.exerciseLog} />;
 

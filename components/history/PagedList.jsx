@@ -54,7 +54,7 @@ export function PagedList({
       }
       onScroll={onScroll}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={useListContentStyle()}
