@@ -63,7 +63,7 @@ function SpokenNamesCard({ exercise }) {
   return (
     <Card style={styles.spokenNames}>
       <SectionLabel label="You can say" isInCard />
-      <ChipRow>
+      <ChipRow isWrapping>
         {[...new Set([exercise.name.toLowerCase(), ...exercise.aliases])].map((spokenName) => (
           <Chip key={spokenName} label={spokenName} />
         ))}
