@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../../utils/collections';
-import { getVolumeInPounds } from '../training/summarizeWorkout';
+import { getVolumeInPounds, getWorkoutDay } from '../training/summarizeWorkout';
 
 const LISTED_ROW_COUNT = 3;
 const UNTRACKED_REASONS = ['machine', 'cable', 'bodyweight', 'cardio', 'otherEquipment', 'noReps'];
@@ -51,8 +51,8 @@ export function summarizeImport(parsedFile, plan) {
   return {
     app: parsedFile.app,
     isUnitAssumed: parsedFile.isUnitAssumed,
-    firstDay: additions[0]?.workout.localStartTime.slice(0, 10) ?? null,
-    lastDay: additions.at(-1)?.workout.localStartTime.slice(0, 10) ?? null,
+    firstDay: additions.length > 0 ? getWorkoutDay(additions[0].workout) : null,
+    lastDay: additions.length > 0 ? getWorkoutDay(additions.at(-1).workout) : null,
     workoutCount: additions.length,
     setCount: sumBy(additions, ({ sets }) => sets.length),
     volumeLb: sumBy(additions, ({ sets }) => getVolumeInPounds(sets)),

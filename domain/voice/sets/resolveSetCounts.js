@@ -1,7 +1,8 @@
+import { sumBy } from '../../../utils/collections';
 import { isPartial, listGroupNumbers } from './numberGroups';
 
 function countSets(groups) {
-  return groups.reduce((sum, group) => sum + (group.setCount?.value ?? 1), 0);
+  return sumBy(groups, (group) => group.setCount?.value ?? 1);
 }
 
 function hasNumber(group, predicate) {
